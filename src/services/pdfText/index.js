@@ -1,0 +1,48 @@
+import { MAX_PAGE_COUNT } from '../../constants/limits';
+import { AppError } from '../../domain/AppError';
+import { createCharacterCounter } from './contentLimits';
+import { throwAsAppError, withPdfDocument } from './pdfDocument';
+import { readPage } from './readPage';
+
+/** Reads positioned text from PDF bytes with pdf.js, by the same code on Hermes, in Node and in a browser. */
+export function createPdfTextService() {
+  return { getPageCount, readPages };
+}
+
+function getPageCount(bytes) {
+  return withPdfDocument(bytes, getValidatedPageCount);
+}
+
+/** Resolves to every page of `bytes`, calling `onPage(page, pageCount)` as each one is read. */
+function readPages(bytes, { signal, onPage } = {}) {
+  return withPdfDocument(bytes, async (pdfDocument) => {
+    const pageCount = getValidatedPageCount(pdfDocument);
+    const countCharacters = createCharacterCounter();
+    const pages = [];
+    for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
+      const page = await readPage(pdfDocument, pageNumber, (textRuns) => {
+        throwIfAborted(signal);
+        countCharacters(pageNumber, textRuns);
+      }).catch(throwAsAppError);
+      throwIfAborted(signal);
+      pages.push(page);
+      onPage?.(page, pageCount);
+    }
+    return pages;
+  });
+}
+
+function getValidatedPageCount({ numPages: pageCount }) {
+  if (pageCount > MAX_PAGE_COUNT) {
+    throw new AppError('too_many_pages', `pageCount=${pageCount} exceeds MAX_PAGE_COUNT=${MAX_PAGE_COUNT}`, {
+      pageCount,
+    });
+  }
+  return pageCount;
+}
+
+function throwIfAborted(signal) {
+  if (signal?.aborted) {
+    throw new AppError('cancelled', 'signal was aborted while reading the PDF');
+  }
+}
