@@ -1,9 +1,13 @@
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
 
 export const MINUTES_PER_HOUR = 60;
 export const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
+
+// en-US, es-US, en-PH, en-CA
+const MONTH_FIRST_LOCALE_PATTERN = /-(US|PH)\b|^en-CA\b/;
 
 /** Returns local midnight on `isoDate` (`yyyy-MM-dd`), built from numbers so that every engine agrees. */
 export function parseIsoDate(isoDate) {
@@ -35,4 +39,14 @@ export function convertToMinutes(time) {
 export function formatMinutes(minuteCount) {
   const hours = Math.floor((minuteCount % MINUTES_PER_DAY) / MINUTES_PER_HOUR);
   return [hours, minuteCount % MINUTES_PER_HOUR].map((part) => String(part).padStart(2, '0')).join(':');
+}
+
+/** Returns the Monday on or before `isoDate`. */
+export function getWeekStartDate(isoDate) {
+  return formatIsoDate(startOfISOWeek(parseIsoDate(isoDate)));
+}
+
+/** Returns whether the BCP 47 `locale` (for example `en-US`) writes the month before the day. */
+export function isMonthFirstLocale(locale) {
+  return MONTH_FIRST_LOCALE_PATTERN.test(locale);
 }

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { AppText } from './AppText';
+import { IconTile } from './IconTile';
+import { Touchable } from './Touchable';
+
+/** A row of a card or sheet: an icon tile, a title over a description, and `children` at the end. */
+export function ListRow({ icon, tone, title, description, onPress, style, children, ...containerProps }) {
+  const Container = onPress ? Touchable : View;
+  const pressProps = onPress && { onPress: () => onPress() };
+  return (
+    <Container style={[styles.row, style]} {...pressProps} {...containerProps}>
+      {icon && <IconTile icon={icon} tone={tone} />}
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
+          {title}
+        </AppText>
+        {Boolean(description) && (
+          <AppText variant="caption" color="secondaryText">
+            {description}
+          </AppText>
+        )}
+      </View>
+      {children}
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+});
