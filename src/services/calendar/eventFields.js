@@ -1,0 +1,60 @@
+import { addSeconds } from 'date-fns/addSeconds';
+import { AlarmMethod } from 'expo-calendar';
+import { Platform } from 'react-native';
+
+import { addDaysToIsoDate } from '../../domain/dates';
+import { convertToInstant, getLocalDate } from '../../domain/time';
+
+const ALARM_AT_START = { relativeOffset: 0, method: AlarmMethod.ALERT };
+
+/** Android stores all-day events between UTC midnights; iOS reads their dates in the device's zone. */
+const getAllDayTimeZone = (deviceTimeZone) => (Platform.OS === 'android' ? 'UTC' : deviceTimeZone);
+
+function convertAllDayRange({ start, end }, deviceTimeZone) {
+  const timeZone = getAllDayTimeZone(deviceTimeZone);
+  const startDate = convertToInstant(start, '00:00', timeZone);
+  const nextMidnight = convertToInstant(addDaysToIsoDate(end, 1), '00:00', timeZone);
+  if (Platform.OS === 'android') return { startDate, endDate: nextMidnight, timeZone, endTimeZone: timeZone };
+  // On iOS an event that ends at the next midnight can show on two days.
+  return { startDate, endDate: addSeconds(nextMidnight, -1), timeZone: null };
+}
+
+function convertTimedRange({ start, end, timeZone }) {
+  const range = { startDate: new Date(start), endDate: new Date(end), timeZone };
+  return Platform.OS === 'android' ? { ...range, endTimeZone: timeZone } : range;
+}
+
+/** Returns expo-calendar's form of `fields`. There, null clears a field and an omitted field is kept. */
+export function convertToNativeFields(fields, deviceTimeZone) {
+  const { title, location, notes, allDay, hasAlarm } = fields;
+  return {
+    title,
+    location: location || null,
+    notes: notes || null,
+    allDay,
+    ...(allDay ? convertAllDayRange(fields, deviceTimeZone) : convertTimedRange(fields)),
+    ...(hasAlarm !== undefined && { alarms: hasAlarm ? [ALARM_AT_START] : [] }),
+  };
+}
+
+function readRange(nativeEvent, deviceTimeZone) {
+  const startDate = new Date(nativeEvent.startDate);
+  // A recurring Android event has a duration in place of an end.
+  const endDate = new Date(nativeEvent.endDate ?? startDate);
+  if (!nativeEvent.allDay) return { start: startDate.toISOString(), end: endDate.toISOString() };
+  const timeZone = getAllDayTimeZone(deviceTimeZone);
+  return { start: getLocalDate(startDate, timeZone), end: getLocalDate(addSeconds(endDate, -1), timeZone) };
+}
+
+/** Copies a native event, whose fields are getters, into a plain object. */
+export function convertFromNativeEvent(nativeEvent, deviceTimeZone) {
+  return {
+    id: nativeEvent.id,
+    calendarId: nativeEvent.calendarId,
+    title: nativeEvent.title ?? '',
+    location: nativeEvent.location || null,
+    notes: nativeEvent.notes || null,
+    allDay: Boolean(nativeEvent.allDay),
+    ...readRange(nativeEvent, deviceTimeZone),
+  };
+}

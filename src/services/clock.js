@@ -1,0 +1,3 @@
+export function createClockService() {
+  return { getNow: () => new Date() };
+}
