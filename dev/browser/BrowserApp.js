@@ -1,0 +1,25 @@
+import { create } from 'zustand';
+
+import { App } from '../../App';
+import { createAppStore } from '../../src/store/createAppStore';
+import { BrowserPreview } from './BrowserPreview';
+import { createBrowserServices } from './createBrowserServices';
+
+const services = createBrowserServices();
+const useMountCount = create(() => 0);
+
+// Browser tests seed data through a second store, then remount the app so that it loads the data.
+globalThis.callslateDev = {
+  services,
+  createStore: () => createAppStore(services),
+  remount: () => useMountCount.setState((mountCount) => mountCount + 1),
+};
+
+/** The app with stand-ins for what only a phone has. */
+export function BrowserApp() {
+  return (
+    <BrowserPreview services={services}>
+      <App key={useMountCount()} services={services} />
+    </BrowserPreview>
+  );
+}
