@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { isWeekend } from 'date-fns/isWeekend';
 import { previousFriday } from 'date-fns/previousFriday';
 import { subDays } from 'date-fns/subDays';
+import { memoize } from 'es-toolkit';
 
 import { countDaysBetween, formatIsoDate, formatMinutes, MINUTES_PER_HOUR, parseIsoDate } from './dates';
 import { getShootDays } from './shootDays';
@@ -28,34 +29,49 @@ function splitAtGaps(sortedDays) {
   return runs;
 }
 
+function createKitPrep(days, reminderHour, timeZone) {
+  const [firstDay] = days;
+  const date = getKitPrepDate(firstDay.date);
+  return {
+    firstShootDayId: firstDay.id,
+    firstShootDate: firstDay.date,
+    dayIds: days.map((day) => day.id),
+    date,
+    fireAt: convertToInstant(date, formatMinutes(reminderHour * MINUTES_PER_HOUR), timeZone).toISOString(),
+  };
+}
+
+function listKitPreps(production, reminderHour) {
+  if (!production.kitPrepEnabled) return [];
+  return splitAtGaps(getShootDays(production)).map((days) => createKitPrep(days, reminderHour, production.timeZone));
+}
+
 /** Returns one kit prep for each run of shoot days, in date order; none when kit prep is switched off. */
 export function getKitPreps(production, { reminderHour, now }) {
-  if (!production.kitPrepEnabled) return [];
-
-  return splitAtGaps(getShootDays(production)).map((days) => {
-    const date = getKitPrepDate(days[0].date);
-    const fireAt = convertToInstant(date, formatMinutes(reminderHour * MINUTES_PER_HOUR), production.timeZone);
-    return {
-      firstShootDayId: days[0].id,
-      firstShootDate: days[0].date,
-      dayIds: days.map((day) => day.id),
-      date,
-      fireAt: fireAt.toISOString(),
-      hasPassed: fireAt <= now,
-    };
-  });
+  return listKitPreps(production, reminderHour).map((kitPrep) => ({
+    ...kitPrep,
+    hasPassed: new Date(kitPrep.fireAt) <= now,
+  }));
 }
+
+function listReminders(production, reminderHour) {
+  return listKitPreps(production, reminderHour).map(({ firstShootDayId, firstShootDate, fireAt }) => ({
+    id: `${production.id}-${firstShootDayId}`,
+    productionId: production.id,
+    firstShootDayId,
+    fireAt,
+    title: `Kit prep – ${production.name}`,
+    body: `Shooting starts on ${format(parseIsoDate(firstShootDate), 'EEEE d MMMM')}.`,
+  }));
+}
+
+/** Notifications are ranked across all productions; this cache keeps that from recomputing the unchanged ones. */
+const getReminderLookup = memoize((production) => memoize((reminderHour) => listReminders(production, reminderHour)), {
+  cache: new WeakMap(),
+});
 
 /** Returns a reminder for each kit prep that has not passed, with the text of its notification and its event. */
 export function getUpcomingReminders(production, { reminderHour, now }) {
-  return getKitPreps(production, { reminderHour, now })
-    .filter((kitPrep) => !kitPrep.hasPassed)
-    .map(({ firstShootDayId, firstShootDate, fireAt }) => ({
-      id: `${production.id}-${firstShootDayId}`,
-      productionId: production.id,
-      firstShootDayId,
-      fireAt,
-      title: `Kit prep – ${production.name}`,
-      body: `Shooting starts on ${format(parseIsoDate(firstShootDate), 'EEEE d MMMM')}.`,
-    }));
+  const nowInstant = now.toISOString();
+  return getReminderLookup(production)(reminderHour).filter((reminder) => reminder.fireAt > nowInstant);
 }
