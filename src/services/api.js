@@ -79,7 +79,7 @@ async function sendRequest(client, { installId, signal, ...config }) {
 function createUploadForm({ filePart, department, matchTerms }) {
   const form = new FormData();
   form.append('department', department);
-  matchTerms.forEach((matchTerm) => form.append('matchTerms', matchTerm));
+  form.append('matchTerms', matchTerms.join(', '));
   form.append('file', filePart, UPLOAD_FILE_NAME);
   return form;
 }

@@ -1,0 +1,13 @@
+from fastapi import APIRouter
+
+from app.dependencies import AllowanceDep
+from app.error_responses import describe_errors
+from app.schemas import Entitlement
+
+router = APIRouter()
+
+
+@router.get("/entitlement", responses=describe_errors("invalid_request", "server_error", "database_unavailable"))
+def get_entitlement(allowance: AllowanceDep) -> Entitlement:
+    """Returns the install's subscription and its use of the allowance. An unknown install is inactive."""
+    return allowance.get_entitlement()
