@@ -1,0 +1,110 @@
+import { useIsFocused } from '@react-navigation/native';
+import { sortBy } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppButton } from '../../components/AppButton';
+import { AppText } from '../../components/AppText';
+import { CardGroup, HeroCard } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { TextButton } from '../../components/TextButton';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
+import { useAppState } from '../../hooks/useApp';
+import { formatCount } from '../../text/formats';
+import { describePurchaseFailure, describeReason, getSubscribeLabel } from './paywallText';
+import { PlanList } from './PlanList';
+import { usePlans, usePurchase } from './usePurchase';
+
+function Benefits() {
+  const advancedLimit = useAppState((state) => getAdvancedAccess(state).limit);
+  return (
+    <CardGroup>
+      <ListRow icon="infinity" title="Unlimited productions" description="Basic imports and revisions, on your phone" />
+      <ListRow
+        icon="cloud-outline"
+        title={
+          advancedLimit > 0
+            ? `${formatCount(advancedLimit, 'Advanced extraction')} a month`
+            : 'Advanced extractions every month'
+        }
+        description="Failed ones don’t count"
+      />
+    </CardGroup>
+  );
+}
+
+/** Closes itself once the user has a subscription, so that `usePaywall` resumes the interrupted action. */
+export function PaywallScreen({ navigation, route }) {
+  const { reason, productionId } = route.params ?? {};
+  const isFocused = useIsFocused();
+  const hasSubscription = useAppState(isSubscribed);
+  const freeSync = useAppState((state) => state.freeSync);
+  const production = useAppState((state) => state.productions[productionId]);
+  const { plans, reloadPlans } = usePlans();
+  const { pendingOperation, failureCode, startPurchase, startRestore } = usePurchase();
+  const [chosenPlan, setChosenPlan] = useState(null);
+  const sortedPlans = plans && sortBy(plans, [({ plan }) => plan !== 'annual']);
+  const selectedPlan = chosenPlan ?? sortedPlans?.[0]?.plan;
+
+  useEffect(() => {
+    if (hasSubscription && isFocused) {
+      navigation.goBack();
+    }
+  }, [hasSubscription, isFocused, navigation]);
+
+  const header = (
+    <ScreenHeader isModal>
+      <TextButton
+        label={pendingOperation === 'restore' ? 'Restoring…' : 'Restore purchases'}
+        isDisabled={pendingOperation !== null}
+        onPress={startRestore}
+        style={styles.restoreButton}
+      />
+    </ScreenHeader>
+  );
+  const footer = (
+    <View style={styles.stack}>
+      {failureCode && <Notice {...describePurchaseFailure(failureCode)} />}
+      {plans?.length === 0 ? (
+        <AppButton label="Try again" icon="refresh" onPress={reloadPlans} />
+      ) : (
+        <AppButton
+          label={pendingOperation === 'purchase' ? 'Waiting for the store…' : getSubscribeLabel(reason)}
+          isLoading={pendingOperation === 'purchase'}
+          isDisabled={plans === null || pendingOperation === 'restore'}
+          onPress={() => startPurchase(selectedPlan)}
+        />
+      )}
+    </View>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <HeroCard style={styles.hero}>
+        <AppText variant="overline" color="onHeroSecondary">
+          Callslate Pro
+        </AppText>
+        <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {'Every job,\nin your calendar'}
+        </AppText>
+        <AppText color="onHeroSecondary">{describeReason({ reason, production, freeSync })}</AppText>
+      </HeroCard>
+      <Benefits />
+      <PlanList
+        plans={sortedPlans}
+        selectedPlan={selectedPlan}
+        isDisabled={pendingOperation !== null}
+        onSelect={setChosenPlan}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  restoreButton: { flexShrink: 1 },
+  hero: { gap: SPACING.sm, paddingVertical: SPACING.xl },
+  stack: { gap: SPACING.md },
+});

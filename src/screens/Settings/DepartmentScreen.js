@@ -1,0 +1,31 @@
+import { AppButton } from '../../components/AppButton';
+import { AppText } from '../../components/AppText';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { DepartmentFields } from '../../components/DepartmentFields';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { useDepartmentForm } from '../../hooks/useDepartmentForm';
+import { useDiscardGuard } from '../../hooks/useDiscardGuard';
+
+export function DepartmentScreen({ navigation }) {
+  const { control, isDirty, isSaving, saveDepartment } = useDepartmentForm();
+  const { discardSheetProps, allowExit } = useDiscardGuard(isDirty);
+
+  function closeScreen() {
+    allowExit();
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Department" />}
+      footer={<AppButton label="Save" isLoading={isSaving} onPress={() => saveDepartment(closeScreen)} />}
+    >
+      <AppText color="secondaryText">
+        Used to find your call from the next import on. The days you already have don’t change.
+      </AppText>
+      <DepartmentFields control={control} />
+      <ConfirmSheet {...discardSheetProps} />
+    </Screen>
+  );
+}
