@@ -1,11 +1,13 @@
 import { isNil, omit, omitBy, pick } from 'es-toolkit';
 
 /*
- * StoredDay = { id, block, groupNumber, unit, isDeleted, isHandAdded, isOmissionSettled, manual, callSheet, schedule }
+ * StoredDay = { id, block, isBlockInferred, groupNumber, unit, isDeleted, isHandAdded, isOmissionSettled,
+ *   manual, callSheet, schedule }
  *
  * Each of the three sources holds only the fields that it states, and `evidence` by field.
  * - The imported `date` and `dayNumber` are always in `schedule`, whichever kind of PDF set them.
  * - `myCall: null` states that there is no personal call, so the effective unit call applies.
+ * - `isBlockInferred` marks a `block` label that no PDF printed for this day.
  * - `groupNumber` separates appended groups of days that have no printed block label; the first import is group 0.
  * - `isOmissionSettled` marks a day that a schedule omitted and that stayed, so its removal is not proposed again.
  */
@@ -19,6 +21,7 @@ export const EDITABLE_FIELDS = [...IDENTITY_FIELDS, ...DETAIL_FIELDS];
 export function createStoredDay(properties) {
   return {
     block: null,
+    isBlockInferred: false,
     groupNumber: 0,
     unit: null,
     isDeleted: false,

@@ -1,0 +1,111 @@
+import { groupBy, orderBy, sortBy, uniq } from 'es-toolkit';
+import { getDate, getDayNumber } from '../storedDay';
+import { countDaysApart, findNearestByDate, getBlockKey, normaliseLabel } from './blocks';
+import { listDayNumbers } from './pdfDays';
+
+/**
+ * Splits `pdfDays` into sections of one unit and one block label, each with the stored days that it may match.
+ * Returns `[{ pdfDays, candidates }]`, with the candidates ascending by date.
+ */
+export function createSections(storedDays, pdfDays) {
+  const storedCandidates = createCandidates(storedDays);
+  const index = {
+    byUnit: groupBy(storedCandidates, ({ day }) => normaliseLabel(day.unit)),
+    byLabel: groupBy(storedCandidates, ({ day }) => getLabelKey(day)),
+    byDate: groupBy(storedCandidates, ({ date }) => date),
+  };
+  return Object.values(groupBy(pdfDays, getLabelKey)).map((sectionDays) => {
+    const candidates = sortBy(listCompatibleCandidates(index, sectionDays), ['date']);
+    return { pdfDays: sectionDays, candidates: narrowToOneBlock(candidates, sectionDays) };
+  });
+}
+
+/** Returns `storedDays` as matching sees them, ascending by date. */
+export function createCandidates(storedDays) {
+  return sortBy(storedDays.map(createCandidate), ['date']);
+}
+
+export function listCandidates(sections) {
+  return uniq(sections.flatMap((section) => section.candidates));
+}
+
+export function listSectionDays(sections) {
+  return sections.flatMap((section) => section.pdfDays);
+}
+
+/** Returns the `candidates` that are on a date of `pdfDays`. */
+export function filterBySharedDate(candidates, pdfDays) {
+  const pdfDates = new Set(pdfDays.map((day) => day.date));
+  return candidates.filter(({ dates }) => dates.some((date) => pdfDates.has(date)));
+}
+
+/** Returns the `candidates` that have both the date and the day number of one of `pdfDays`. */
+export function filterByExactMatch(candidates, pdfDays) {
+  const pdfKeys = new Set(pdfDays.map(getExactKey));
+  return candidates.filter(({ exactKeys }) => exactKeys.some((key) => pdfKeys.has(key)));
+}
+
+export function getExactKey({ date, dayNumber }) {
+  return `${date}|${dayNumber}`;
+}
+
+/** A day answers to its edited and to its imported date and number. */
+function createCandidate(day) {
+  const date = getDate(day);
+  const dayNumber = getDayNumber(day);
+  const dates = uniq([date, day.schedule.date ?? date]);
+  const dayNumbers = uniq([dayNumber, day.schedule.dayNumber ?? dayNumber]);
+  const exactKeys = dates.flatMap((keyDate) =>
+    dayNumbers.map((keyNumber) => getExactKey({ date: keyDate, dayNumber: keyNumber })),
+  );
+  return { day, date, dayNumber, dates, dayNumbers, exactKeys, blockKey: getBlockKey(day) };
+}
+
+function getLabelKey({ unit, block }) {
+  return `${normaliseLabel(unit)}|${normaliseLabel(block)}`;
+}
+
+function listCompatibleCandidates({ byUnit, byLabel, byDate }, sectionDays) {
+  const [{ unit, block }] = sectionDays;
+  if (block === null) return byUnit[normaliseLabel(unit)] ?? [];
+  return uniq([
+    ...(byLabel[getLabelKey({ unit, block })] ?? []),
+    ...(byLabel[getLabelKey({ unit, block: null })] ?? []),
+    ...sectionDays.flatMap((pdfDay) => byDate[pdfDay.date]?.filter((other) => canRelabel(other, pdfDay)) ?? []),
+  ]);
+}
+
+/** A label that was only inferred gives way to a PDF that prints another for the same day. */
+function canRelabel({ day, dayNumbers }, pdfDay) {
+  const isSameUnit = normaliseLabel(day.unit) === normaliseLabel(pdfDay.unit);
+  return day.isBlockInferred && isSameUnit && dayNumbers.some((number) => [null, pdfDay.dayNumber].includes(number));
+}
+
+/** Where day numbers repeat across blocks, a number identifies a day only within one block. */
+function narrowToOneBlock(candidates, sectionDays) {
+  const blocks = Object.values(groupBy(candidates, ({ blockKey }) => blockKey));
+  const dayNumbers = blocks.flatMap((block) => uniq(listDayNumbers(block)));
+  if (uniq(dayNumbers).length === dayNumbers.length) return candidates;
+
+  const narrowed = new Set([...filterByExactMatch(candidates, sectionDays), ...selectBlock(blocks, sectionDays)]);
+  return candidates.filter((candidate) => narrowed.has(candidate));
+}
+
+/** Returns the block with the PDF's own label, else the one that shares most dates with it, else the nearest. */
+function selectBlock(blocks, sectionDays) {
+  const sameDateCandidates = new Set(filterBySharedDate(blocks.flat(), sectionDays));
+  const sortedDays = sortBy(sectionDays, ['date']);
+  const [{ block: label }] = sectionDays;
+  const rankLabel = ([{ day }]) => Number(label !== null && normaliseLabel(day.block) === normaliseLabel(label));
+  const countSharedDates = (block) => block.filter((candidate) => sameDateCandidates.has(candidate)).length;
+  const getDistance = (block) =>
+    Math.min(...block.map(({ date }) => countDaysApart(date, findNearestByDate(sortedDays, date).date)));
+
+  const rankedBlocks = blocks.map((block) => ({
+    block,
+    labelRank: rankLabel(block),
+    sharedDateCount: countSharedDates(block),
+    distance: getDistance(block),
+  }));
+  return orderBy(rankedBlocks, ['labelRank', 'sharedDateCount', 'distance'], ['desc', 'desc', 'asc'])[0].block;
+}
