@@ -1,0 +1,20 @@
+import { readFileSync } from 'node:fs';
+import { basename, resolve } from 'node:path';
+import { importPdfs } from './importPdfs';
+import { USAGE, parseOptions } from './parseOptions';
+
+/** npm runs scripts in the project root, and gives the caller's directory in INIT_CWD. */
+function readSourceFile(path) {
+  return { name: basename(path), bytes: readFileSync(resolve(process.env.INIT_CWD ?? '.', path)) };
+}
+
+async function main() {
+  const { paths, ...options } = parseOptions(process.argv.slice(2));
+  const imports = await importPdfs(paths.map(readSourceFile), options);
+  process.stdout.write(`${JSON.stringify({ imports }, null, 2)}\n`);
+}
+
+main().catch((error) => {
+  console.error(`${error.message}\n\n${USAGE}`);
+  process.exitCode = 1;
+});
