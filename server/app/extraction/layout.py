@@ -3,8 +3,10 @@
 from dataclasses import dataclass
 
 
-@dataclass(slots=True)
-class Word:
+@dataclass(slots=True, eq=False)
+class TextBox:
+    """`bottom` is the baseline and `height` the font size. `confidence` is below 1 only for recognised text."""
+
     text: str
     left: float
     top: float
@@ -15,6 +17,19 @@ class Word:
     @property
     def height(self) -> float:
         return self.bottom - self.top
+
+    @property
+    def centre(self) -> float:
+        return (self.left + self.right) / 2
+
+    def measure_overlap(self, other: "TextBox") -> float:
+        """Return the shared horizontal extent, or the gap between the boxes as a negative length."""
+        return min(self.right, other.right) - max(self.left, other.left)
+
+
+@dataclass(slots=True, eq=False)
+class Word(TextBox):
+    pass
 
 
 @dataclass(slots=True)

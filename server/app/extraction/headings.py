@@ -1,0 +1,78 @@
+"""Reads what a row says about a day: its date, its number, and whether it opens, closes or is no shoot day."""
+
+import re
+from dataclasses import dataclass
+
+from app.extraction.dates import PrintedDate
+from app.extraction.rows import Row
+from app.extraction.vocabulary import VOCABULARY, create_alternation
+
+# The most characters between a label and its date, as in "Script: 2nd Goldenrod 7/6/27".
+MAX_DATE_LABEL_DISTANCE = 22
+
+# " # 3" in "Day # 3", ": 1" in "DAY: 1 of 5", " One" in "Day One"; not the page count in "Day 1 2/8"
+DAY_NUMBER_PATTERN = re.compile(
+    rf"(?P<separator>[\s:#.]*)(?:(?P<digits>\d{{1,3}})|(?P<word>{create_alternation(VOCABULARY['numberWords'])}))"
+    r"(?:(?P<total>\s?of\s?\d)|\b(?![:.,]\d|/8| \d/8))",
+    re.IGNORECASE | re.ASCII,
+)
+
+
+@dataclass(frozen=True)
+class Heading:
+    row: Row
+    date: PrintedDate | None
+    day_number: int | None
+
+    @property
+    def is_closing(self) -> bool:
+        return bool(self.row.find_labels("dayEnd") and (self.date or self.day_number))
+
+    @property
+    def is_opening(self) -> bool:
+        """A date opens a day beside a day number, at the start of its row, or after a date label."""
+        if self.date is None:
+            return False
+        is_row_start = not any(map(str.isalpha, self.row.text[: self.date.start]))
+        return bool(self.day_number or is_row_start or self.row.find_labels("date", "advance", "nonShootDay"))
+
+    @property
+    def is_day_off(self) -> bool:
+        return self.day_number is None and bool(self.row.find_labels("nonShootDay"))
+
+    @property
+    def is_advance(self) -> bool:
+        """The label heads its row, and is not part of a sentence."""
+        first_text = self.row.cells[0].text
+        is_title = first_text.isupper() or first_text.istitle() or bool(self.date or self.day_number)
+        return any(
+            not any(map(str.isalnum, self.row.text[: label.start])) and (is_title or label.end >= len(first_text) - 1)
+            for label in self.row.find_labels("advance")
+        )
+
+
+def read_heading(row: Row) -> Heading:
+    shoot_date = next((date for date in row.dates if not _is_document_date(row, date)), None)
+    return Heading(row, shoot_date, _read_day_number(row))
+
+
+def has_date_label(row: Row, date: PrintedDate, *kinds: str) -> bool:
+    """Return whether the last label before `date` is one of `kinds`, and is close to it."""
+    labels = [label for label in row.labels if 0 <= date.start - label.end <= MAX_DATE_LABEL_DISTANCE]
+    return bool(labels) and not labels[-1].kinds.isdisjoint(kinds)
+
+
+def _is_document_date(row: Row, date: PrintedDate) -> bool:
+    is_version_date = date.weekday is None and has_date_label(row, date, "schedule")
+    return is_version_date or has_date_label(row, date, "issueDate", "otherDate", "revision")
+
+
+def _read_day_number(row: Row) -> int | None:
+    for label in row.find_labels("dayNumber", "dayEnd") + row.find_labels("sheetNumber", "callSheet"):
+        match = DAY_NUMBER_PATTERN.match(row.text, label.end)
+        if not match or any(date.start < match.end() <= date.end for date in row.dates):
+            continue
+        # In a scene strip, "Day" alone in its cell is the time of day, and the next cell is unrelated.
+        if match["separator"] != "\t" or match["total"] or "dayEnd" in label.kinds:
+            return int(match["digits"] or VOCABULARY["numberWords"].index(match["word"].lower()) + 1)
+    return None

@@ -1,0 +1,104 @@
+"""Recognises the words of scanned pages, several pages at a time."""
+
+import math
+import threading
+from concurrent.futures import ThreadPoolExecutor
+
+import cv2
+import numpy as np
+import pypdfium2 as pdfium
+from cv2.typing import MatLike
+
+from app.extraction.layout import Page, Word
+from app.extraction.scans.corrections import correct_line
+from app.extraction.scans.preprocessing import clean_image
+from app.extraction.scans.tesseract import POINTS_PER_INCH, SegmentationMode, run_tesseract
+
+# A phone's scanner states any page size, so each page is scaled to the area of A4. That also bounds its pixels.
+PAGE_AREA = 595 * 842
+# Call sheets are short and set in small type. Schedules are long, and must fit the deadline.
+FINE_DPI = 300
+FAST_DPI = 200
+MAX_FINE_PAGES_PER_PROCESS = 3
+# Sideways or upside-down text is read as noise of low confidence.
+MIN_LEGIBLE_CONFIDENCE = 0.8
+MIN_LEGIBLE_WORD_LENGTH = 3
+MIN_LEGIBLE_RATIO = 0.25
+ORIENTATION_CROP_SIZE = 220
+
+
+def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], process_count: int) -> list[Page]:
+    cv2.setNumThreads(1)
+    dpi = FINE_DPI if len(page_numbers) <= MAX_FINE_PAGES_PER_PROCESS * process_count else FAST_DPI
+    with ThreadPoolExecutor(process_count) as executor:
+        return list(executor.map(PageRecogniser(document, dpi).recognise_page, page_numbers))
+
+
+class PageRecogniser:
+    def __init__(self, document: pdfium.PdfDocument, dpi: int) -> None:
+        self._document = document
+        self._pdfium_lock = threading.Lock()  # PDFium is not thread-safe.
+        self._pixels_per_point = dpi / POINTS_PER_INCH
+        # The pages of one scan usually share an orientation, so the last one found is tried first.
+        self._quarter_turn_count = 0
+
+    def recognise_page(self, page_number: int) -> Page:
+        image = self._render_page(page_number)
+        initial_turn_count = self._quarter_turn_count
+        page = self._read_image(_rotate_image(image, initial_turn_count), page_number)
+        character_count = sum(len(word.text) for word in page.words)
+        if _count_legible_characters(page.words) > MIN_LEGIBLE_RATIO * character_count:
+            return page
+        turn_count = self._find_quarter_turn_count(image)
+        if turn_count == initial_turn_count:
+            return page
+        self._quarter_turn_count = turn_count
+        return self._read_image(_rotate_image(image, turn_count), page_number)
+
+    def _render_page(self, page_number: int) -> MatLike:
+        with self._pdfium_lock:
+            pdf_page = self._document[page_number - 1]
+            scale = self._pixels_per_point * math.sqrt(PAGE_AREA / math.prod(pdf_page.get_size()))
+            bitmap = pdf_page.render(scale=scale, grayscale=True)
+            image = np.array(bitmap.to_numpy())
+            bitmap.close()
+            pdf_page.close()
+        return image
+
+    def _read_image(self, image: MatLike, page_number: int) -> Page:
+        scale = self._pixels_per_point
+        lines = run_tesseract(clean_image(image, scale), scale, SegmentationMode.SPARSE_TEXT)
+        words = [word for line in lines for word in correct_line(line)]
+        return Page(page_number, image.shape[1] / scale, image.shape[0] / scale, words, is_scan=True)
+
+    def _find_quarter_turn_count(self, image: MatLike) -> int:
+        """Read one crop in all four orientations. Tesseract's own orientation detection fails on grids."""
+        crop = _crop_densest_area(image, round(ORIENTATION_CROP_SIZE * self._pixels_per_point))
+
+        def measure_legibility(turn_count: int) -> int:
+            clean_crop = clean_image(_rotate_image(crop, turn_count), self._pixels_per_point)
+            lines = run_tesseract(clean_crop, self._pixels_per_point, SegmentationMode.SINGLE_BLOCK)
+            return sum(map(_count_legible_characters, lines))
+
+        return max(range(4), key=measure_legibility)
+
+
+def _rotate_image(image: MatLike, quarter_turn_count: int) -> MatLike:
+    return np.ascontiguousarray(np.rot90(image, quarter_turn_count))
+
+
+def _crop_densest_area(image: MatLike, size: int) -> MatLike:
+    edge_density = cv2.blur(cv2.Canny(image, 100, 200), (size, size), borderType=cv2.BORDER_CONSTANT)
+    _, _, _, centre = cv2.minMaxLoc(edge_density)
+    return cv2.getRectSubPix(image, (size, size), centre)
+
+
+def _count_legible_characters(words: list[Word]) -> int:
+    """A word that is taller than wide does not count: Tesseract also reads text that runs down the page."""
+    return sum(
+        len(word.text)
+        for word in words
+        if word.confidence >= MIN_LEGIBLE_CONFIDENCE
+        and len(word.text) >= MIN_LEGIBLE_WORD_LENGTH
+        and word.right - word.left > word.height
+    )

@@ -1,0 +1,162 @@
+"""Reads the description, the cast numbers and the page count that are printed around each scene number."""
+
+import re
+from collections.abc import Iterator
+from textwrap import shorten
+from uuid import UUID
+
+from app.extraction.evidence import remove_contact_details
+from app.extraction.layout import TextBox
+from app.extraction.rows import MAX_LINE_GAP, Cell, Row, create_cell
+from app.extraction.scenes.numbers import SceneAnchor, find_anchors, get_nearby_indexes
+from app.extraction.scenes.patterns import (
+    CAST_LIST_PATTERN,
+    CAST_NUMBER_PATTERN,
+    PAGE_COUNT_PATTERN,
+    SETTING_PATTERN,
+)
+from app.extraction.schemas import Scene
+from app.extraction.vocabulary import VOCABULARY, normalise_phrase
+
+# Distances are multiples of the font size, measured between baselines.
+MAX_SET_NAME_RISE = 2.3
+MAX_STRIP_DEPTH = 3.5
+SAME_LINE_TOLERANCE = 0.45
+MAX_ALIGNMENT_OFFSET = 1
+MAX_STRIP_ROW_COUNT = 6
+MAX_DESCRIPTION_LENGTH = 200
+
+TIMES_OF_DAY = {"day", "night", "morning", "afternoon", "evening", "dawn", "dusk", "continuous"}
+STRIP_LABEL_WORDS = {*TIMES_OF_DAY, *VOCABULARY["labels"]["scene"], "scn", "cast"}
+
+# "QUAY" in "EXT. QUAY 2"
+LONG_WORD_PATTERN = re.compile(r"[^\W\d_]{3,}")
+
+
+def read_scenes(rows: list[Row], shoot_day_id: UUID) -> list[Scene]:
+    """Return the scenes of one day in printed order. A scene that is listed twice keeps its first entry."""
+    anchors = find_anchors(rows)
+    strips = list(_split_strips(rows, anchors))
+    value_cells = [cell for strip in strips for cell in strip if not _is_text(cell)]
+    cast_column = _find_column(rows, value_cells, "cast", CAST_LIST_PATTERN)
+    pages_column = _find_column(rows, value_cells, "pages", PAGE_COUNT_PATTERN)
+    scenes: dict[str, Scene] = {}
+    for anchor, strip in zip(anchors, strips, strict=True):
+        for number in (number for number in anchor.numbers if number not in scenes):
+            scenes[number] = Scene(
+                shoot_day_id=shoot_day_id,
+                number=number,
+                description=_read_description(strip, anchor),
+                cast_numbers=_read_cast_numbers(strip, cast_column),
+                pages=_read_page_count(strip, pages_column),
+            )
+    return list(scenes.values())
+
+
+def _is_text(cell: Cell) -> bool:
+    return any(word.lower() not in STRIP_LABEL_WORDS for word in LONG_WORD_PATTERN.findall(cell.text))
+
+
+def _split_strips(rows: list[Row], anchors: list[SceneAnchor]) -> Iterator[list[Cell]]:
+    """Yield the cells of each scene, from its first line to the first line of the next scene."""
+    nearby_cells = [list(_find_nearby_cells(rows, anchor)) for anchor in anchors]
+    tops = [
+        (rows[anchor.row_index].page_number, _find_strip_top(cells, anchor.cell))
+        for anchor, cells in zip(anchors, nearby_cells, strict=True)
+    ]
+    for index, (page_number, top) in enumerate(tops):
+        number_cell = anchors[index].cell
+        _, bottom = min(
+            [(page_number, number_cell.bottom + MAX_STRIP_DEPTH * number_cell.height), *tops[index + 1 : index + 2]]
+        )
+        yield [cell for cell in nearby_cells[index] if top <= cell.bottom < bottom]
+
+
+def _find_nearby_cells(rows: list[Row], anchor: SceneAnchor) -> Iterator[Cell]:
+    """Yield the cells around `anchor`, without the scene number itself, day banners and totals."""
+    last_word = anchor.cell.words[-1]
+    for index in get_nearby_indexes(rows, anchor.row_index, MAX_STRIP_ROW_COUNT):
+        row = rows[index]
+        if index > anchor.row_index and (row.dates or "total" in row.text.lower()):
+            return
+        for cell in row.cells:
+            if last_word not in cell.words:
+                yield cell
+            elif last_word is not cell.words[-1]:
+                yield create_cell(cell.words[cell.words.index(last_word) + 1 :])
+
+
+def _find_strip_top(cells: list[Cell], number_cell: Cell) -> float:
+    """A strip starts at its set name, which is in capitals, and can be above a number that is centred in its row."""
+    tolerance = SAME_LINE_TOLERANCE * number_cell.height
+    text_cells = [
+        cell
+        for cell in cells
+        if cell.left > number_cell.left
+        and -tolerance <= number_cell.bottom - cell.bottom <= MAX_SET_NAME_RISE * cell.height
+        and _is_text(cell)
+    ]
+    set_names = [
+        cell for cell in _select_first_column(text_cells) if cell.text.isupper() or SETTING_PATTERN.match(cell.text)
+    ]
+    return min(number_cell.bottom, set_names[-1].bottom if set_names else number_cell.bottom) - tolerance
+
+
+def _select_first_column(cells: list[Cell]) -> list[Cell]:
+    first_cell = min(cells, key=lambda cell: cell.left, default=None)
+    return [cell for cell in cells if first_cell and cell.measure_overlap(first_cell) > 0]
+
+
+def _read_description(strip: list[Cell], anchor: SceneAnchor) -> str:
+    """Return the setting, the set name and the synopsis, as in "INT KITCHEN - Ada burns the toast"."""
+    lines: list[Cell] = []
+    for cell in _select_first_column([cell for cell in strip if cell.left > anchor.cell.right and _is_text(cell)]):
+        if lines and not _is_continuation(cell, lines[-1]):
+            break
+        lines.append(cell)
+    settings = [cell.text for cell in strip if SETTING_PATTERN.fullmatch(cell.text)]
+    title = " ".join([*settings[:1], *(line.text for line in lines[:1])])
+    synopsis = " ".join(line.text for line in lines[1:])
+    description = remove_contact_details(f"{title} \u2013 {synopsis}" if synopsis else title)
+    return shorten(description, MAX_DESCRIPTION_LENGTH, placeholder="\u2026")
+
+
+def _is_continuation(cell: Cell, previous_cell: Cell) -> bool:
+    """The next line is centred under the previous one, or starts under its first word or the word after INT or EXT."""
+    offsets = [cell.centre - previous_cell.centre, *(cell.left - word.left for word in previous_cell.words[:2])]
+    is_aligned = min(map(abs, offsets)) <= MAX_ALIGNMENT_OFFSET * cell.height
+    return is_aligned and cell.top - previous_cell.bottom <= MAX_LINE_GAP * previous_cell.height
+
+
+def _find_column(rows: list[Row], value_cells: list[Cell], kind: str, pattern: re.Pattern[str]) -> TextBox | None:
+    """A lone "2" can be cast or pages. Its column is known from an unmistakable value, or else from the heading."""
+    headings = (
+        cell for row in rows for cell in row.cells if normalise_phrase(cell.text) in VOCABULARY["sceneColumns"][kind]
+    )
+    values = [cell for cell in value_cells if pattern.match(cell.text)]
+    return max(values, key=lambda cell: cell.right - cell.left, default=None) or next(headings, None)
+
+
+def _find_lone_numbers(cells: list[Cell], column: TextBox | None) -> list[str]:
+    return [
+        word.text
+        for cell in cells
+        if column and cell.measure_overlap(column) > 0 and not _is_text(cell)
+        for word in cell.words
+        if CAST_NUMBER_PATTERN.fullmatch(word.text) and word.measure_overlap(column) > -word.height / 2
+    ]
+
+
+def _read_cast_numbers(strip: list[Cell], column: TextBox | None) -> list[str]:
+    lists = [
+        text
+        for cell in strip
+        if not _is_text(cell) or CAST_LIST_PATTERN.match(cell.text)
+        for text in CAST_LIST_PATTERN.findall(cell.text)
+    ]
+    return list(dict.fromkeys([*CAST_NUMBER_PATTERN.findall(" ".join(lists)), *_find_lone_numbers(strip, column)]))
+
+
+def _read_page_count(strip: list[Cell], column: TextBox | None) -> str | None:
+    counts = [match["count"].removeprefix("0 ") for cell in strip if (match := PAGE_COUNT_PATTERN.search(cell.text))]
+    return next(iter(counts or _find_lone_numbers(strip, column)), None)

@@ -1,0 +1,41 @@
+"""Rewrites a spreadsheet with one row a day, so that each value follows its column heading as if it were a label."""
+
+from dataclasses import replace
+
+from app.extraction.rows import Row, create_cell
+from app.extraction.vocabulary import VOCABULARY, normalise_phrase
+
+MIN_COLUMN_COUNT = 3
+
+
+def label_table_rows(rows: list[Row]) -> list[Row]:
+    """Under the headings "Day", "Date" and "Wrap", "1 | 7 Jun | 18:00" becomes "Day: 1 | Date: 7 Jun | Wrap: 18:00"."""
+    labelled_rows = []
+    heading_row = None
+    for row in rows:
+        if _is_table_heading(row):
+            heading_row = row
+        elif heading_row and len(row.cells) > 1 and row.dates:
+            labelled_rows.append(_label_cells(row, heading_row))
+        else:
+            labelled_rows.append(row)
+    return labelled_rows
+
+
+def _is_table_heading(row: Row) -> bool:
+    return (
+        len(row.cells) >= MIN_COLUMN_COUNT
+        and not any(map(str.isdigit, row.text))
+        and any(
+            normalise_phrase(cell.text) in VOCABULARY["labels"]["date"] and ":" not in cell.text for cell in row.cells
+        )
+    )
+
+
+def _label_cells(row: Row, heading_row: Row) -> Row:
+    cells = []
+    for cell in row.cells:
+        heading = max(heading_row.cells, key=cell.measure_overlap)
+        label_words = [replace(cell.words[0], text=text) for text in f"{heading.text}:".split()]
+        cells.append(create_cell([*label_words, *cell.words]))
+    return Row(row.page_number, cells)
