@@ -5,8 +5,8 @@ import { refreshEntitlement } from './entitlementActions';
 import { insertProduction, persistChange, removeProduction, updateProduction } from './persistence';
 import { createProfile } from './profileActions';
 import { removeEvents } from './sync/removeEvents';
-import { runExclusiveSync, syncProduction, syncWaitingProductions } from './syncProduction';
 import { syncNotifications } from './sync/syncNotifications';
+import { runExclusiveSync, syncProduction, syncWaitingProductions } from './syncProduction';
 
 /** Resolves to the ID of a new draft production. `calendar` is null without calendar access. */
 export async function createProduction(context, { name, type, calendar, kitPrepEnabled }) {

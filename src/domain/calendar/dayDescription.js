@@ -8,16 +8,14 @@ function formatTime(time, uses24HourClock) {
 }
 
 function describeTimes(day, uses24HourClock) {
+  const { myCall, callStatus, unitCall, wrap } = day;
   const times = getDayTimes(day);
-  const describeField = (field) =>
-    `${formatTime(day[field], uses24HourClock)}${day.lowConfidenceFields.includes(field) ? ' (check this)' : ''}`;
-
+  const myCallText = myCall && myCall !== unitCall ? formatTime(myCall, uses24HourClock) : callStatus;
   return [
-    day.callStatus && `My call: ${day.callStatus}`,
-    day.myCall && !day.isMyCallFallback && `My call: ${describeField('myCall')}`,
-    day.unitCall && `Unit call: ${describeField('unitCall')}`,
+    myCallText && `My call: ${myCallText}`,
+    unitCall && `Unit call: ${formatTime(unitCall, uses24HourClock)}`,
     !times && 'No call time yet',
-    day.wrap && `Wrap: ${describeField('wrap')}${times?.isOvernight ? ' (next day)' : ''}`,
+    wrap && `Wrap: ${formatTime(wrap, uses24HourClock)}${times?.isOvernight ? ' (next day)' : ''}`,
     times?.isEndEstimated && 'No wrap time yet, so the end is estimated',
   ];
 }

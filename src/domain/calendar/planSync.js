@@ -15,9 +15,11 @@ function hasFields(event, fields) {
   );
 }
 
-/** The link's start counts too, so that a passed kit prep which the user postponed in the calendar stays there. */
-function isPastKitEvent({ itemKey, event, link }, now) {
-  return !isDayItemKey(itemKey) && new Date(link?.start ?? event.start) <= now;
+/** A passed kit prep that the user postponed in the calendar is past too, although its event is not. */
+function isPastKitEvent({ itemKey, event, link }, desiredItemKeys, now) {
+  if (isDayItemKey(itemKey)) return false;
+  const isPostponed = link !== null && new Date(link.start) <= now && !desiredItemKeys.has(itemKey);
+  return isPostponed || new Date(event.start) <= now;
 }
 
 /** An event that the user moved to another calendar stays there; one left by a change of calendar does not. */
@@ -75,12 +77,12 @@ function planKeptKitEvent({ itemKey, event, link }) {
  * store once it has run and `repair` is how a manual re-sync logs it. `links` are ordered most recent first.
  */
 export function planSync({ productionId, calendarId, desiredEvents, actualEvents, links, now }) {
+  const desiredItemKeys = new Set(desiredEvents.map((desiredEvent) => desiredEvent.itemKey));
   const [pastKitMatches, matches] = partition(matchEvents({ productionId, events: actualEvents, links }), (match) =>
-    isPastKitEvent(match, now),
+    isPastKitEvent(match, desiredItemKeys, now),
   );
   const matchesByItemKey = groupBy(matches, (match) => match.itemKey);
   const linksByItemKey = groupBy(links, (link) => link.itemKey);
-  const desiredItemKeys = new Set(desiredEvents.map((desiredEvent) => desiredEvent.itemKey));
 
   const operations = [
     ...desiredEvents.flatMap((desiredEvent) =>

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit';
+import { isEqual, pick, uniqWith } from 'es-toolkit';
 
 import { getShootDays } from '../shootDays';
 
@@ -10,10 +10,11 @@ function hasSameSyncInputs(production, otherProduction) {
 }
 
 /** A search scope bounds where a production's events can be, including any that an interrupted sync left unlinked. */
-function createSearchScope(calendarIds, dates) {
+function createSearchScope(production, dates, formerTargets = []) {
   if (dates.length === 0) return null;
+  const target = pick(production, ['calendarId', 'calendarTitle', 'calendarSourceName']);
   return {
-    calendarIds: uniq(calendarIds.filter(Boolean)),
+    targets: uniqWith([...formerTargets, target], isEqual),
     firstDate: dates.reduce((firstDate, date) => (date < firstDate ? date : firstDate)),
     lastDate: dates.reduce((lastDate, date) => (date > lastDate ? date : lastDate)),
   };
@@ -21,12 +22,12 @@ function createSearchScope(calendarIds, dates) {
 
 /** Returns `production` as it must be stored before any of its events is written. */
 export function markNeedsResync(production) {
-  const { calendarIds = [], firstDate, lastDate } = production.searchScope ?? {};
+  const { targets, firstDate, lastDate } = production.searchScope ?? {};
   const dates = [firstDate, lastDate, ...getShootDays(production).map((day) => day.date)].filter(Boolean);
   return {
     ...production,
     status: 'needs_resync',
-    searchScope: createSearchScope([...calendarIds, production.calendarId], dates),
+    searchScope: createSearchScope(production, dates, targets),
   };
 }
 
@@ -46,6 +47,6 @@ export function markSynced(production, { syncedProduction, eventLinks, kitRemind
   return {
     ...linkedProduction,
     status: production.days.length > 0 ? 'synced' : 'draft',
-    searchScope: createSearchScope([production.calendarId], dates),
+    searchScope: createSearchScope(production, dates),
   };
 }

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit';
 
 import { AppError } from '../../domain/AppError';
+import { findTargetCalendar } from '../../domain/calendar/targetCalendar';
 import { addDaysToIsoDate, parseIsoDate } from '../../domain/dates';
 import { checkPermission } from '../permissions';
 
@@ -23,7 +24,8 @@ export async function readEventLinks(context, production) {
  */
 export async function readCandidateEvents(calendar, { searchScope, calendars, links }) {
   const events = [];
-  for (const { id } of calendars.filter((candidate) => searchScope?.calendarIds.includes(candidate.id))) {
+  const targetCalendars = (searchScope?.targets ?? []).map((target) => findTargetCalendar(target, calendars));
+  for (const { id } of uniq(targetCalendars.filter(Boolean))) {
     const startDate = parseIsoDate(addDaysToIsoDate(searchScope.firstDate, -SEARCH_PADDING_DAYS));
     const endDate = parseIsoDate(addDaysToIsoDate(searchScope.lastDate, SEARCH_PADDING_DAYS));
     events.push(...(await calendar.listEvents(id, startDate, endDate)));

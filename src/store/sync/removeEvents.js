@@ -15,12 +15,8 @@ export async function removeEvents(context, production) {
   if (links.length === 0 && !(await checkPermission(context, 'calendar')).isGranted) return;
   await requireCalendarPermission(context, { shouldPrompt: true });
 
-  const calendarIds = [...production.searchScope.calendarIds, ...links.map((link) => link.calendarId)];
-  const events = await readCandidateEvents(calendar, {
-    searchScope: { ...production.searchScope, calendarIds },
-    calendars: await calendar.listCalendars(),
-    links,
-  });
+  const calendars = await calendar.listCalendars();
+  const events = await readCandidateEvents(calendar, { searchScope: production.searchScope, calendars, links });
 
   // If a deletion fails the production stays, with events missing. Full storage must not prevent deleting it, though.
   await updateProduction(context, production.id, markNeedsResync).catch(noop);

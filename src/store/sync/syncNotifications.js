@@ -16,10 +16,10 @@ function listProductionReminders(state, production, now) {
 }
 
 const getNotificationId = (reminder) => `kit-prep-${reminder.id}`;
+const isDue = ({ fireAt }, now) => new Date(fireAt) - now < MIN_LEAD_MILLISECONDS;
 
 function selectNotifications(reminders, now) {
-  const earliestFireAt = new Date(now.getTime() + MIN_LEAD_MILLISECONDS).toISOString();
-  const schedulableReminders = reminders.filter((reminder) => reminder.fireAt >= earliestFireAt);
+  const schedulableReminders = reminders.filter((reminder) => !isDue(reminder, now));
   return sortBy(schedulableReminders, ['fireAt', 'id'])
     .slice(0, MAX_NOTIFICATION_COUNT)
     .map((reminder) => {
@@ -38,7 +38,10 @@ async function scheduleNotifications(context, reminders, now) {
     const desiredById = new Map(desiredNotifications.map((notification) => [notification.id, notification]));
 
     for (const notification of await notifications.listScheduled()) {
-      if (isEqual(notification, desiredById.get(notification.id))) scheduledIds.add(notification.id);
+      const desiredNotification = desiredById.get(notification.id);
+      // Android can deliver late, so a notification that is due and still pending is left to arrive.
+      const isKept = desiredNotification ? isEqual(notification, desiredNotification) : isDue(notification, now);
+      if (isKept) scheduledIds.add(notification.id);
       else await notifications.cancel(notification.id);
     }
     for (const notification of desiredNotifications.filter(({ id }) => !scheduledIds.has(id))) {
