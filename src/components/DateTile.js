@@ -8,11 +8,11 @@ import { AppText } from './AppText';
 export const DATE_TILE_SIZE = 46;
 
 /** The weekday above the day of the month. */
-export function DateTile({ date }) {
+export function DateTile({ date, isFlagged }) {
   const { colors } = useTheme();
   const localDate = parseIsoDate(date);
   return (
-    <View style={[styles.tile, { backgroundColor: colors.background }]}>
+    <View style={[styles.tile, { backgroundColor: isFlagged ? colors.warningContainer : colors.background }]}>
       <AppText
         variant="overline"
         color="secondaryText"

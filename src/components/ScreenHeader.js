@@ -5,14 +5,14 @@ import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 
 /** The bar above a screen: Back (or Close when `isModal`), a title, and `children` as trailing actions. */
-export function ScreenHeader({ title, isModal = false, children }) {
+export function ScreenHeader({ title, isModal = false, onLeave, children }) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <IconAction
         icon={isModal ? 'close' : 'arrow-left'}
         label={isModal ? 'Close' : 'Back'}
-        onPress={navigation.goBack}
+        onPress={onLeave ?? navigation.goBack}
       />
       <View style={styles.title}>
         {Boolean(title) && (

@@ -41,6 +41,10 @@ export function formatMinutes(minuteCount) {
   return [hours, minuteCount % MINUTES_PER_HOUR].map((part) => String(part).padStart(2, '0')).join(':');
 }
 
+export function isSameMonth(firstDate, secondDate) {
+  return firstDate.slice(0, 7) === secondDate.slice(0, 7);
+}
+
 /** Returns the Monday on or before `isoDate`. */
 export function getWeekStartDate(isoDate) {
   return formatIsoDate(startOfISOWeek(parseIsoDate(isoDate)));

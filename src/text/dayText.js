@@ -8,6 +8,9 @@ export const FIELD_LABELS = {
   wrap: 'Wrap',
   unitBase: 'Unit base',
   notes: 'Notes',
+  callStatus: 'Call status',
+  sceneList: 'Scenes',
+  castNumbers: 'Cast',
 };
 
 export const TIME_FIELDS = ['myCall', 'unitCall', 'wrap'];
@@ -32,4 +35,12 @@ export function formatFieldValue(field, value, formats) {
     return formats.formatDate(value);
   }
   return TIME_FIELDS.includes(field) ? formats.formatTime(value) : String(value);
+}
+
+/** One sentence for a screen reader: "Day 7, Tuesday 9 March, Your call 06:30, Unit call 07:00". */
+export function describeDay(day, formats) {
+  const values = [...TIME_FIELDS, 'unitBase']
+    .filter((field) => day[field])
+    .map((field) => `${FIELD_LABELS[field]} ${formatFieldValue(field, day[field], formats)}`);
+  return [formatDayName(day), formats.formatLongDate(day.date), ...values].join(', ');
 }

@@ -1,5 +1,5 @@
 import { format } from 'date-fns/format';
-import { isMonthFirstLocale, MINUTES_PER_HOUR, parseIsoDate } from '../domain/dates';
+import { isMonthFirstLocale, isSameMonth, MINUTES_PER_HOUR, parseIsoDate } from '../domain/dates';
 
 const NO_BREAK_SPACE = '\u00A0';
 
@@ -31,6 +31,11 @@ export function formatDuration(minuteCount) {
   return (minutes === 0 ? [hours, 'h'] : [hours, 'h', String(minutes).padStart(2, '0')]).join(NO_BREAK_SPACE);
 }
 
+/** "America/Los_Angeles" becomes "Los Angeles". */
+export function formatTimeZoneName(timeZone) {
+  return timeZone.split('/').at(-1).replaceAll('_', ' ');
+}
+
 function splitTwelveHourTime(time) {
   const [hours, minutes] = time.split(':');
   return { hour: Number(hours) % 12 || 12, minutes, isMorning: Number(hours) < 12 };
@@ -41,7 +46,6 @@ export function createFormats({ locale, uses24HourClock }) {
   const isMonthFirst = isMonthFirstLocale(locale);
   const patterns = isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
   const applyPattern = (date, pattern) => format(parseIsoDate(date), pattern);
-  const isSameMonth = (firstDate, secondDate) => firstDate.slice(0, 7) === secondDate.slice(0, 7);
 
   return {
     /** "06:30" or "6:30 AM". */

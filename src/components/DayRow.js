@@ -1,0 +1,59 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SPACING } from '../constants/theme';
+import { formatDayName } from '../text/dayText';
+import { AppText } from './AppText';
+import { ChipRow } from './ChipRow';
+import { DATE_TILE_SIZE, DateTile } from './DateTile';
+import { Touchable } from './Touchable';
+
+/** Below this width, measured in unscaled text, `details` take the whole row instead of lining up with the name. */
+const MIN_INDENTED_WIDTH = 360;
+
+/**
+ * A day in a list: its date tile, its name with `badges`, `children` under the name, and `trailing` at the end. That
+ * part is one control, read as `accessibilityLabel`. `details` sit below it and can hold controls of their own.
+ */
+export function DayRow({ day, accessibilityLabel, onPress, badges, trailing, details, children, ...controlProps }) {
+  const { width, fontScale } = useWindowDimensions();
+  const Summary = onPress ? Touchable : View;
+  const roleProps = onPress ? { onPress: () => onPress() } : { role: 'group', accessible: true };
+  return (
+    <View>
+      <Summary aria-label={accessibilityLabel} style={styles.summary} {...roleProps} {...controlProps}>
+        <View style={styles.tile}>
+          <DateTile date={day.date} isFlagged={day.lowConfidenceFields.includes('date')} />
+        </View>
+        <View style={styles.text}>
+          <ChipRow>
+            <AppText variant="bodyStrong">{formatDayName(day)}</AppText>
+            {badges}
+          </ChipRow>
+          {children}
+        </View>
+        {trailing}
+      </Summary>
+      {details && (
+        <View style={[styles.details, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>{details}</View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  summary: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  tile: { alignSelf: 'flex-start' },
+  text: { flex: 1, gap: 2 },
+  details: {
+    marginTop: -SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  indented: { marginLeft: DATE_TILE_SIZE + SPACING.md },
+});

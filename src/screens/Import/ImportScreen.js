@@ -1,0 +1,96 @@
+import { useState } from 'react';
+import { AppButton } from '../../components/AppButton';
+import { Notice } from '../../components/Notice';
+import { Screen } from '../../components/Screen';
+import { ScreenHeader } from '../../components/ScreenHeader';
+import { getAdvancedAccess } from '../../domain/entitlement';
+import { useActions, useAppState, useAppStore, useRetainedAppState } from '../../hooks/useApp';
+import { useFormats } from '../../hooks/useFormats';
+import { usePaywall } from '../../hooks/usePaywall';
+import { describeImportError } from './describeImportError';
+import { FileCard } from './FileCard';
+import { ModeChoice } from './ModeChoice';
+import { ProductionChoice } from './ProductionChoice';
+import { ReadingProgress } from './ReadingProgress';
+
+/** Shown for the moment between an incoming PDF's screen opening and its session starting. */
+const OPENING_SESSION = { productionId: null, file: null, status: 'picking', error: null };
+
+export function ImportScreen({ navigation, route }) {
+  const store = useAppStore();
+  const formats = useFormats();
+  const openPaywall = usePaywall();
+  const { cancelReading, dismissImportError, pickImportFile, readImportFile, startManualImport } = useActions();
+  const session = useRetainedAppState((state) => state.importSession) ?? OPENING_SESSION;
+  const isAdvancedAvailable = useAppState((state) => getAdvancedAccess(state).status === 'available');
+  const [preferredMode, setPreferredMode] = useState('basic');
+  const { productionId, file, status, error } = session;
+  const mode = isAdvancedAvailable ? preferredMode : 'basic';
+
+  function openPreview() {
+    navigation.navigate(store.getState().importSession.preview.isFirstImport ? 'Review' : 'Changes');
+  }
+
+  async function readFile(options) {
+    setPreferredMode(options.mode);
+    if (await readImportFile(options)) {
+      openPreview();
+    } else if (store.getState().importSession?.error?.code === 'subscription_required') {
+      dismissImportError();
+      openPaywall({ reason: 'advanced', productionId }, () => readFile(options));
+    }
+  }
+
+  async function addDaysByHand() {
+    await startManualImport();
+    openPreview();
+    navigation.navigate('DayForm', { productionId, isImport: true });
+  }
+
+  function selectMode(nextMode) {
+    dismissImportError();
+    setPreferredMode(nextMode);
+  }
+
+  const errorView =
+    error && describeImportError(session, formats, { readFile, addDaysByHand, chooseFile: pickImportFile });
+
+  function getPrimaryAction() {
+    if (status === 'reading') {
+      return { label: 'Cancel', variant: 'secondary', onPress: cancelReading };
+    }
+    if (errorView) {
+      return errorView.primaryAction;
+    }
+    if (!file) {
+      return { label: 'Choose PDF', icon: 'file-search-outline', onPress: pickImportFile };
+    }
+    return { label: 'Read schedule', isDisabled: !productionId, onPress: () => readFile({ mode }) };
+  }
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Import schedule" />}
+      footer={<AppButton isLoading={status === 'picking'} {...getPrimaryAction()} />}
+    >
+      {errorView && <Notice {...errorView.notice} />}
+      <FileCard
+        file={file}
+        hasIllustration={!errorView && !route.params?.incomingUrl}
+        onChange={status === 'idle' ? pickImportFile : undefined}
+      />
+      {status === 'reading' ? (
+        <ReadingProgress progress={session.progress} />
+      ) : (
+        <>
+          {route.params?.incomingUrl && file && <ProductionChoice productionId={productionId} />}
+          <ModeChoice
+            mode={mode}
+            onSelect={selectMode}
+            onUnlock={() => openPaywall({ reason: 'advanced', productionId }, () => selectMode('advanced'))}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}

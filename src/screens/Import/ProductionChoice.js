@@ -1,0 +1,68 @@
+import { useNavigation } from '@react-navigation/native';
+import { orderBy } from 'es-toolkit';
+import { useState } from 'react';
+import { Card } from '../../components/Card';
+import { ListRow } from '../../components/ListRow';
+import { OptionSheet } from '../../components/OptionSheet';
+import { SectionLabel } from '../../components/SectionLabel';
+import { TextButton } from '../../components/TextButton';
+import { getShootDays } from '../../domain/shootDays';
+import { useActions, useAppState } from '../../hooks/useApp';
+import { useFormats } from '../../hooks/useFormats';
+import { joinDetails } from '../../text/formats';
+
+/** Chooses the production for a PDF that was opened from another app. */
+export function ProductionChoice({ productionId }) {
+  const navigation = useNavigation();
+  const { formatDateRange } = useFormats();
+  const { setImportProduction } = useActions();
+  const productions = useAppState((state) => state.productions);
+  const [isOpen, setIsOpen] = useState(false);
+
+  const options = orderBy(Object.values(productions), ['createdAt'], ['desc']).map((production) => {
+    const days = getShootDays(production);
+    const dateRange = days.length > 0 ? formatDateRange(days[0].date, days.at(-1).date) : 'No days yet';
+    return { value: production.id, title: production.name, description: joinDetails(production.type, dateRange) };
+  });
+  const selectedOption = options.find((option) => option.value === productionId);
+
+  function openProductionForm() {
+    setIsOpen(false);
+    navigation.navigate('ProductionForm', { isForOpenImport: true });
+  }
+
+  const newProductionRow = <ListRow icon="plus" title="New production" onPress={openProductionForm} />;
+  return (
+    <>
+      <SectionLabel>Which production is it for?</SectionLabel>
+      <Card>
+        {options.length === 0 ? (
+          newProductionRow
+        ) : (
+          <ListRow
+            icon="movie-open-outline"
+            tone={selectedOption ? 'primary' : 'warning'}
+            title={selectedOption?.title ?? 'No production chosen'}
+            description={selectedOption?.description ?? 'Pick one, or start a new one.'}
+          >
+            <TextButton
+              label={selectedOption ? 'Change' : 'Choose'}
+              accessibilityLabel="Choose production"
+              onPress={() => setIsOpen(true)}
+            />
+          </ListRow>
+        )}
+      </Card>
+      <OptionSheet
+        isVisible={isOpen}
+        title="Which production?"
+        options={options}
+        selectedValue={productionId}
+        onSelect={setImportProduction}
+        onDismiss={() => setIsOpen(false)}
+      >
+        {newProductionRow}
+      </OptionSheet>
+    </>
+  );
+}

@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../components/AppText';
+import { ChipRow } from '../../components/ChipRow';
+import { ConfirmSheet } from '../../components/ConfirmSheet';
+import { IconAction } from '../../components/IconAction';
+import { IconTile } from '../../components/IconTile';
+import { TextButton } from '../../components/TextButton';
+import { ValueChange } from '../../components/ValueChange';
+import { SPACING } from '../../constants/theme';
+import { useActions, useServices } from '../../hooks/useApp';
+import { useFormats } from '../../hooks/useFormats';
+import { useSyncReport } from '../../hooks/useSyncReport';
+import { useTask } from '../../hooks/useTask';
+import { describeLoggedChange, formatLoggedChange } from '../../text/changeText';
+import { formatCount, joinDetails } from '../../text/formats';
+import { formatRevisionName, RevisionLabel } from './RevisionLabel';
+import { useInstantFormat } from './useInstantFormat';
+
+export function EntryHeaderRow({ production, entry }) {
+  const formats = useFormats();
+  const formatInstant = useInstantFormat();
+  const { device } = useServices();
+  const { changes } = entry;
+  const revision = production.revisions.find(({ id }) => id === entry.revisionId);
+  const countText = changes.length > 0 ? formatCount(changes.length, 'change') : 'No changes';
+
+  const [shareEntry] = useTask(() => {
+    const heading = joinDetails(production.name, formatRevisionName(revision), countText);
+    return device.shareText(
+      [heading, ...changes.map((change) => `- ${formatLoggedChange(change, formats)}`)].join('\n'),
+    );
+  });
+
+  return (
+    <View style={styles.header}>
+      <ChipRow style={styles.text}>
+        <RevisionLabel revision={revision} />
+        <AppText variant="caption" color="secondaryText">
+          {joinDetails(formatInstant(entry.createdAt), countText)}
+        </AppText>
+      </ChipRow>
+      <IconAction
+        icon="share-variant-outline"
+        size={20}
+        label={`Share changes: ${formatRevisionName(revision)}`}
+        onPress={shareEntry}
+      />
+    </View>
+  );
+}
+
+export function ChangeRow({ change }) {
+  const formats = useFormats();
+  const { icon, tone, title, oldText, newText, detail } = describeLoggedChange(change, formats);
+  return (
+    <View accessible role="group" aria-label={formatLoggedChange(change, formats)} style={styles.change}>
+      <IconTile icon={icon} tone={tone} size={34} isRound />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{title}</AppText>
+        <ValueChange oldText={oldText} newText={newText} detail={detail} />
+      </View>
+    </View>
+  );
+}
+
+export function EntryActionRow(buttonProps) {
+  return <TextButton {...buttonProps} style={styles.action} />;
+}
+
+export function UndoRow({ production }) {
+  const { undoRevision } = useActions();
+  const reportSync = useSyncReport();
+  const [isAsking, setIsAsking] = useState(false);
+  const [runUndo] = useTask(async () => {
+    setIsAsking(false);
+    reportSync(await undoRevision(production.id));
+  });
+  return (
+    <>
+      <EntryActionRow icon="undo" label="Undo this revision" onPress={() => setIsAsking(true)} />
+      <ConfirmSheet
+        isVisible={isAsking}
+        title="Undo this revision?"
+        message="Your days, calendar events and kit prep reminders go back to how they were before it. You can import the PDF again."
+        actions={[{ label: 'Undo revision', onPress: runUndo }]}
+        onDismiss={() => setIsAsking(false)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, padding: SPACING.xs },
+  change: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  text: { flex: 1 },
+  action: { justifyContent: 'flex-start', marginHorizontal: 0, paddingHorizontal: SPACING.lg, borderRadius: 0 },
+});

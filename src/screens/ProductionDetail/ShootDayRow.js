@@ -1,0 +1,76 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { AppIcon } from '../../components/AppIcon';
+import { AppText } from '../../components/AppText';
+import { DayRow } from '../../components/DayRow';
+import { StatusChip } from '../../components/StatusChip';
+import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { countDaysBetween } from '../../domain/dates';
+import { getDayTimes } from '../../domain/dayTimes';
+import { useFormats } from '../../hooks/useFormats';
+import { CHANGE_KINDS } from '../../text/changeText';
+import { describeDay } from '../../text/dayText';
+
+const LABEL_BY_DAY_OFFSET = ['Today', 'Tomorrow'];
+
+function DayHours({ day, times }) {
+  const { colors } = useTheme();
+  const { formatTime, formatWeekday } = useFormats();
+  const textProps = { variant: 'caption', color: 'secondaryText', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
+  if (!times) {
+    return <AppText {...textProps}>No call yet</AppText>;
+  }
+  const endText = `${times.isEndEstimated ? 'est.' : 'to'} ${formatTime(times.endTime)}`;
+  return (
+    <View style={styles.hours}>
+      <View style={styles.call}>
+        {day.lowConfidenceFields.includes('myCall') && (
+          <AppIcon name="help-circle-outline" size={15} color={colors.warning} />
+        )}
+        <AppText variant="timeStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+          {formatTime(times.startTime)}
+        </AppText>
+      </View>
+      <AppText {...textProps}>{times.isOvernight ? `${endText} ${formatWeekday(times.endDate)}` : endText}</AppText>
+    </View>
+  );
+}
+
+export function ShootDayRow({ day, today, changeKind, onPress }) {
+  const { colors } = useTheme();
+  const formats = useFormats();
+  const times = getDayTimes(day);
+  const relativeLabel = LABEL_BY_DAY_OFFSET[countDaysBetween(today, day.date)];
+  const change = CHANGE_KINDS[changeKind];
+  const badges = (
+    <>
+      {times?.isOvernight && <AppIcon name="weather-night" size={16} color={colors.text} />}
+      {relativeLabel && <StatusChip tone="accent" label={relativeLabel} />}
+      {change && <StatusChip tone={change.tone} label={change.label} />}
+    </>
+  );
+  const needsCheck = day.lowConfidenceFields.length > 0;
+  const accessibilityLabel = [describeDay(day, formats), relativeLabel, change?.label, needsCheck && 'Needs a check']
+    .filter(Boolean)
+    .join(', ');
+  return (
+    <DayRow
+      day={day}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      badges={badges}
+      trailing={<DayHours day={day} times={times} />}
+    >
+      {day.unitBase && (
+        <AppText variant="caption" color="secondaryText" numberOfLines={1}>
+          {day.unitBase}
+        </AppText>
+      )}
+    </DayRow>
+  );
+}
+
+const styles = StyleSheet.create({
+  hours: { alignItems: 'flex-end' },
+  call: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});
