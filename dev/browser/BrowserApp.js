@@ -1,3 +1,4 @@
+import { Dimensions } from 'react-native';
 import { create } from 'zustand';
 
 import { App } from '../../App';
@@ -13,6 +14,8 @@ globalThis.callslateDev = {
   services,
   createStore: () => createAppStore(services),
   remount: () => useMountCount.setState((mountCount) => mountCount + 1),
+  // A browser has no system text size. Takes effect on the next remount.
+  setFontScale: (fontScale) => Object.assign(Dimensions.get('window'), { fontScale }),
 };
 
 /** The app with stand-ins for what only a phone has. */

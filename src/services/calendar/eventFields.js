@@ -39,8 +39,7 @@ export function convertToNativeFields(fields, deviceTimeZone) {
 
 function readRange(nativeEvent, deviceTimeZone) {
   const startDate = new Date(nativeEvent.startDate);
-  // A recurring Android event has a duration in place of an end.
-  const endDate = new Date(nativeEvent.endDate ?? startDate);
+  const endDate = new Date(nativeEvent.endDate);
   if (!nativeEvent.allDay) return { start: startDate.toISOString(), end: endDate.toISOString() };
   const timeZone = getAllDayTimeZone(deviceTimeZone);
   return { start: getLocalDate(startDate, timeZone), end: getLocalDate(addSeconds(endDate, -1), timeZone) };

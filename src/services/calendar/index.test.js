@@ -1,0 +1,95 @@
+import { Platform } from 'react-native';
+
+import { createCalendarService } from '.';
+import { createFakeDevice } from '../../../dev/fakeDevice';
+import { createAllDayFields, TIMED_FIELDS } from '../../../dev/testing/calendarEvents';
+import { nativeCalendarModules, resetNativeCalendar } from '../../../dev/testing/fakeNativeCalendar';
+
+jest.mock('expo', () => ({
+  ...jest.requireActual('expo'),
+  isRunningInExpoGo: () => false,
+  requireNativeModule: (name) => require('../../../dev/testing/fakeNativeCalendar').nativeCalendarModules[name],
+}));
+
+const device = createFakeDevice({ timeZone: 'Pacific/Auckland' });
+const calendar = createCalendarService(device);
+
+function startPhone(platform) {
+  jest.replaceProperty(Platform, 'OS', platform);
+  return resetNativeCalendar(device);
+}
+
+afterEach(() => jest.restoreAllMocks());
+
+test('iOS receives an all-day event as one floating day in the device’s zone', async () => {
+  const phone = startPhone('ios');
+
+  await calendar.createEvent('personal', createAllDayFields('2027-06-07'));
+
+  expect(phone.getEvents()).toMatchObject([
+    { startDate: '2027-06-06T12:00:00.000Z', endDate: '2027-06-07T11:59:59.000Z', timeZone: null },
+  ]);
+});
+
+test('Android receives an all-day event between UTC midnights', async () => {
+  const phone = startPhone('android');
+
+  await calendar.createEvent('personal', createAllDayFields('2027-06-07'));
+
+  expect(phone.getEvents()).toMatchObject([
+    { startDate: '2027-06-07T00:00:00.000Z', endDate: '2027-06-08T00:00:00.000Z', timeZone: 'UTC' },
+  ]);
+});
+
+test('Android receives both zones when an all-day event gains a time', async () => {
+  const phone = startPhone('android');
+  const eventId = await calendar.createEvent('personal', createAllDayFields('2027-06-07'));
+
+  await calendar.updateEvent(await calendar.findEvent(eventId), TIMED_FIELDS);
+
+  expect(phone.getEvents()).toMatchObject([{ timeZone: 'Europe/London', endTimeZone: 'Europe/London' }]);
+});
+
+test('Android receives a relative alarm', async () => {
+  const phone = startPhone('android');
+
+  await calendar.createEvent('personal', { ...TIMED_FIELDS, hasAlarm: true });
+
+  expect(phone.getEvents()[0].alarms).toEqual([{ relativeOffset: 0, method: 'alert' }]);
+});
+
+test('Android deletes an event of a hidden calendar, which it cannot list', async () => {
+  const phone = startPhone('android');
+  const eventId = await calendar.createEvent('personal', TIMED_FIELDS);
+  phone.setCalendarHidden('personal', true);
+
+  await calendar.deleteEvent(await calendar.findEvent(eventId));
+
+  expect(phone.getEvents()).toEqual([]);
+});
+
+test.each([
+  ['iCloud', {}],
+  ['Fastmail', { icloud: 'refuse' }],
+  ['Default', { icloud: 'hide', fastmail: 'refuse' }],
+])('iOS creates Shoots in %s when sources answer %j', async (expectedSourceName, outcomesBySourceId) => {
+  startPhone('ios').setSourceOutcomes(outcomesBySourceId);
+
+  expect(await calendar.createShootsCalendar()).toMatchObject({ title: 'Shoots', sourceName: expectedSourceName });
+});
+
+test.each(['ios', 'android'])('%s omits a read-only calendar', async (platform) => {
+  startPhone(platform).addCalendar({ title: 'Holidays', isReadOnly: true });
+
+  expect(await calendar.listCalendars()).toMatchObject([{ title: 'Personal' }, { title: 'Work' }]);
+});
+
+test.each([
+  ['ios', 'ExpoCalendar', 'getEventByIdAsync'],
+  ['android', 'CalendarNext', 'getEventById'],
+])('%s does not take a failed lookup for a deleted event', async (platform, moduleName, methodName) => {
+  startPhone(platform);
+  jest.spyOn(nativeCalendarModules[moduleName], methodName).mockRejectedValue(new Error('The database is locked'));
+
+  await expect(calendar.findEvent('event-1')).rejects.toMatchObject({ code: 'calendar_write_failed' });
+});
