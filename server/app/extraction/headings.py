@@ -2,6 +2,7 @@
 
 import re
 from dataclasses import dataclass
+from itertools import islice
 
 from app.extraction.dates import PrintedDate
 from app.extraction.rows import Row
@@ -9,6 +10,7 @@ from app.extraction.vocabulary import VOCABULARY, create_alternation
 
 # The most characters between a label and its date, as in "Script: 2nd Goldenrod 7/6/27".
 MAX_DATE_LABEL_DISTANCE = 22
+MAX_HEADING_ROW_DISTANCE = 2
 
 # " # 3" in "Day # 3", ": 1" in "DAY: 1 of 5", " One" in "Day One"; not the page count in "Day 1 2/8"
 DAY_NUMBER_PATTERN = re.compile(
@@ -16,25 +18,20 @@ DAY_NUMBER_PATTERN = re.compile(
     r"(?:(?P<total>\s?of\s?\d)|\b(?![:.,]\d|/8| \d/8))",
     re.IGNORECASE | re.ASCII,
 )
+# "2027"
+YEAR_PATTERN = re.compile(r"20\d\d")
 
 
-@dataclass(frozen=True)
+@dataclass
 class Heading:
     row: Row
     date: PrintedDate | None
     day_number: int | None
+    is_opening: bool
 
     @property
     def is_closing(self) -> bool:
         return bool(self.row.find_labels("dayEnd") and (self.date or self.day_number))
-
-    @property
-    def is_opening(self) -> bool:
-        """A date opens a day beside a day number, at the start of its row, or after a date label."""
-        if self.date is None:
-            return False
-        is_row_start = not any(map(str.isalpha, self.row.text[: self.date.start]))
-        return bool(self.day_number or is_row_start or self.row.find_labels("date", "advance", "nonShootDay"))
 
     @property
     def is_day_off(self) -> bool:
@@ -46,14 +43,48 @@ class Heading:
         first_text = self.row.cells[0].text
         is_title = first_text.isupper() or first_text.istitle() or bool(self.date or self.day_number)
         return any(
-            not any(map(str.isalnum, self.row.text[: label.start])) and (is_title or label.end >= len(first_text) - 1)
+            _is_row_start(self.row, label.start) and (is_title or label.end >= len(first_text) - 1)
             for label in self.row.find_labels("advance")
         )
 
 
-def read_heading(row: Row) -> Heading:
-    shoot_date = next((date for date in row.dates if not _is_document_date(row, date)), None)
-    return Heading(row, shoot_date, _read_day_number(row))
+def read_headings(rows: list[Row]) -> list[Heading]:
+    """Return one heading for each row. A date completes an undated "Day 2" or "Advance" just above or below it."""
+    headings = [_read_heading(row) for row in rows]
+    for index, heading in enumerate(headings):
+        if heading.date is None and not heading.is_closing and (heading.day_number or heading.is_advance):
+            neighbours = [
+                *headings[index + 1 : index + 1 + MAX_HEADING_ROW_DISTANCE],
+                *headings[max(0, index - 1) : index],
+            ]
+            dated_heading = next((other for other in neighbours if other.date), None)
+            if dated_heading and not dated_heading.is_day_off:
+                dated_heading.day_number = dated_heading.day_number or heading.day_number
+                dated_heading.is_opening = True
+    return headings
+
+
+def _read_heading(row: Row) -> Heading:
+    """A date opens a day beside a day number, at the start of its row, or after a label."""
+    date = next((date for date in row.dates if not _is_document_date(row, date)), None)
+    day_number = _read_day_number(row)
+    is_opening = date is not None and bool(
+        day_number or _is_row_start(row, date.start) or row.find_labels("date", "advance", "nonShootDay")
+    )
+    return Heading(row, date and _complete_year(row, date), day_number, is_opening)
+
+
+def _complete_year(row: Row, date: PrintedDate) -> PrintedDate:
+    """In a narrow box the year wraps to the next line."""
+    if date.year is None and row.is_cell_end(date.end):
+        for _, cell in islice(row.find_cells_below(row.get_cell(date.end - 1)), 1):
+            if YEAR_PATTERN.fullmatch(cell.text):
+                return date._replace(year=int(cell.text))
+    return date
+
+
+def _is_row_start(row: Row, offset: int) -> bool:
+    return not any(map(str.isalpha, row.text[:offset]))
 
 
 def has_date_label(row: Row, date: PrintedDate, *kinds: str) -> bool:

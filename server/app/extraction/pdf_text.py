@@ -10,15 +10,21 @@ from typing import NamedTuple
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
+from app.extraction.content_limits import (
+    MAX_DOCUMENT_CHARACTER_COUNT,
+    MAX_PAGE_CHARACTER_COUNT,
+    validate_count,
+    validate_inflated_size,
+)
 from app.extraction.errors import ExtractionError
 from app.extraction.layout import Page, Word
 
-# A dense schedule page holds about 8,000 characters.
-MAX_PAGE_CHARACTER_COUNT = 50_000
-MAX_DOCUMENT_CHARACTER_COUNT = 1_000_000
 PDF_HEADER_SEARCH_BYTES = 1024
 # Text further than this from the page's reading direction is a watermark or a margin label.
 MAX_TILT_DEGREES = 5
+# A spreadsheet prints its hidden rows smaller than this.
+MIN_FONT_SIZE = 1.5
+TEXT_FIELD_TYPES = (pdfium_c.FPDF_FORMFIELD_TEXTFIELD, pdfium_c.FPDF_FORMFIELD_COMBOBOX)
 FORM_FIELD_FONT_SIZE = 10
 FORM_FIELD_CHARACTER_WIDTH = 5
 # PDFium reports a hyphen at the end of a line as U+0002.
@@ -28,6 +34,7 @@ LINE_END_HYPHEN = "\x02"
 WORD_PATTERN = re.compile(r"[^\s\x00-\x1f\ud800-\udfff\ufffe\uffff]+")
 
 Point = tuple[float, float]
+FormField = tuple[str, pdfium_c.FS_RECTF]
 
 
 class TextRun(NamedTuple):
@@ -43,6 +50,7 @@ class TextRun(NamedTuple):
 def open_document(pdf_bytes: bytes, max_page_count: int) -> pdfium.PdfDocument:
     if b"%PDF-" not in pdf_bytes[:PDF_HEADER_SEARCH_BYTES]:
         raise ExtractionError("not_pdf", f"No %PDF- header in the first {PDF_HEADER_SEARCH_BYTES} bytes")
+    validate_inflated_size(pdf_bytes)
     try:
         document = pdfium.PdfDocument(pdf_bytes)
     except pdfium.PdfiumError as error:
@@ -57,29 +65,25 @@ def open_document(pdf_bytes: bytes, max_page_count: int) -> pdfium.PdfDocument:
             f"page_count={page_count} exceeds max_page_count={max_page_count}",
             {"maxPageCount": max_page_count},
         )
+    document.init_forms()
     return document
 
 
 def read_text_pages(document: pdfium.PdfDocument) -> list[Page]:
     pages = []
-    remaining_character_count = MAX_DOCUMENT_CHARACTER_COUNT
+    document_character_count = 0
     for page_number, pdf_page in enumerate(document, 1):
-        text_page = pdf_page.get_textpage()
-        character_count = text_page.count_chars()
-        remaining_character_count -= character_count
-        if character_count > MAX_PAGE_CHARACTER_COUNT or remaining_character_count < 0:
-            raise ExtractionError(
-                "too_much_content",
-                f"The text exceeds {MAX_PAGE_CHARACTER_COUNT} characters a page"
-                f" or {MAX_DOCUMENT_CHARACTER_COUNT} in all at page_number={page_number}",
-            )
-        pages.append(_read_page(pdf_page, text_page, page_number))
+        text_page, fields = pdf_page.get_textpage(), list(_read_form_fields(pdf_page))
+        character_count = text_page.count_chars() + sum(len(value) for value, _ in fields)
+        document_character_count += character_count
+        validate_count("page_character_count", character_count, MAX_PAGE_CHARACTER_COUNT)
+        validate_count("document_character_count", document_character_count, MAX_DOCUMENT_CHARACTER_COUNT)
+        pages.append(_create_page(pdf_page, page_number, list(_read_runs(text_page)), fields))
         pdf_page.close()
     return pages
 
 
-def _read_page(pdf_page: pdfium.PdfPage, text_page: pdfium.PdfTextPage, page_number: int) -> Page:
-    runs = list(_read_runs(text_page))
+def _create_page(pdf_page: pdfium.PdfPage, page_number: int, runs: list[TextRun], fields: list[FormField]) -> Page:
     rotation = _find_reading_direction(runs, default=pdf_page.get_rotation())
     left, bottom, right, top = pdf_page.get_bbox()
     matrix = pdfium.PdfMatrix().rotate(rotation).scale(1, -1)
@@ -88,7 +92,7 @@ def _read_page(pdf_page: pdfium.PdfPage, text_page: pdfium.PdfTextPage, page_num
     words = [
         _create_word(run, matrix) for run in runs if abs(math.remainder(run.angle - rotation, 360)) <= MAX_TILT_DEGREES
     ]
-    return Page(page_number, max_x - min_x, max_y - min_y, [*words, *_read_form_words(pdf_page, matrix)])
+    return Page(page_number, max_x - min_x, max_y - min_y, [*words, *_create_form_words(fields, matrix)])
 
 
 def _read_runs(text_page: pdfium.PdfTextPage) -> Iterator[TextRun]:
@@ -103,7 +107,7 @@ def _read_runs(text_page: pdfium.PdfTextPage) -> Iterator[TextRun]:
         pdfium_c.FPDFText_GetLooseCharBox(handle, match.end() - 1, box)
         font_size = abs(pdfium_c.FPDFText_GetFontSize(handle, match.start())) * math.hypot(matrix.c, matrix.d)
         angle = math.degrees(math.atan2(matrix.b, matrix.a))
-        if font_size > 0 and math.isfinite(font_size + angle + x.value + y.value):
+        if font_size >= MIN_FONT_SIZE and math.isfinite(font_size + angle + x.value + y.value):
             end_corners = ((box.left, box.bottom), (box.right, box.top))
             yield TextRun(match.group(), (x.value, y.value), end_corners, font_size, angle)
 
@@ -120,9 +124,9 @@ def _create_word(run: TextRun, matrix: pdfium.PdfMatrix) -> Word:
     return Word(run.text, left, baseline - run.font_size, right, baseline)
 
 
-def _read_form_words(pdf_page: pdfium.PdfPage, matrix: pdfium.PdfMatrix) -> Iterator[Word]:
+def _create_form_words(fields: list[FormField], matrix: pdfium.PdfMatrix) -> Iterator[Word]:
     """Lay out each filled field's value from the top left of its box: a value has no glyph positions."""
-    for value, box in _read_form_fields(pdf_page):
+    for value, box in fields:
         left, top, _, bottom = matrix.on_rect(box.left, box.bottom, box.right, box.top)
         lines = value.splitlines()
         top += max(0, bottom - top - FORM_FIELD_FONT_SIZE) / 2 if len(lines) == 1 else 0
@@ -133,14 +137,15 @@ def _read_form_words(pdf_page: pdfium.PdfPage, matrix: pdfium.PdfMatrix) -> Iter
                 yield Word(match.group(), word_left, line_top, word_right, line_top + FORM_FIELD_FONT_SIZE)
 
 
-def _read_form_fields(pdf_page: pdfium.PdfPage) -> Iterator[tuple[str, pdfium_c.FS_RECTF]]:
-    for index in range(pdfium_c.FPDFPage_GetAnnotCount(pdf_page)):
+def _read_form_fields(pdf_page: pdfium.PdfPage) -> Iterator[FormField]:
+    form = pdf_page.formenv
+    for index in range(pdfium_c.FPDFPage_GetAnnotCount(pdf_page) if form else 0):
         annotation = pdfium_c.FPDFPage_GetAnnot(pdf_page, index)
         box = pdfium_c.FS_RECTF()
-        is_widget = pdfium_c.FPDFAnnot_GetSubtype(annotation) == pdfium_c.FPDF_ANNOT_WIDGET
-        if is_widget and pdfium_c.FPDFAnnot_GetRect(annotation, box):
-            byte_count = pdfium_c.FPDFAnnot_GetStringValue(annotation, b"V", None, 0)
+        has_text = pdfium_c.FPDFAnnot_GetFormFieldType(form, annotation) in TEXT_FIELD_TYPES
+        if has_text and pdfium_c.FPDFAnnot_GetRect(annotation, box):
+            byte_count = pdfium_c.FPDFAnnot_GetFormFieldValue(form, annotation, None, 0)
             buffer = (pdfium_c.FPDF_WCHAR * (byte_count // 2))()
-            pdfium_c.FPDFAnnot_GetStringValue(annotation, b"V", buffer, byte_count)
+            pdfium_c.FPDFAnnot_GetFormFieldValue(form, annotation, buffer, byte_count)
             yield bytes(buffer).decode("utf-16-le", errors="ignore").rstrip("\0"), box
         pdfium_c.FPDFPage_CloseAnnot(annotation)

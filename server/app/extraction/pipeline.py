@@ -1,8 +1,11 @@
 """Runs the extraction stages in order: positioned text, rows and cells, sections, dates, days."""
 
+import datetime
+from collections.abc import Iterator
+
 import pypdfium2 as pdfium
 
-from app.extraction.date_resolution import is_us_paper, resolve_dates
+from app.extraction.date_resolution import ResolvedDate, is_us_paper, resolve_dates
 from app.extraction.day_out_of_days import split_grid_sections
 from app.extraction.days import build_day
 from app.extraction.errors import ExtractionError
@@ -43,12 +46,10 @@ def extract_from_pages(pages: list[Page], options: ExtractionOptions) -> Extract
     title_rows = rows[:TITLE_ROW_COUNT]
     kind, sections = _split_document(rows)
     prefers_month_first = is_us_paper(pages[0])
-    dates = resolve_dates([section.date for section in sections], options.today, prefers_month_first)
     user_matcher = create_user_matcher(options.department, options.match_terms)
     days_with_scenes = [
         build_day(section, date, title_rows, user_matcher)
-        for section, date in zip(sections, dates, strict=True)
-        if date
+        for section, date in _resolve_section_dates(sections, options.today, prefers_month_first)
     ]
     if not days_with_scenes:
         raise ExtractionError("no_days_found", f"No dated shoot day in page_count={len(pages)} pages")
@@ -70,6 +71,19 @@ def _split_document(rows: list[Row]) -> tuple[DocumentKind, list[Section]]:
     if grid_sections := split_grid_sections(rows):
         return "schedule", grid_sections
     return split_sections(label_table_rows(rows))
+
+
+def _resolve_section_dates(
+    sections: list[Section], today: datetime.date, prefers_month_first: bool
+) -> Iterator[tuple[Section, ResolvedDate]]:
+    """Omit a date that does not exist, and an advance day that is left over from an earlier call sheet."""
+    dates = resolve_dates([section.date for section in sections], today, prefers_month_first)
+    main_date = datetime.date.min
+    for section, date in zip(sections, dates, strict=True):
+        if date and not section.is_advance:
+            main_date = date.value
+        if date and (not section.is_advance or date.value > main_date):
+            yield section, date
 
 
 def _convert_scan_page(page: Page) -> ScanPage:

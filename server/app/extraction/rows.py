@@ -1,8 +1,9 @@
 """Groups the words of a page into rows by baseline, and each row into cells by the gaps between its words."""
 
+import re
 from bisect import bisect_right
 from collections.abc import Iterator
-from dataclasses import dataclass, field
+from dataclasses import dataclass, field, replace
 from functools import cached_property
 from itertools import accumulate, pairwise
 
@@ -16,8 +17,12 @@ MAX_WORD_GAP = 0.7
 MAX_OVERPRINT_OFFSET = 0.2
 MAX_LINE_GAP = 1.0
 MAX_LABEL_TO_VALUE_GAP = 2.0
+MAX_SEARCH_DEPTH = 8
 
 LABEL_MATCHER = PhraseMatcher(VOCABULARY["labels"])
+
+# ": Mill Road" in "Unit Base: Mill Road"
+LABEL_VALUE_PATTERN = re.compile(r" ?[:@\-\u2013\u2014]++\s?(?P<value>[^\t]+)")
 
 
 @dataclass(slots=True, eq=False)
@@ -75,16 +80,26 @@ class Row:
         """Return whether a word of the same cell directly precedes `offset`."""
         return self.text[:offset].rstrip(" ")[-1:].isalpha()
 
-    def get_cell_text_after(self, offset: int) -> str:
-        return self.text[offset:].partition("\t")[0]
+    def is_cell_end(self, offset: int) -> bool:
+        """Return whether only punctuation follows `offset` in its cell."""
+        return not any(map(str.isalnum, self.text[offset:].partition("\t")[0]))
 
-    def find_cells_below(self, cell: Cell, max_gap: float = MAX_LABEL_TO_VALUE_GAP) -> Iterator[Cell]:
+    def find_label_value(self, label: PhraseMatch) -> Cell | None:
+        """Return the text after the colon or dash of `label`, up to the end of its cell, unless it is another label."""
+        match = LABEL_VALUE_PATTERN.match(self.text, label.end)
+        if not match or match["value"].endswith(":"):
+            return None
+        return replace(self.get_span(*match.span("value")), text=match["value"])
+
+    def find_cells_below(self, cell: Cell, max_gap: float = MAX_LABEL_TO_VALUE_GAP) -> Iterator[tuple["Row", Cell]]:
         """Yield the consecutive lines of text under `cell`. The first is at most `max_gap` font sizes away."""
         row = self.next_row
-        while row and min(other.top for other in row.cells) - cell.bottom <= max_gap * cell.height:
+        while row and row.cells[0].bottom - cell.bottom <= MAX_SEARCH_DEPTH * cell.height:
             nearest_cell = max(row.cells, key=cell.measure_overlap)
             if cell.measure_overlap(nearest_cell) > 0:
-                yield nearest_cell
+                if nearest_cell.top - cell.bottom > max_gap * max(cell.height, nearest_cell.height):
+                    return
+                yield row, nearest_cell
                 cell, max_gap = nearest_cell, MAX_LINE_GAP
             row = row.next_row
 

@@ -1,17 +1,18 @@
 """Decides the kind of document, and divides its rows among its days."""
 
-from collections import Counter
+from collections import defaultdict
 from dataclasses import dataclass, field, replace
 from itertools import groupby, takewhile
 
 from app.extraction.dates import PrintedDate
-from app.extraction.headings import Heading, read_heading
+from app.extraction.headings import Heading, read_headings
 from app.extraction.rows import Row
 from app.extraction.schemas import DocumentKind
+from app.extraction.tables import is_call_table_heading
 
 TITLE_ROW_COUNT = 12
-# A day's date and its number can be printed this many rows apart.
-MAX_HEADING_ROW_DISTANCE = 2
+# Two dates can be a call sheet's own, and its print date or a leftover header.
+MIN_UNMISTAKABLE_DAY_COUNT = 3
 
 
 @dataclass
@@ -27,7 +28,7 @@ class Section:
 
 
 def split_sections(rows: list[Row]) -> tuple[DocumentKind, list[Section]]:
-    headings = [read_heading(row) for row in rows]
+    headings = read_headings(rows)
     main_headings = list(takewhile(lambda heading: not heading.is_advance, headings))
     if _is_schedule(main_headings):
         return "schedule", _join_repeated_days(_split_schedule(headings))
@@ -37,12 +38,18 @@ def split_sections(rows: list[Row]) -> tuple[DocumentKind, list[Section]]:
 
 
 def _is_schedule(headings: list[Heading]) -> bool:
-    title_rows = [heading.row for heading in headings[:TITLE_ROW_COUNT]]
-    if any(row.find_labels("callSheet", "sheetNumber") for row in title_rows):
+    """The title decides. Without one, a schedule lists several days and no calls of single people."""
+    rows = [heading.row for heading in headings]
+    if any(row.find_labels("callSheet", "sheetNumber") for row in rows[:TITLE_ROW_COUNT]):
         return False
-    day_count = len(_join_repeated_days(_split_schedule(headings)))
-    has_schedule_title = any(row.find_labels("schedule") for row in title_rows[: MAX_HEADING_ROW_DISTANCE + 1])
-    return day_count > 1 or (day_count == 1 and has_schedule_title)
+    sections = _join_repeated_days(_split_schedule(headings))
+    if len(sections) >= MIN_UNMISTAKABLE_DAY_COUNT:
+        return True
+    day_numbers = {section.day_number for section in sections} - {None}
+    weekdays = {section.date.weekday for section in sections} - {None}
+    has_title = any(label.start == 0 for row in rows[:2] for label in row.find_labels("schedule"))
+    lists_days = len(day_numbers) > 1 or len(weekdays) > 1 or (has_title and len(sections) > 0)
+    return lists_days and not any(map(is_call_table_heading, rows))
 
 
 def _split_schedule(headings: list[Heading]) -> list[Section]:
@@ -65,40 +72,43 @@ def _split_at_closing_banners(headings: list[Heading]) -> list[Section]:
             rows = [other.row for other in day_headings]
             sections.append(Section(banner.date, banner.row, heading.day_number or banner.day_number, rows))
         day_headings = []
-    return sections
+    return sections + [section for section in _split_at_opening_banners(day_headings) if section.day_number]
 
 
 def _split_at_opening_banners(headings: list[Heading]) -> list[Section]:
     sections = []
     day_rows: list[Row] = []
-    page_header_texts = _find_page_header_texts(headings)
-    for index, heading in enumerate(headings):
-        if (
-            heading.date
-            and heading.is_opening
-            and heading.row.get_cell(heading.date.start).text not in page_header_texts
-        ):
+    print_date_rows = _find_page_header_rows(headings) | _find_bare_date_rows(headings)
+    for heading in headings:
+        if heading.date and heading.is_opening and heading.row not in print_date_rows:
             day_rows = []
             if not heading.is_day_off:
-                day_number = heading.day_number or _find_adjacent_day_number(headings, index)
-                sections.append(Section(heading.date, heading.row, day_number, day_rows))
+                sections.append(Section(heading.date, heading.row, heading.day_number, day_rows))
         day_rows.append(heading.row)
-    # Where the days are numbered, a bare date above the first of them is the date of the document.
-    has_title_date = any(section.day_number for section in sections) and sections[0].day_number is None
-    return sections[1:] if has_title_date and sections[0].date.weekday is None else sections
+    return sections
 
 
-def _find_page_header_texts(headings: list[Heading]) -> set[str]:
-    """Return the unnumbered dates that stand at the same height on several pages."""
-    cells = [
-        heading.row.get_cell(heading.date.start) for heading in headings if heading.date and not heading.day_number
-    ]
-    return {text for (text, _), count in Counter((cell.text, round(cell.top)) for cell in cells).items() if count > 1}
+def _find_bare_date_rows(headings: list[Heading]) -> set[Row]:
+    """Where the days are numbered, a date with no number, weekday or label is the date of the document."""
+    if not any(heading.date and heading.day_number for heading in headings):
+        return set()
+    return {
+        heading.row
+        for heading in headings
+        if heading.date
+        and heading.date.weekday is None
+        and not (heading.day_number or heading.row.find_labels("date", "advance"))
+    }
 
 
-def _find_adjacent_day_number(headings: list[Heading], index: int) -> int | None:
-    neighbours = headings[max(0, index - MAX_HEADING_ROW_DISTANCE) : index + 2]
-    return next((heading.day_number for heading in neighbours if heading.day_number and not heading.date), None)
+def _find_page_header_rows(headings: list[Heading]) -> set[Row]:
+    """Return the rows whose unnumbered date stands at the same height on several pages."""
+    rows_by_position = defaultdict(list)
+    for heading in headings:
+        if heading.date and not heading.day_number:
+            cell = heading.row.get_cell(heading.date.end - 1)
+            rows_by_position[cell.text, round(cell.top)].append(heading.row)
+    return {row for rows in rows_by_position.values() if len(rows) > 1 for row in rows}
 
 
 def _split_call_sheets(headings: list[Heading]) -> list[Section]:

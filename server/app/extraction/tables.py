@@ -1,4 +1,4 @@
-"""Rewrites a spreadsheet with one row a day, so that each value follows its column heading as if it were a label."""
+"""Recognises tables from their column headings."""
 
 from dataclasses import replace
 
@@ -8,12 +8,23 @@ from app.extraction.vocabulary import VOCABULARY, normalise_phrase
 MIN_COLUMN_COUNT = 3
 
 
+def is_call_table_heading(row: Row) -> bool:
+    """Return whether `row` heads a table of people and their calls."""
+    kinds = find_people_column_kinds(row)
+    return "call" in kinds and not kinds.isdisjoint(("name", "cast"))
+
+
+def find_people_column_kinds(row: Row) -> set[str]:
+    phrases = {normalise_phrase(cell.text) for cell in row.cells}
+    return {kind for kind, headings in VOCABULARY["crewColumns"].items() if not phrases.isdisjoint(headings)}
+
+
 def label_table_rows(rows: list[Row]) -> list[Row]:
-    """Under the headings "Day", "Date" and "Wrap", "1 | 7 Jun | 18:00" becomes "Day: 1 | Date: 7 Jun | Wrap: 18:00"."""
+    """In a table with one row a day, make each heading a label: "1 | 7 Jun" becomes "Day: 1 | Date: 7 Jun"."""
     labelled_rows = []
     heading_row = None
     for row in rows:
-        if _is_table_heading(row):
+        if _is_day_table_heading(row):
             heading_row = row
         elif heading_row and len(row.cells) > 1 and row.dates:
             labelled_rows.append(_label_cells(row, heading_row))
@@ -22,7 +33,7 @@ def label_table_rows(rows: list[Row]) -> list[Row]:
     return labelled_rows
 
 
-def _is_table_heading(row: Row) -> bool:
+def _is_day_table_heading(row: Row) -> bool:
     return (
         len(row.cells) >= MIN_COLUMN_COUNT
         and not any(map(str.isdigit, row.text))

@@ -5,6 +5,7 @@ import math
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
 
+from app.extraction.content_limits import MAX_PAGE_PIXEL_COUNT, validate_count
 from app.extraction.errors import ExtractionError
 from app.extraction.layout import Page
 
@@ -14,8 +15,6 @@ MAX_STAMP_WORD_COUNT = 25
 MIN_SCAN_AREA_RATIO = 0.25
 # Text that was converted to outlines has one path for each word or letter.
 MIN_OUTLINED_TEXT_PATH_COUNT = 200
-# An A3 page at 600 dpi has 70 million pixels.
-MAX_PAGE_PIXEL_COUNT = 100_000_000
 
 
 def find_scan_page_numbers(document: pdfium.PdfDocument, pages: list[Page], max_scan_page_count: int) -> list[int]:
@@ -35,10 +34,7 @@ def _is_scan(document: pdfium.PdfDocument, page: Page) -> bool:
     page_objects = list(document[page.number - 1].get_objects())
     images = [item for item in page_objects if item.type == pdfium_c.FPDF_PAGEOBJ_IMAGE]
     pixel_count = sum(math.prod(image.get_px_size()) for image in images)
-    if pixel_count > MAX_PAGE_PIXEL_COUNT:
-        raise ExtractionError(
-            "too_much_content", f"pixel_count={pixel_count} exceeds {MAX_PAGE_PIXEL_COUNT} at page_number={page.number}"
-        )
+    validate_count("page_pixel_count", pixel_count, MAX_PAGE_PIXEL_COUNT)
     if sum(map(_measure_area, images)) > MIN_SCAN_AREA_RATIO * page.width * page.height:
         return True
     path_count = sum(item.type == pdfium_c.FPDF_PAGEOBJ_PATH for item in page_objects)

@@ -5,6 +5,7 @@ from collections.abc import Callable
 import cv2
 import numpy as np
 from cv2.typing import MatLike
+from numpy.typing import NDArray
 
 MAX_SKEW_DEGREES = 5
 SKEW_STEP_DEGREES = 0.1
@@ -69,7 +70,7 @@ def _extract_ink(image: MatLike, pixels_per_point: float) -> MatLike:
     return cv2.copyTo(measure_dark_ink(cv2.bitwise_not(image)), light_text_mask, measure_dark_ink(image))
 
 
-def _select_components(mask: MatLike, is_selected: Callable[[MatLike], MatLike]) -> MatLike:
+def _select_components(mask: MatLike, is_selected: Callable[[MatLike], NDArray[np.bool_]]) -> MatLike:
     """Return the connected components of `mask` whose row of OpenCV statistics satisfies `is_selected`."""
     _, labels, statistics, _ = cv2.connectedComponentsWithStats(mask, connectivity=4)
     selection = is_selected(statistics).astype(np.uint8)

@@ -110,7 +110,7 @@ def _select_first_column(cells: list[Cell]) -> list[Cell]:
 def _read_description(strip: list[Cell], anchor: SceneAnchor) -> str:
     """Return the setting, the set name and the synopsis, as in "INT KITCHEN - Ada burns the toast"."""
     lines: list[Cell] = []
-    for cell in _select_first_column([cell for cell in strip if cell.left > anchor.cell.right and _is_text(cell)]):
+    for cell in _select_first_column([cell for cell in strip if cell.centre > anchor.cell.right and _is_text(cell)]):
         if lines and not _is_continuation(cell, lines[-1]):
             break
         lines.append(cell)
@@ -122,10 +122,14 @@ def _read_description(strip: list[Cell], anchor: SceneAnchor) -> str:
 
 
 def _is_continuation(cell: Cell, previous_cell: Cell) -> bool:
-    """The next line is centred under the previous one, or starts under its first word or the word after INT or EXT."""
-    offsets = [cell.centre - previous_cell.centre, *(cell.left - word.left for word in previous_cell.words[:2])]
-    is_aligned = min(map(abs, offsets)) <= MAX_ALIGNMENT_OFFSET * cell.height
-    return is_aligned and cell.top - previous_cell.bottom <= MAX_LINE_GAP * previous_cell.height
+    """A banner between scenes is indented, or further down, or in capitals after a synopsis that is not."""
+    tolerance = MAX_ALIGNMENT_OFFSET * cell.height
+    is_aligned = (
+        cell.left <= previous_cell.words[:2][-1].left + tolerance
+        or abs(cell.centre - previous_cell.centre) <= tolerance
+    )
+    is_adjacent = cell.top - previous_cell.bottom <= MAX_LINE_GAP * previous_cell.height
+    return is_aligned and is_adjacent and (previous_cell.text.isupper() or not cell.text.isupper())
 
 
 def _find_column(rows: list[Row], value_cells: list[Cell], kind: str, pattern: re.Pattern[str]) -> TextBox | None:

@@ -4,10 +4,12 @@ import re
 
 from app.extraction.vocabulary import VOCABULARY, PhraseMatcher
 
-# A leading D or N would be a story day, as in "D12".
-_NUMBER = r"(?![DN]\d)[A-Z]{0,2}\d{1,4}(?:[A-Z]{0,2}? ?\(?(?:pt|part)\.? ?(?:\d(?:/\d)?)?\)?|[A-Z]{0,2}\d?)(?<! )"
+_PART = r" ?\(?(?:(?:pt|part)\.?(?: ?\d(?:/\d)?)?|p\d)\)?"
+# A leading D or N would be a story day, as in "D12". The atomic group keeps a long list from backtracking.
+_NUMBER = rf"(?![DN]\d)(?>[A-Z]{{0,2}}\d{{1,4}}(?:[A-Z]{{0,2}}?{_PART}|[A-Z]{{1,2}}\d?)?)"
 _SCENE = rf"{_NUMBER}(?:[-/.]{_NUMBER}){{0,2}}"
-_SCENE_LIST = rf"(?P<numbers>{_SCENE}(?: ?[,&+] ?{_SCENE})*)"
+_LIST_SEPARATOR = r"(?: ?[,&+] ?| / )"
+_SCENE_LIST = rf"(?P<numbers>{_SCENE}(?:{_LIST_SEPARATOR}{_SCENE})*)"
 _SCENE_LABEL = r"(?:scenes?|scn|scs?)(?:\(s\))?[\s.:#]*"
 _CAST_NUMBER = r"\d{1,3}[A-Za-z]{0,2}"
 
@@ -18,7 +20,7 @@ LABELLED_SCENES_PATTERN = re.compile(rf"(?:^|\t){_SCENE_LABEL}{_SCENE_LIST}(?!\w
 # "Scenes:", "Sc #"
 SCENE_LABEL_PATTERN = re.compile(rf"{_SCENE_LABEL}(?:no\.?|number)?", re.IGNORECASE)
 # ", " in "12, 13"
-LIST_SEPARATOR_PATTERN = re.compile(r" ?[,&+] ?")
+LIST_SEPARATOR_PATTERN = re.compile(_LIST_SEPARATOR)
 # "INT.", "Ext", "I/E", "INT./EXT.", "EXT.QUAY"
 SETTING_PATTERN = re.compile(r"(?:(?:INT|EXT|Int|Ext)\b\.?/?){1,2}|I/E\b\.?|E/I\b\.?")
 # "3/8", "2 1/8 pgs", "1 pg"
