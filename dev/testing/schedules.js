@@ -1,0 +1,60 @@
+import { range } from 'es-toolkit';
+import { addDaysToIsoDate } from '../../src/domain/dates';
+
+export const STANDARD_TIMES = { unitCall: '07:00', myCall: '06:30', wrap: '18:00', unitBase: 'Mill Road' };
+
+const FALLBACK_EVIDENCE = { confidence: 0.5, reason: 'no_department_call', pageNumber: 1, sourceText: 'Unit call' };
+
+/** Returns a day as extraction gives it. A `unitCall` with no `myCall` gives the low-confidence fallback. */
+export function createExtractedDay(dayNumber, date, values = {}) {
+  const { unitCall = null, myCall = null } = values;
+  return {
+    date,
+    dayNumber,
+    block: null,
+    unit: null,
+    isAdvance: false,
+    unitCall,
+    isMyCallFallback: myCall === null,
+    callStatus: null,
+    callOptions: [],
+    wrap: null,
+    unitBase: null,
+    notes: null,
+    scenes: null,
+    castNumbers: null,
+    evidence: unitCall && !myCall ? { myCall: FALLBACK_EVIDENCE } : {},
+    ...values,
+    myCall: myCall ?? unitCall,
+  };
+}
+
+/** Returns the days numbered `firstDayNumber` to `lastDayNumber` on consecutive dates from `firstDate`. */
+export function createExtractedDays(firstDayNumber, lastDayNumber, firstDate, values) {
+  return range(firstDayNumber, lastDayNumber + 1).map((dayNumber, index) =>
+    createExtractedDay(dayNumber, addDaysToIsoDate(firstDate, index), values),
+  );
+}
+
+export function createScenes(...sceneNumbers) {
+  return sceneNumbers.map((number) => ({ number, description: 'EXT. QUAY - DAY', castNumbers: ['1'], pages: '2/8' }));
+}
+
+export function createSchedule(days, properties) {
+  return {
+    kind: 'schedule',
+    colour: null,
+    colourName: null,
+    issueDate: null,
+    dateOrder: 'day_first',
+    isDateOrderAmbiguous: false,
+    hasText: true,
+    isDayOutOfDays: false,
+    days,
+    ...properties,
+  };
+}
+
+export function createCallSheet(mainDay, ...advanceDays) {
+  return createSchedule([mainDay, ...advanceDays.map((day) => ({ ...day, isAdvance: true }))], { kind: 'call_sheet' });
+}
