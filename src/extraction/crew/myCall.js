@@ -1,0 +1,113 @@
+import { minBy, uniqBy } from 'es-toolkit';
+
+import { LOW_CONFIDENCE } from '../../constants/limits';
+import { formatMinutes, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates';
+import { cleanText, createEvidence } from '../evidence';
+import { MINUTES_PER_HALF_DAY, swapMeridiem } from '../times';
+import { findMatchingEntries } from './matchTerms';
+
+/** Stands in for the unit call on a sheet that has none, to order calls and to choose a missing meridiem. */
+const TYPICAL_CALL_MINUTES = 10.5 * MINUTES_PER_HOUR;
+/** A call further than this from the unit call is probably a typing error, or not a call. */
+const MAX_USUAL_OFFSET_MINUTES = 6 * MINUTES_PER_HOUR;
+/** A call this long before the unit call on the clock is after midnight on a night shoot. */
+const MIN_NEXT_DAY_OFFSET_MINUTES = 14 * MINUTES_PER_HOUR;
+/** The confidence of a department's earliest call when it is also the call of at least half of its rows. */
+const SHARED_EARLIEST_CONFIDENCE = 0.7;
+const MAX_OPTION_COUNT = 20;
+
+/**
+ * Returns `{ myCall, isMyCallFallback, callStatus, callOptions, evidence }` from a day's crew entries: the row that names
+ * a match term, else the department's earliest call, else `unitCall`, which is a value with `minutes` or null.
+ */
+export function findMyCall(entries, unitCall, { department, matchTerms }) {
+  const matching = findMatchingEntries(entries, matchTerms, department);
+  const members = entries.filter(({ departments }) => departments.includes(department));
+  const certainMembers = members.filter(({ basis }) => basis !== 'guess');
+  const rows = [matching, certainMembers, members].find((candidates) => candidates.length > 0) ?? [];
+  const calls = resolveCalls(rows, unitCall);
+  if (calls.length === 0) {
+    return createFallback(unitCall, rows === members ? null : rows[0]);
+  }
+  const earliest = minBy(calls, ({ offset }) => offset);
+  const candidates = rows === matching ? calls : resolveCalls(members, unitCall);
+  const hasChoice = candidates.some(({ minutes }) => minutes !== earliest.minutes);
+  return {
+    myCall: formatMinutes(earliest.minutes),
+    isMyCallFallback: false,
+    callStatus: null,
+    callOptions: hasChoice ? listOptions(candidates) : [],
+    evidence:
+      explainDoubtfulTime(earliest, calls, unitCall) ??
+      (rows === matching
+        ? createEvidence(earliest, hasChoice || calls.length < rows.length ? 'ambiguous_row' : 'match_term_row')
+        : explainDepartmentCall(earliest, calls, candidates, department)),
+  };
+}
+
+/** Adds `minutes`, with a missing meridiem resolved, and `offset`, the minutes after the unit call. */
+function resolveCalls(entries, unitCall) {
+  const getOffset = (minutes) => {
+    const offset = minutes - (unitCall?.minutes ?? TYPICAL_CALL_MINUTES);
+    return offset < -MIN_NEXT_DAY_OFFSET_MINUTES ? offset + MINUTES_PER_DAY : offset;
+  };
+  return entries
+    .filter(({ time }) => time)
+    .map((entry) => {
+      const { minutes: printed, isMeridiemMissing } = entry.time;
+      const isSwapped =
+        isMeridiemMissing && Math.abs(getOffset(printed)) > MINUTES_PER_HALF_DAY / 2 && printed < MINUTES_PER_HALF_DAY;
+      const minutes = isSwapped ? swapMeridiem(printed) : printed;
+      return { ...entry, minutes, isSwapped, offset: getOffset(minutes) };
+    });
+}
+
+function createFallback(unitCall, untimedRow) {
+  const source = untimedRow ?? unitCall;
+  return {
+    myCall: unitCall ? formatMinutes(unitCall.minutes) : null,
+    isMyCallFallback: true,
+    callStatus: untimedRow?.status ?? null,
+    callOptions: [],
+    evidence: source && createEvidence(source, untimedRow ? 'call_not_timed' : 'no_department_call'),
+  };
+}
+
+function listOptions(calls) {
+  return uniqBy(calls, ({ roleWords, minutes }) => `${roleWords} ${minutes}`)
+    .sort((first, second) => first.offset - second.offset)
+    .slice(0, MAX_OPTION_COUNT)
+    .map(({ role, minutes, pageNumber }) => ({ role: cleanText(role), time: formatMinutes(minutes), pageNumber }));
+}
+
+function explainDoubtfulTime(call, calls, unitCall) {
+  const reason = [
+    calls.every(({ minutes, isDoubtful }) => isDoubtful || minutes !== call.minutes) && 'scan_uncertain',
+    call.isSwapped && 'meridiem_guessed',
+    unitCall && Math.abs(call.offset) > MAX_USUAL_OFFSET_MINUTES && 'ambiguous_row',
+  ].find(Boolean);
+  return reason ? createEvidence(call, reason) : null;
+}
+
+/**
+ * The earliest call is in doubt when a row that may belong to the department is earlier still, or when the rows that
+ * state it are less surely the department's than the rows that state another.
+ */
+function explainDepartmentCall(earliest, calls, candidates, department) {
+  const getCertainty = ({ basis, headingDepartments, isInTable }) =>
+    Number(basis === 'role') + Number(headingDepartments.includes(department) || !isInTable);
+  const agreeing = calls.filter(({ minutes }) => minutes === earliest.minutes);
+  const certainty = agreeing.reduce((best, call) => Math.max(best, getCertainty(call)), 0);
+  const isInDoubt =
+    earliest.basis === 'guess' ||
+    candidates.some(({ offset }) => offset < earliest.offset) ||
+    calls.some((call) => getCertainty(call) > certainty);
+  if (isInDoubt) {
+    return createEvidence(earliest, 'ambiguous_row');
+  }
+  if (agreeing.length === calls.length) {
+    return createEvidence(earliest, 'department_row');
+  }
+  const isShared = agreeing.length * 2 >= calls.length;
+  return createEvidence(earliest, 'earliest_of_several', isShared ? SHARED_EARLIEST_CONFIDENCE : LOW_CONFIDENCE);
+}

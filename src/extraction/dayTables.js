@@ -1,0 +1,134 @@
+import { maxBy } from 'es-toolkit';
+
+import { createCallEntry } from './crew/entries';
+import { isOnlyCrewWords } from './crew/roles';
+import { createSource, getPosition } from './evidence';
+import { readColumnPlace } from './labelledPlaces';
+import { readColumnTimes } from './labelledTimes';
+import { getOverlap } from './neighbours';
+import { isDoubtful, isTime } from './tokens';
+
+const COLUMN_LABELS = new Set([
+  ...['date', 'dayNumber', 'block', 'unitCall', 'weakUnitCall', 'hours', 'wrap', 'cameraWrap'],
+  ...['unitBase', 'weakUnitBase', 'location', 'scene'],
+]);
+const MIN_COLUMN_COUNT = 2;
+/** In ems: how far a wrapped line can be from the line that holds its row's date. */
+const MAX_WRAPPED_LINE_DISTANCE = 2.8;
+
+/** "3", "Day 3", "D3", "#3", "3 of 20" */
+const DAY_NUMBER_CELL_PATTERN = /^(?:[a-z ]*day|s?d)? ?#? ?(\d{1,3})(?: ?(?:of|\/) ?\d+)?$/i;
+
+/**
+ * Returns the rows of a page that a table with one row a day needs: headers (`columns`) and rows that hold a date
+ * (`cells`, with their wrapped lines). A table can continue on a page without its header, so readDayTables pairs them.
+ */
+export function findTableRows(rows) {
+  const tableRows = [];
+  for (const row of rows) {
+    if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(isDateHeading) && isHeader(row)) {
+      tableRows.push({
+        row,
+        position: getPosition(row),
+        columns: row.cells.map((cell) => ({ cell, label: getColumnLabel(cell) })),
+      });
+    } else if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(findFullDate)) {
+      tableRows.push({ row, cells: row.cells });
+    }
+  }
+  tableRows.forEach((tableRow, index) => addWrappedLines(rows, tableRow, tableRows[index + 1]));
+  return tableRows;
+}
+
+function isDateHeading({ tokens }) {
+  return tokens.length <= 2 && tokens.some(({ meaning }) => meaning.label === 'date');
+}
+
+function isHeader({ cells }) {
+  const hasValue = cells.some(({ tokens }) => tokens.some((token) => token.type === 'date' || isTime(token)));
+  return !hasValue && cells.filter(getColumnLabel).length >= MIN_COLUMN_COUNT;
+}
+
+function getColumnLabel(cell) {
+  if (isDateHeading(cell)) {
+    return 'date';
+  }
+  const label = cell.tokens.find(({ meaning }) => !meaning.isFiller)?.meaning.label;
+  if (COLUMN_LABELS.has(label)) {
+    return label;
+  }
+  return isOnlyCrewWords(cell.tokens) ? 'crew' : null;
+}
+
+/** Ignores "4/8", which on its own is a page count. */
+function findFullDate({ tokens }) {
+  return tokens.find(({ type, start, end }) => type === 'date' && end - start > '4/8'.length);
+}
+
+/** The lines between two table rows are divided at the widest gap, since a cell can be aligned top, middle or bottom. */
+function addWrappedLines(rows, upper, lower) {
+  const between = rows.slice(upper.row.index + 1, lower ? lower.row.index + 1 : upper.row.index + 1);
+  const getGapAbove = (row) => Math.round(row.middle - rows[row.index - 1].middle);
+  const splitIndex = maxBy(between.reverse(), getGapAbove)?.index ?? rows.length;
+  const listLines = ({ row }, start, end) =>
+    rows
+      .slice(start, end)
+      .filter(({ middle }) => Math.abs(middle - row.middle) <= MAX_WRAPPED_LINE_DISTANCE * row.cells[0].height)
+      .flatMap(({ cells }) => cells);
+  if (upper.cells) {
+    upper.cells = [...upper.cells, ...listLines(upper, upper.row.index + 1, splitIndex)];
+  }
+  if (lower?.cells) {
+    lower.cells = [...listLines(lower, splitIndex, lower.row.index), ...lower.cells];
+  }
+}
+
+/** Returns `{ position, heading, values, crewEntries }` for each row that has a date under a date column. */
+export function readDayTables(tableRows) {
+  const records = [];
+  let columns = null;
+  for (const tableRow of tableRows) {
+    columns = tableRow.columns ?? columns;
+    const record = columns && tableRow.cells && readRecord(columns, tableRow);
+    if (record) {
+      records.push(record);
+    }
+  }
+  return records;
+}
+
+function readRecord(columns, { row, cells }) {
+  const fields = columns.map((column) => ({ ...column, lines: [] }));
+  for (const cell of cells) {
+    maxBy(fields, (field) => getOverlap(field.cell, cell)).lines.push(cell);
+  }
+  const findOwnCell = (field) => field?.lines.find((cell) => cell.row === row);
+  const findCell = (label) => findOwnCell(fields.find((field) => field.label === label));
+  const dateCell = fields.find(({ label }) => label === 'date').lines.find(findFullDate);
+  if (!dateCell) {
+    return null;
+  }
+  const numberCell = fields
+    .filter(({ label, cell }) => label === 'dayNumber' || cell.text === '#')
+    .map(findOwnCell)
+    .find((cell) => cell && DAY_NUMBER_CELL_PATTERN.test(cell.text));
+  const filledFields = fields.filter(({ lines }) => lines.length > 0);
+  return {
+    position: getPosition(row),
+    heading: {
+      ...createSource(row.cells),
+      date: findFullDate(dateCell).value,
+      isDateDoubtful: isDoubtful(dateCell, findFullDate(dateCell)),
+      dayNumber: numberCell ? Number(DAY_NUMBER_CELL_PATTERN.exec(numberCell.text)[1]) : null,
+      isNumberDoubtful: numberCell?.doubtfulSpans.length > 0,
+      blockName: findCell('block')?.tokens.find(({ type }) => type === 'number')?.text,
+    },
+    values: filledFields.flatMap((field) => [
+      ...readColumnTimes(field.label, field.cell, findOwnCell(field) ?? field.lines[0]),
+      ...readColumnPlace(field.label, field.lines),
+    ]),
+    crewEntries: filledFields
+      .filter((field) => field.label === 'crew' && findOwnCell(field))
+      .flatMap((field) => createCallEntry(field.cell, findOwnCell(field))),
+  };
+}

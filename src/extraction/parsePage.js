@@ -1,0 +1,29 @@
+import { findCrewEntries } from './crew/entries';
+import { listTableTimes, splitIntoLines } from './crew/lines';
+import { findDayHeadings, isSceneRow } from './dayHeadings';
+import { findTableRows } from './dayTables';
+import { getPosition } from './evidence';
+import { findLabelledPlaces } from './labelledPlaces';
+import { findLabelledTimes } from './labelledTimes';
+import { buildRows } from './rows';
+import { findAdvanceHeadings, findBlocks, readTitle } from './titles';
+import { tokenizeCell } from './tokens';
+
+/** Reduces a page of positioned text to the facts that it states. It depends on no other page and on no user setting. */
+export function parsePage(page) {
+  const rows = buildRows(page);
+  rows.forEach((row) => row.cells.forEach((cell) => (cell.tokens = tokenizeCell(cell))));
+  const lines = splitIntoLines(rows);
+  const { values, labelledTimes } = findLabelledTimes(rows, listTableTimes(lines));
+  return {
+    hasText: rows.length > 0,
+    title: readTitle(rows),
+    headings: findDayHeadings(rows),
+    tableRows: findTableRows(rows),
+    values: [...values, ...findLabelledPlaces(rows)],
+    crewEntries: findCrewEntries(rows, lines, labelledTimes),
+    scenes: rows.filter(isSceneRow).map((row) => ({ position: getPosition(row) })),
+    advances: findAdvanceHeadings(rows),
+    blocks: findBlocks(rows),
+  };
+}

@@ -1,0 +1,103 @@
+import { findContactDetails } from './contactDetails';
+import { findDates } from './dates';
+import { joinAlternatives } from './patterns';
+import { findTimes } from './times';
+import { matchPhrase, normalizeWord, TERM_TRIE, vocabulary, WORD_PATTERN } from './vocabulary';
+
+const NO_MEANING = Object.freeze({});
+/** Replaces text that a finder has taken, so that the next finder skips it and offsets stay the same. */
+const MASK = '\u0000';
+
+/** A cheap test for text that could hold a date, a time or contact details. */
+const VALUE_HINT_PATTERN = new RegExp(`[\\d@]|//|www|${joinAlternatives(Object.keys(vocabulary.namedTimes))}`);
+/** "12", "1, 2, 14", "2 3/8": the scene numbers, cast lists and page counts that fill a schedule. */
+const COUNT_PATTERN = /^\d{1,3}(?:, ?\d{1,3})*$|^\d+ \d\/8(?: pgs)?$/;
+/** Punctuation that ends a clause: ",", ":", "(", " - " */
+const CLAUSE_BREAK_PATTERN = /[,;:|()[\]–—•·*\0]| -+ |--|\/\//;
+
+/**
+ * Splits `cell.text` into tokens `{ type, text, value, meaning, start, end, startsClause }`. The type is `date`, `time`,
+ * `contact`, `number`, `term` (the longest vocabulary phrase, with its `meaning`) or `word` (any other word).
+ */
+export function tokenizeCell(cell) {
+  let text = cell.text.toLowerCase();
+  const values = [];
+  if (VALUE_HINT_PATTERN.test(text) && !COUNT_PATTERN.test(text)) {
+    for (const findValues of [findContactDetails, findDates, findTimes]) {
+      for (const { type, value, start, end } of findValues(text)) {
+        values.push({ type, text: '', value, meaning: NO_MEANING, start, end, startsClause: true });
+        text = text.slice(0, start) + MASK.repeat(end - start) + text.slice(end);
+      }
+    }
+  }
+  const tokens = joinPhrases(findWords(text));
+  return values.length === 0 ? tokens : tokens.concat(values).sort((first, second) => first.start - second.start);
+}
+
+function findWords(text) {
+  const words = [];
+  let previousEnd = 0;
+  for (let match = WORD_PATTERN.exec(text); match; match = WORD_PATTERN.exec(text)) {
+    const word = match[0];
+    const separator = text.slice(previousEnd, match.index);
+    const isNumber = isDigit(word[0]) && isDigit(word[word.length - 1]);
+    previousEnd = match.index + word.length;
+    words.push({
+      type: isNumber ? 'number' : 'word',
+      text: normalizeWord(word),
+      value: isNumber ? Number(word) : null,
+      meaning: NO_MEANING,
+      start: match.index,
+      end: previousEnd,
+      startsClause: words.length === 0 || (separator !== ' ' && CLAUSE_BREAK_PATTERN.test(separator)),
+    });
+  }
+  return words;
+}
+
+function isDigit(character) {
+  return character >= '0' && character <= '9';
+}
+
+function joinPhrases(words) {
+  const tokens = [];
+  for (let index = 0; index < words.length; index += 1) {
+    const token = words[index];
+    const match = matchPhrase(TERM_TRIE, words, index);
+    if (match) {
+      index += match.wordCount - 1;
+      token.type = 'term';
+      token.meaning = match.meaning;
+      token.end = words[index].end;
+    }
+    tokens.push(token);
+  }
+  return tokens;
+}
+
+export function hasLabel(tokens, ...labels) {
+  return tokens.some((token) => labels.includes(token.meaning.label));
+}
+
+export function isTime(token) {
+  return token?.type === 'time';
+}
+
+/** True for a word or a vocabulary phrase, as opposed to a number, a date, a time or contact details. */
+export function isText(token) {
+  return token?.type === 'word' || token?.type === 'term';
+}
+
+export function countUnknownWords(tokens) {
+  return tokens.filter((token) => token.type === 'word').length;
+}
+
+/** True when nothing but punctuation, a date or a time follows the token at `index`. */
+export function endsClause(tokens, index) {
+  return tokens[index + 1]?.startsClause ?? true;
+}
+
+/** True when OCR was unsure of a word in `span`, a `{ start, end }` part of `cell.text`. */
+export function isDoubtful(cell, span) {
+  return cell.doubtfulSpans.some(({ start, end }) => start < span.end && end > span.start);
+}

@@ -1,0 +1,84 @@
+import vocabulary from '../../server/app/extraction/vocabulary.json';
+
+export { vocabulary };
+
+/** "a1", "1st", "14", "camera", "&". Any other punctuation separates words. */
+export const WORD_PATTERN = /[a-z]\d+|\d+(?:st|nd|rd|th)?|[a-z\u00c0-\u1fff\u3040-\ud7ff]+|[&+]/g;
+
+export function normalizeWord(word) {
+  return word === '&' || word === '+' ? 'and' : word;
+}
+
+/** Splits `text` into words in the form that the vocabulary's phrases use. */
+export function splitWords(text) {
+  return (text.toLowerCase().match(WORD_PATTERN) ?? []).map(normalizeWord);
+}
+
+/** Builds a trie from `[phrases, meaning]` pairs. A phrase that is listed several times has all of its meanings. */
+export function buildPhraseTrie(entries) {
+  const root = { children: new Map(), meaning: null };
+  for (const [phrases, meaning] of entries) {
+    for (const phrase of phrases) {
+      const node = phrase.split(' ').reduce(getOrAddChild, root);
+      node.meaning = { ...node.meaning, ...meaning };
+    }
+  }
+  return root;
+}
+
+function getOrAddChild(node, word) {
+  if (!node.children.has(word)) {
+    node.children.set(word, { children: new Map(), meaning: null });
+  }
+  return node.children.get(word);
+}
+
+/**
+ * Returns `{ meaning, wordCount }` for the longest phrase at `startIndex`, or null.
+ * `words` are `{ text, startsClause }`; a phrase does not continue into another clause.
+ */
+export function matchPhrase(trie, words, startIndex) {
+  let match = null;
+  let node = trie.children.get(words[startIndex].text);
+  for (let index = startIndex + 1; node; index += 1) {
+    if (node.meaning) {
+      match = { meaning: node.meaning, wordCount: index - startIndex };
+    }
+    node = index < words.length && !words[index].startsClause && node.children.get(words[index].text);
+  }
+  return match;
+}
+
+function listMeanings(phrasesByValue, key) {
+  return Object.entries(phrasesByValue).map(([value, phrases]) => [phrases, { [key]: value }]);
+}
+
+export const TERM_TRIE = buildPhraseTrie([
+  ...listMeanings(vocabulary.labels, 'label'),
+  ...listMeanings(vocabulary.callStatuses, 'callStatus'),
+  ...listMeanings(vocabulary.crewColumns, 'column'),
+  ...listMeanings(vocabulary.relatedRoles, 'relatedDepartment'),
+  ...listMeanings(vocabulary.units, 'unit'),
+  ...listMeanings(vocabulary.colours, 'colour'),
+  ...Object.entries(vocabulary.departments).flatMap(([department, { headings, roles }]) => [
+    [headings, { departments: [department], isDepartmentName: true }],
+    [roles, { departments: [department], isRole: true }],
+  ]),
+  ...vocabulary.sharedHeadings.map(({ phrases, departments }) => [phrases, { departments, isDepartmentName: true }]),
+  ...vocabulary.weekdays.map((names, weekday) => [names, { weekday }]),
+  ...vocabulary.numberWords.map((word, index) => [[word], { number: index + 1 }]),
+  [vocabulary.callWords, { isCallWord: true }],
+  [vocabulary.colourRounds, { isColourRound: true }],
+  [vocabulary.fillerWords, { isFiller: true }],
+  [vocabulary.flexibleRoles, { isFlexible: true }],
+  [vocabulary.headingSuffixes, { isHeadingSuffix: true }],
+  [vocabulary.mainUnit, { isMainUnit: true }],
+  [vocabulary.otherCrew, { isOtherCrew: true }],
+  [vocabulary.outsideHeadings, { isOutside: true }],
+  [vocabulary.proseWords, { isProse: true }],
+  [vocabulary.referenceWords, { isReference: true }],
+  [vocabulary.roleWords, { isRoleWord: true }],
+  [vocabulary.sceneSettings, { isSceneSetting: true }],
+  [vocabulary.workableDays, { isWorkable: true }],
+  [vocabulary.dayOutOfDays.weekdayRows, { isWeekdayRow: true }],
+]);
