@@ -1,6 +1,6 @@
 import { MAX_PAGE_COUNT } from '../../constants/limits';
 import { AppError } from '../../domain/AppError';
-import { createCharacterCounter } from './contentLimits';
+import { createCharacterCounter, validateInflatedSize } from './contentLimits';
 import { throwAsAppError, withPdfDocument } from './pdfDocument';
 import { readPage } from './readPage';
 
@@ -17,6 +17,7 @@ function getPageCount(bytes) {
 function readPages(bytes, { signal, onPage } = {}) {
   return withPdfDocument(bytes, async (pdfDocument) => {
     const pageCount = getValidatedPageCount(pdfDocument);
+    await validateInflatedSize(bytes);
     const countCharacters = createCharacterCounter();
     const pages = [];
     for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {

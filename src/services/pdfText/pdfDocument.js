@@ -1,15 +1,11 @@
 import { AppError } from '../../domain/AppError';
+import { validateFileMarkers } from './fileMarkers';
 import { loadPdfjs } from './loadPdfjs';
 import { createSameThreadPort } from './sameThreadPort';
 
-const PDF_HEADER = '%PDF-';
-
-/** PDF readers accept the header anywhere in this many leading bytes. */
-const HEADER_SEARCH_BYTE_COUNT = 1024;
-
 /** Opens `bytes`, returns the result of `readDocument(pdfDocument)`, and releases the document. */
 export async function withPdfDocument(bytes, readDocument) {
-  validateHeader(bytes);
+  validateFileMarkers(bytes);
   const { getDocument, PDFWorker, VerbosityLevel, WorkerMessageHandler } = loadPdfjs();
   const port = createSameThreadPort();
   WorkerMessageHandler.initializeFromPort(port);
@@ -39,11 +35,4 @@ export function throwAsAppError(error) {
   }
   const code = error.name === 'PasswordException' ? 'encrypted' : 'corrupt_pdf';
   throw new AppError(code, `pdf.js rejected the document: ${error.name}: ${error.message}`);
-}
-
-function validateHeader(bytes) {
-  const leadingText = String.fromCharCode(...bytes.subarray(0, HEADER_SEARCH_BYTE_COUNT));
-  if (!leadingText.includes(PDF_HEADER)) {
-    throw new AppError('not_pdf', `No ${PDF_HEADER} header in the first ${HEADER_SEARCH_BYTE_COUNT} bytes`);
-  }
 }

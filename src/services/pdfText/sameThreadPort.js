@@ -1,19 +1,16 @@
-const YIELD_INTERVAL_MS = 50;
+import { createTimeSlicer } from './timeSlice';
 
 /**
  * Returns a message port that connects pdf.js's API to its worker code on one thread, since Hermes has no workers.
- * Messages are delivered in order as microtasks, with a timer every YIELD_INTERVAL_MS so that the UI can update.
+ * Messages are delivered in order as microtasks, which alone would freeze the UI, so delivery is time-sliced.
  */
 export function createSameThreadPort() {
   const listeners = new Set();
+  const yieldWhenDue = createTimeSlicer();
   let lastDelivery = Promise.resolve();
-  let lastYieldTime = Date.now();
 
   async function deliverMessage(data) {
-    if (Date.now() - lastYieldTime >= YIELD_INTERVAL_MS) {
-      await new Promise((resolve) => setTimeout(resolve, 0));
-      lastYieldTime = Date.now();
-    }
+    await yieldWhenDue();
     listeners.forEach((listener) => listener({ data }));
   }
 
