@@ -13,6 +13,7 @@ import { TextButton } from '../../components/TextButton';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useApp';
+import { useFreeSyncText } from '../../hooks/useFreeSyncText';
 import { formatCount } from '../../text/formats';
 import { describePurchaseFailure, describeReason, getSubscribeLabel } from './paywallText';
 import { PlanList } from './PlanList';
@@ -41,7 +42,7 @@ export function PaywallScreen({ navigation, route }) {
   const { reason, productionId } = route.params ?? {};
   const isFocused = useIsFocused();
   const hasSubscription = useAppState(isSubscribed);
-  const freeSync = useAppState((state) => state.freeSync);
+  const freeSyncText = useFreeSyncText();
   const production = useAppState((state) => state.productions[productionId]);
   const { plans, reloadPlans } = usePlans();
   const { pendingOperation, failureCode, startPurchase, startRestore } = usePurchase();
@@ -90,7 +91,7 @@ export function PaywallScreen({ navigation, route }) {
         <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {'Every job,\nin your calendar'}
         </AppText>
-        <AppText color="onHeroSecondary">{describeReason({ reason, production, freeSync })}</AppText>
+        <AppText color="onHeroSecondary">{describeReason({ reason, production, freeSyncText })}</AppText>
       </HeroCard>
       <Benefits />
       <PlanList

@@ -45,13 +45,13 @@ export function getSubscribeLabel(reason) {
 }
 
 /** Says why the Paywall opened. `production` is the one whose action was interrupted, if any. */
-export function describeReason({ reason, production, freeSync }) {
+export function describeReason({ reason, production, freeSyncText }) {
   if (reason === 'advanced') {
     return 'Advanced reads scans and Day Out of Days, and adds scenes, cast and notes.';
   }
-  if (!freeSync) {
+  if (!freeSyncText) {
     return 'Your first production is free, with all its revisions. Subscribe when the next job comes in.';
   }
   const target = production ? `${production.name} too` : 'your next job';
-  return `Your free sync is on ${freeSync.productionName}. Subscribe to sync ${target}.`;
+  return `${freeSyncText} Subscribe to sync ${target}.`;
 }

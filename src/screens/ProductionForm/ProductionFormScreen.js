@@ -67,13 +67,8 @@ export function ProductionFormScreen({ navigation, route }) {
     }
   }, [pickedTimeZone, setValue]);
 
-  async function saveNewProduction({ name, type, calendar, kitPrepEnabled }) {
-    const id = await createProduction({
-      name: name.trim(),
-      type,
-      calendar: calendar ?? defaultCalendar,
-      kitPrepEnabled,
-    });
+  async function saveNewProduction(values) {
+    const id = await createProduction({ ...values, calendar: values.calendar ?? defaultCalendar });
     allowExit();
     if (isForOpenImport) {
       await setImportProduction(id);
@@ -84,12 +79,8 @@ export function ProductionFormScreen({ navigation, route }) {
     }
   }
 
-  async function saveChanges({ name, calendar, ...values }) {
-    const { error } = await editProduction(productionId, {
-      ...values,
-      name: name.trim(),
-      ...(calendar && { calendar }),
-    });
+  async function saveChanges(values) {
+    const { error } = await editProduction(productionId, values);
     showToast(error ? `Saved. ${describeError(error).title}.` : 'Saved');
     allowExit();
     if (navigation.isFocused()) {

@@ -10,6 +10,7 @@ import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { getLocalDate } from '../../domain/time';
 import { useAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
+import { useFreeSyncText } from '../../hooks/useFreeSyncText';
 import { joinDetails } from '../../text/formats';
 
 function useLastCheckedText() {
@@ -68,18 +69,14 @@ function ExpiredCacheCard() {
 }
 
 function FreePlanCard({ onOpenPaywall }) {
-  const freeSync = useAppState((state) => state.freeSync);
+  const freeSyncText = useFreeSyncText();
   return (
     <CardGroup>
       <View>
         <ListRow
           icon="movie-open-outline"
           title="Free plan"
-          description={
-            freeSync
-              ? `Your free sync is on ${freeSync.productionName}.`
-              : 'Your first production syncs free, with all its revisions.'
-          }
+          description={freeSyncText ?? 'Your first production syncs free, with all its revisions.'}
         />
         <AppButton label="See Callslate Pro" variant="secondary" onPress={onOpenPaywall} style={styles.inset} />
       </View>

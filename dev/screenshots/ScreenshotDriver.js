@@ -1,0 +1,65 @@
+import path from 'node:path';
+import { remove } from 'es-toolkit';
+import { AppDriver } from '../../e2e/support/AppDriver';
+import { createFakeApi } from '../fakeApi';
+import { measureOverflow, scaleText } from './pageScripts';
+import { routeFakeApi } from './routeFakeApi';
+
+/** Longer than the press feedback and the fade of a sheet or toast. */
+const ANIMATION_DURATION_MS = 400;
+const MAX_FULL_HEIGHT = 3000;
+
+const TYPICAL_TEXT = { productionName: 'Harbour Lights', unitBase: 'North Quay car park, Whitby' };
+const LONG_TEXT = {
+  productionName: 'The Extraordinary Disappearance of the Lighthouse Keeper’s Daughter: Series Four',
+  unitBase: 'Overflow car park behind the Old Cannery, 1420 North Harbourside Boulevard, Whitby YO21 3PU',
+};
+
+/** Adds capturing to `AppDriver`. States take `productionName` and `unitBase` from it, which are long when small. */
+export class ScreenshotDriver extends AppDriver {
+  constructor(page, { hasLongText, ...options }) {
+    super(page, createFakeApi());
+    Object.assign(this, hasLongText ? LONG_TEXT : TYPICAL_TEXT);
+    this.options = options;
+  }
+
+  async openApp() {
+    const { fontScale, safeAreaInsets } = this.options;
+    const session = await this.page.context().newCDPSession(this.page);
+    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+    await routeFakeApi(this.page, this.fakeApi);
+    await super.openApp();
+    if (fontScale !== 1) {
+      await this.page.evaluate((scale) => globalThis.callslateDev.setFontScale(scale), fontScale);
+      await this.relaunchApp();
+    }
+  }
+
+  /** Accepts the console errors so far that contain `text`, for a state that provokes them. */
+  acceptConsoleErrors(text) {
+    remove(this.options.consoleErrors, (error) => error.includes(text));
+  }
+
+  async waitForLayout() {
+    await this.page.waitForTimeout(ANIMATION_DURATION_MS);
+    if (this.options.fontScale !== 1) await this.page.evaluate(scaleText, this.options.fontScale);
+  }
+
+  /** Writes `name`.png to `directory`, and to its full/ subdirectory the same screen unrolled, if it scrolls. */
+  async captureScreen(directory, name) {
+    const { page } = this;
+    await page.mouse.move(0, 0);
+    await this.waitForLayout();
+    await page.screenshot({ path: path.join(directory, `${name}.png`) });
+    await this.checkAccessibility();
+
+    const overflow = await page.evaluate(measureOverflow);
+    if (overflow > 0) {
+      const viewport = page.viewportSize();
+      await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflow, MAX_FULL_HEIGHT) });
+      await this.waitForLayout();
+      await page.screenshot({ path: path.join(directory, 'full', `${name}.png`) });
+      await page.setViewportSize(viewport);
+    }
+  }
+}
