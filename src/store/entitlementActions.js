@@ -11,6 +11,7 @@ async function fetchEntitlement(context) {
   entitlementRequests.sentCount += 1;
   const requestNumber = entitlementRequests.sentCount;
   const response = await api.getEntitlement(context.getState().profile.installId);
+  const hadSubscription = isSubscribed(context.getState());
 
   await persistChange(context, async (state, storage) => {
     // A slow response from before a purchase must not replace the one from after it.
@@ -24,10 +25,9 @@ async function fetchEntitlement(context) {
     return { entitlement, now };
   });
 
-  const state = context.getState();
-  const isSyncWaiting = Object.values(state.productions).some((production) => production.status === 'needs_resync');
-  if (isSubscribed(state) && isSyncWaiting) await syncWaitingProductions(context);
-  return isSubscribed(state);
+  const hasSubscription = isSubscribed(context.getState());
+  if (hasSubscription && !hadSubscription) await syncWaitingProductions(context);
+  return hasSubscription;
 }
 
 /** Never rejects: when the server cannot be reached, the cached entitlement stays in force. */

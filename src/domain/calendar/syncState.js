@@ -46,7 +46,7 @@ export function markSynced(production, { syncedProduction, eventLinks, kitRemind
   const dates = eventLinks.map((link) => link.start.slice(0, 10));
   return {
     ...linkedProduction,
-    status: production.days.length > 0 ? 'synced' : 'draft',
+    status: 'synced',
     searchScope: createSearchScope(production, dates),
   };
 }
