@@ -12,6 +12,7 @@ import { OnboardingScreen } from '../screens/Onboarding/OnboardingScreen';
 import { PaywallScreen } from '../screens/Paywall/PaywallScreen';
 import { ProductionDetailScreen } from '../screens/ProductionDetail/ProductionDetailScreen';
 import { ProductionFormScreen } from '../screens/ProductionForm/ProductionFormScreen';
+import { TimeZoneScreen } from '../screens/ProductionForm/TimeZoneScreen';
 import { ProductionsScreen } from '../screens/Productions/ProductionsScreen';
 import { ReviewScreen } from '../screens/Review/ReviewScreen';
 import { DepartmentScreen } from '../screens/Settings/DepartmentScreen';
@@ -47,6 +48,7 @@ export function AppNavigator() {
           <>
             <Stack.Screen name="Productions" component={ProductionsScreen} />
             <Stack.Screen name="ProductionForm" component={ProductionFormScreen} />
+            <Stack.Screen name="TimeZone" component={TimeZoneScreen} />
             <Stack.Screen name="ProductionDetail" component={ProductionDetailScreen} />
             <Stack.Screen name="DayDetail" component={DayDetailScreen} />
             <Stack.Screen name="DayForm" component={DayFormScreen} />

@@ -1,30 +1,53 @@
-import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { CalendarAccessNotice } from '../../components/CalendarAccessNotice';
+import { CalendarSheet } from '../../components/CalendarSheet';
 import { Notice } from '../../components/Notice';
 import { getShootDays } from '../../domain/shootDays';
 import { getLocalDate } from '../../domain/time';
-import { useActions, useAppState, useServices } from '../../hooks/useApp';
+import { useActions, useAppState } from '../../hooks/useApp';
 import { useSyncReport } from '../../hooks/useSyncReport';
 import { useTask } from '../../hooks/useTask';
 import { describeError } from '../../text/errorText';
 import { formatTimeZoneName } from '../../text/formats';
 
+function CalendarBanner({ production }) {
+  const { editProduction } = useActions();
+  const reportSync = useSyncReport();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const [moveToCalendar] = useTask(async (calendar) => reportSync(await editProduction(production.id, { calendar })));
+  return (
+    <>
+      <Notice
+        icon="calendar-question"
+        {...describeError(production.syncError)}
+        actions={[{ label: 'Choose calendar', onPress: () => setIsChoosing(true) }]}
+      />
+      <CalendarSheet
+        isVisible={isChoosing}
+        selectedId={null}
+        onSelect={moveToCalendar}
+        onDismiss={() => setIsChoosing(false)}
+      />
+    </>
+  );
+}
+
 function SyncBanner({ production, onResync }) {
-  const navigation = useNavigation();
-  const { device } = useServices();
-  const { requestCalendarPermission } = useActions();
-  const { canAskAgain } = useAppState((state) => state.permissions.calendar);
-  const errorCode = production.syncError;
-  const actionByErrorCode = {
-    calendar_permission_denied: canAskAgain
-      ? { label: 'Allow access', onPress: requestCalendarPermission }
-      : { label: 'Open Settings', onPress: device.openSettings },
-    calendar_missing: {
-      label: 'Choose calendar',
-      onPress: () => navigation.navigate('ProductionForm', { productionId: production.id }),
-    },
-  };
-  const action = actionByErrorCode[errorCode] ?? { label: 'Re-sync now', onPress: onResync };
-  return <Notice icon="calendar-alert" {...describeError(errorCode)} actions={[action]} />;
+  switch (production.syncError) {
+    case 'calendar_permission_denied':
+      return <CalendarAccessNotice />;
+    case 'calendar_missing':
+    case 'calendar_create_refused':
+      return <CalendarBanner production={production} />;
+    default:
+      return (
+        <Notice
+          icon="calendar-alert"
+          {...describeError(production.syncError)}
+          actions={[{ label: 'Re-sync now', onPress: onResync }]}
+        />
+      );
+  }
 }
 
 function TimeZoneBanner({ production, deviceTimeZone }) {
