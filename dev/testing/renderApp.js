@@ -6,8 +6,6 @@ import { createFakeServices } from '../createFakeServices';
 import { FakeDateTimePicker } from '../FakeDateTimePicker';
 import { SEED_NOW, seedApp } from './seedApp';
 
-jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
-
 // The first read of a PDF in a test file also loads pdf.js.
 configure({ asyncUtilTimeout: 15_000 });
 
