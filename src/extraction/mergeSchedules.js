@@ -1,12 +1,18 @@
 import { groupBy, omit, pick, sortBy } from 'es-toolkit';
 
+import { LOW_CONFIDENCE } from '../constants/limits';
+
 const CONTESTED_FIELDS = ['dayNumber', 'unitCall', 'wrap', 'unitBase'];
 const SCENE_FIELDS = ['number', 'description', 'castNumbers', 'pages'];
+/** The server reads the same words as Basic, so it cannot settle these doubts. */
+const UNRESOLVABLE_REASONS = ['several_values', 'scan_uncertain'];
 const MONTH_START_INDEX = 'yyyy-'.length;
 
 const hasSameMonthAndDay = (first, second) =>
   first.date.slice(MONTH_START_INDEX) === second.date.slice(MONTH_START_INDEX);
 const hasSameDayNumber = (first, second) => first.dayNumber !== null && first.dayNumber === second.dayNumber;
+
+const areMainDays = (first, second) => !first.isAdvance && !second.isAdvance;
 
 /** Strictest first, so that two days on one date each find their own partner. */
 const PAIRING_RULES = [
@@ -14,6 +20,7 @@ const PAIRING_RULES = [
   hasSameMonthAndDay,
   hasSameDayNumber,
 ];
+const CALL_SHEET_PAIRING_RULES = [...PAIRING_RULES, areMainDays];
 
 /** Returns the days of a `POST /v1/extract` response in the shape of Basic's days. */
 function convertServerDays({ days, scenes }) {
@@ -27,10 +34,10 @@ function convertServerDays({ days, scenes }) {
 }
 
 /** Pairs the days one-to-one. `partners` maps a Basic day to its server day. */
-function pairDays(basicDays, serverDays) {
+function pairDays(basicDays, serverDays, rules) {
   const partners = new Map();
   const unpairedServerDays = [...serverDays];
-  for (const isPair of PAIRING_RULES) {
+  for (const isPair of rules) {
     for (const basicDay of basicDays.filter((day) => !partners.has(day))) {
       const index = unpairedServerDays.findIndex((serverDay) => isPair(basicDay, serverDay));
       if (index >= 0) partners.set(basicDay, unpairedServerDays.splice(index, 1)[0]);
@@ -39,8 +46,9 @@ function pairDays(basicDays, serverDays) {
   return { partners, unpairedServerDays };
 }
 
+/** "Not stated" ranks with a flagged value, so that a guess by the server never fills a field that Basic left empty. */
 function getConfidence(day, field) {
-  return day[field] === null ? 0 : (day.evidence[field]?.confidence ?? 1);
+  return day[field] === null ? LOW_CONFIDENCE : (day.evidence[field]?.confidence ?? 1);
 }
 
 /** Returns `day` with the value and the evidence of `field` taken from `sourceDay`. */
@@ -50,7 +58,8 @@ function copyField(day, sourceDay, field) {
 }
 
 function isServerMoreConfident(day, serverDay, field) {
-  return getConfidence(serverDay, field) > getConfidence(day, field);
+  if (UNRESOLVABLE_REASONS.includes(day.evidence[field]?.reason)) return false;
+  return serverDay[field] !== null && getConfidence(serverDay, field) > getConfidence(day, field);
 }
 
 /**
@@ -78,8 +87,8 @@ function mergeDay(basicDay, serverDay) {
 }
 
 /**
- * Basic leaves days off and stray dates out on purpose. A day that only the server found is therefore added only where
- * it is numbered and its date falls in order among Basic's numbered days.
+ * Basic leaves days off and stray dates out on purpose. A day that only the server found therefore joins a schedule only
+ * where it is numbered and its date falls in order among Basic's numbered days.
  */
 function fitsDaySequence(serverDay, basicDays) {
   const numberedDays = basicDays.filter((day) => day.dayNumber !== null);
@@ -93,9 +102,13 @@ function fitsDaySequence(serverDay, basicDays) {
 export function mergeSchedules(basicSchedule, serverResponse) {
   const basicDays = basicSchedule.isDayOutOfDays && serverResponse.days.length > 0 ? [] : basicSchedule.days;
   const hasBasicDays = basicDays.length > 0;
-  const { partners, unpairedServerDays } = pairDays(basicDays, convertServerDays(serverResponse));
+  const isCallSheet = basicSchedule.kind === 'call_sheet' && serverResponse.kind === 'call_sheet';
+  const rules = isCallSheet ? CALL_SHEET_PAIRING_RULES : PAIRING_RULES;
+  const { partners, unpairedServerDays } = pairDays(basicDays, convertServerDays(serverResponse), rules);
   const mergedDays = basicDays.map((day) => (partners.has(day) ? mergeDay(day, partners.get(day)) : day));
-  const addedDays = unpairedServerDays.filter((day) => !hasBasicDays || fitsDaySequence(day, basicDays));
+  const addedDays = unpairedServerDays.filter(
+    (day) => !hasBasicDays || (basicSchedule.kind === 'schedule' && fitsDaySequence(day, basicDays)),
+  );
   return {
     ...basicSchedule,
     ...pick(basicSchedule.colour === null ? serverResponse : basicSchedule, ['colour', 'colourName']),

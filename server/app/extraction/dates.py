@@ -1,4 +1,4 @@
-"""Finds dates as they are printed. `date_resolution` decides their order and year."""
+"""Finds dates as they are printed. `resolve_dates` decides their order and year."""
 
 import re
 from typing import NamedTuple

@@ -2,17 +2,17 @@
 
 from uuid import uuid4
 
-from app.extraction.date_resolution import ResolvedDate
 from app.extraction.evidence import FieldValue, create_evidence
-from app.extraction.labels import find_unit_call, find_wrap
+from app.extraction.labelled_places import find_unit_base
+from app.extraction.labelled_times import find_unit_call, find_wrap
 from app.extraction.my_call import find_my_call
 from app.extraction.notes import find_notes
+from app.extraction.resolve_dates import ResolvedDate
 from app.extraction.rows import Row
 from app.extraction.scenes.details import read_scenes
 from app.extraction.schemas import Evidence, EvidenceField, ExtractedDay, Scene
 from app.extraction.sections import Section
-from app.extraction.title import find_block, find_unit
-from app.extraction.unit_base import find_unit_base
+from app.extraction.titles import find_block, find_unit
 from app.extraction.vocabulary import PhraseMatcher
 
 # An advance day states its times at its top. Later rows can be the main day's crew list.

@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterator
 
 from app.extraction.evidence import FieldValue
-from app.extraction.labels import create_time_value
+from app.extraction.labelled_times import create_time_value
 from app.extraction.rows import Row
 from app.extraction.times import read_time
 from app.extraction.vocabulary import VOCABULARY, PhraseMatcher

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from itertools import islice
 from textwrap import shorten
 
-from app.extraction.evidence import CONTACT_DETAIL_PATTERN
+from app.extraction.contact_details import CONTACT_DETAIL_PATTERN
 from app.extraction.rows import MAX_LABEL_TO_VALUE_GAP, MAX_LINE_GAP, Cell, Row
 from app.extraction.vocabulary import PhraseMatch
 

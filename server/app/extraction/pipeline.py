@@ -5,19 +5,19 @@ from collections.abc import Iterator
 
 import pypdfium2 as pdfium
 
-from app.extraction.date_resolution import ResolvedDate, is_us_paper, resolve_dates
 from app.extraction.day_out_of_days import split_grid_sections
+from app.extraction.day_tables import label_table_rows
 from app.extraction.days import build_day
 from app.extraction.errors import ExtractionError
 from app.extraction.layout import Page
 from app.extraction.my_call import create_user_matcher
 from app.extraction.pdf_text import open_document, read_text_pages
+from app.extraction.resolve_dates import ResolvedDate, is_us_paper, resolve_dates
 from app.extraction.rows import Row, build_rows
 from app.extraction.scans.detection import find_scan_page_numbers
 from app.extraction.schemas import DocumentKind, ExtractionOptions, ExtractionResult, ScanPage, TextItem
 from app.extraction.sections import TITLE_ROW_COUNT, Section, split_sections
-from app.extraction.tables import label_table_rows
-from app.extraction.title import find_colour, find_issue_date
+from app.extraction.titles import find_colour, find_issue_date
 
 
 def extract_schedule(pdf_bytes: bytes, options: ExtractionOptions) -> ExtractionResult:

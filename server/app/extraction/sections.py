@@ -5,12 +5,14 @@ from dataclasses import dataclass, field, replace
 from itertools import groupby, takewhile
 
 from app.extraction.dates import PrintedDate
-from app.extraction.headings import Heading, read_headings
+from app.extraction.day_headings import Heading, read_headings
+from app.extraction.people_tables import is_call_table_heading
 from app.extraction.rows import Row
 from app.extraction.schemas import DocumentKind
-from app.extraction.tables import is_call_table_heading
 
 TITLE_ROW_COUNT = 12
+# A dated document with none of these labels is a letter or an invoice.
+CALL_SHEET_LABEL_KINDS = ("callSheet", "sheetNumber", "unitCall", "weakUnitCall", "wrap", "cameraWrap")
 # Two dates can be a call sheet's own, and its print date or a leftover header.
 MIN_UNMISTAKABLE_DAY_COUNT = 3
 
@@ -32,6 +34,8 @@ def split_sections(rows: list[Row]) -> tuple[DocumentKind, list[Section]]:
     main_headings = list(takewhile(lambda heading: not heading.is_advance, headings))
     if _is_schedule(main_headings):
         return "schedule", _join_repeated_days(_split_schedule(headings))
+    if not any(heading.day_number or heading.row.find_labels(*CALL_SHEET_LABEL_KINDS) for heading in headings):
+        return "schedule", []
     advance_sections = _split_schedule(headings[len(main_headings) :])
     sections = _split_call_sheets(main_headings) + [replace(section, is_advance=True) for section in advance_sections]
     return "call_sheet", _join_repeated_days(sections)

@@ -19,7 +19,7 @@ ASCENDER_PATTERN = re.compile(r"[A-Z0-9bdfhijklt/()]")
 DESCENDER_PATTERN = re.compile(r"[gjpqy,;()@]")
 # "7:O0AM", "l0;30", "8:00AN"
 MISREAD_TIME_PATTERN = re.compile(
-    r"(?=.*\d)(?P<hour>[\dOoQIl|]?[\dOoQIlSB])[:;](?P<minute>[0-5OoQDIl][\dOoQDS])(?:(?P<meridiem>[AaPp])[MmNnWH])?"
+    r"(?=.*\d)(?P<hour>[\dOoQIl|]?[\dOoQIlSB])[:;](?P<minute>[0-5OoQDIl][\dOoQDS])(?P<meridiem>[AaPp][MmNn]?)?"
 )
 
 
@@ -29,7 +29,7 @@ def correct_text(text: str) -> str:
     if not (match := MISREAD_TIME_PATTERN.fullmatch(text)):
         return text
     clock_time = f"{match['hour']}:{match['minute']}".translate(DIGITS_BY_LOOKALIKE)
-    return f"{clock_time}{match['meridiem'].upper()}M" if match["meridiem"] else clock_time
+    return clock_time + (match["meridiem"] or "").upper().replace("N", "M")
 
 
 def correct_line(words: list[Word]) -> list[Word]:

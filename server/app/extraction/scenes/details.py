@@ -5,10 +5,10 @@ from collections.abc import Iterator
 from textwrap import shorten
 from uuid import UUID
 
-from app.extraction.evidence import remove_contact_details
+from app.extraction.contact_details import remove_contact_details
 from app.extraction.layout import TextBox
 from app.extraction.rows import MAX_LINE_GAP, Cell, Row, create_cell
-from app.extraction.scenes.numbers import SceneAnchor, find_anchors, get_nearby_indexes
+from app.extraction.scenes.numbers import SceneAnchor, find_anchors, get_nearby_indexes, is_total_row
 from app.extraction.scenes.patterns import (
     CAST_LIST_PATTERN,
     CAST_NUMBER_PATTERN,
@@ -26,8 +26,7 @@ MAX_ALIGNMENT_OFFSET = 1
 MAX_STRIP_ROW_COUNT = 6
 MAX_DESCRIPTION_LENGTH = 200
 
-TIMES_OF_DAY = {"day", "night", "morning", "afternoon", "evening", "dawn", "dusk", "continuous"}
-STRIP_LABEL_WORDS = {*TIMES_OF_DAY, *VOCABULARY["labels"]["scene"], "scn", "cast"}
+STRIP_LABEL_WORDS = {*VOCABULARY["timesOfDay"], *VOCABULARY["labels"]["scene"], "scn", "cast"}
 
 # "QUAY" in "EXT. QUAY 2"
 LONG_WORD_PATTERN = re.compile(r"[^\W\d_]{3,}")
@@ -77,7 +76,7 @@ def _find_nearby_cells(rows: list[Row], anchor: SceneAnchor) -> Iterator[Cell]:
     last_word = anchor.cell.words[-1]
     for index in get_nearby_indexes(rows, anchor.row_index, MAX_STRIP_ROW_COUNT):
         row = rows[index]
-        if index > anchor.row_index and (row.dates or "total" in row.text.lower()):
+        if index > anchor.row_index and (row.dates or is_total_row(row)):
             return
         for cell in row.cells:
             if last_word not in cell.words:

@@ -49,6 +49,10 @@ def get_nearby_indexes(rows: list[Row], index: int, max_distance: int) -> list[i
     return [other_index for other_index in indexes if rows[other_index].page_number == rows[index].page_number]
 
 
+def is_total_row(row: Row) -> bool:
+    return any(normalise_phrase(cell.words[0].text) in VOCABULARY["totalWords"] for cell in row.cells)
+
+
 def _read_anchor(cell: Cell, row_index: int) -> SceneAnchor | None:
     """Read a cell that holds only scene numbers, or scene numbers and then INT or EXT."""
     words = list(takewhile(lambda word: not SETTING_PATTERN.match(word.text), cell.words))
@@ -87,9 +91,8 @@ def _find_number_heading(row: Row) -> Cell | None:
 
 
 def _is_table_end(row: Row) -> bool:
-    phrases = [normalise_phrase(cell.text) for cell in row.cells]
-    is_total = any(phrase.startswith("total") for phrase in phrases)
-    return is_total or sum(phrase in OTHER_TABLE_HEADINGS for phrase in phrases) >= MIN_TABLE_HEADING_COUNT
+    heading_count = sum(normalise_phrase(cell.text) in OTHER_TABLE_HEADINGS for cell in row.cells)
+    return heading_count >= MIN_TABLE_HEADING_COUNT or is_total_row(row)
 
 
 def _find_strip_anchors(rows: list[Row], table_anchors: list[SceneAnchor]) -> list[SceneAnchor]:

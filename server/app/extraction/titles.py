@@ -4,8 +4,8 @@ import datetime
 import re
 from string import capwords
 
-from app.extraction.date_resolution import resolve_dates
-from app.extraction.headings import has_date_label
+from app.extraction.day_headings import has_date_label
+from app.extraction.resolve_dates import resolve_dates
 from app.extraction.rows import LABEL_MATCHER, Row
 from app.extraction.vocabulary import VOCABULARY, PhraseMatcher, create_alternation
 

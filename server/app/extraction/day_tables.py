@@ -1,4 +1,4 @@
-"""Recognises tables from their column headings."""
+"""Prepares a spreadsheet with one row a day for the stages that read labels."""
 
 from dataclasses import replace
 
@@ -8,19 +8,8 @@ from app.extraction.vocabulary import VOCABULARY, normalise_phrase
 MIN_COLUMN_COUNT = 3
 
 
-def is_call_table_heading(row: Row) -> bool:
-    """Return whether `row` heads a table of people and their calls."""
-    kinds = find_people_column_kinds(row)
-    return "call" in kinds and not kinds.isdisjoint(("name", "cast"))
-
-
-def find_people_column_kinds(row: Row) -> set[str]:
-    phrases = {normalise_phrase(cell.text) for cell in row.cells}
-    return {kind for kind, headings in VOCABULARY["crewColumns"].items() if not phrases.isdisjoint(headings)}
-
-
 def label_table_rows(rows: list[Row]) -> list[Row]:
-    """In a table with one row a day, make each heading a label: "1 | 7 Jun" becomes "Day: 1 | Date: 7 Jun"."""
+    """Put its column heading before each value: "1 | 7 Jun" becomes "Day: 1 | Date: 7 Jun"."""
     labelled_rows = []
     heading_row = None
     for row in rows:

@@ -4,8 +4,8 @@ from collections.abc import Iterator
 from itertools import islice
 
 from app.extraction.evidence import FieldValue, create_evidence
+from app.extraction.people_tables import is_call_table_heading
 from app.extraction.rows import Cell, Row
-from app.extraction.tables import is_call_table_heading
 from app.extraction.times import SEPARATOR_PATTERN, PrintedTime, read_range_end, read_time
 from app.extraction.vocabulary import PhraseMatch
 

@@ -44,7 +44,7 @@ class Heading:
         is_title = first_text.isupper() or first_text.istitle() or bool(self.date or self.day_number)
         return any(
             _is_row_start(self.row, label.start) and (is_title or label.end >= len(first_text) - 1)
-            for label in self.row.find_labels("advance")
+            for label in self.row.find_labels("advance", "weakAdvance")
         )
 
 

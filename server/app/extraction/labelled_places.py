@@ -2,8 +2,9 @@
 
 from itertools import islice, takewhile
 
-from app.extraction.evidence import FieldValue, create_evidence, remove_contact_details
-from app.extraction.labels import find_unqualified_labels
+from app.extraction.contact_details import remove_contact_details
+from app.extraction.evidence import FieldValue, create_evidence
+from app.extraction.labelled_times import find_unqualified_labels
 from app.extraction.rows import LABEL_MATCHER, Cell, Row
 from app.extraction.times import TIME_PATTERN
 from app.extraction.vocabulary import PhraseMatch

@@ -1,0 +1,45 @@
+import pytest
+
+from app.extraction.errors import ExtractionError
+from tests.extraction.helpers import extract_call_sheet, extract_text
+
+
+def list_scenes_by_day(result):
+    return {
+        day.day_number: [scene.number for scene in result.scenes if scene.shoot_day_id == day.id] for day in result.days
+    }
+
+
+def test_a_closing_banner_on_the_next_page_dates_the_scenes_above_it():
+    result = extract_text("4   INT   HALL", "End of Day 1 -- 7 June 2027\n9   EXT   YARD\nEnd of Day 2 -- 8 June 2027")
+
+    assert list_scenes_by_day(result) == {1: ["4"], 2: ["9"]}
+
+
+def test_a_date_under_its_day_number_opens_the_day():
+    result = extract_text("DAY 1\nMon 7 June 2027\n4   INT   HALL\nDAY 2\nTue 8 June 2027\n9   EXT   YARD")
+
+    assert list_scenes_by_day(result) == {1: ["4"], 2: ["9"]}
+
+
+def test_an_advance_day_has_its_own_scenes():
+    result = extract_call_sheet(
+        "4   INT   HALL\nADVANCE SCHEDULE - DAY 2\nCrew Call 10:00 - Tue 8.6.27\n9   EXT   YARD"
+    )
+
+    assert list_scenes_by_day(result) == {1: ["4"], 2: ["9"]}
+
+
+def test_each_call_sheet_of_a_pack_has_its_own_scenes():
+    result = extract_text(
+        "CALL SHEET   Day 1   Mon 7 June 2027\n4   INT   HALL", "CALL SHEET   Day 2   Tue 8 June 2027\n9   EXT   YARD"
+    )
+
+    assert list_scenes_by_day(result) == {1: ["4"], 2: ["9"]}
+
+
+def test_a_dated_letter_has_no_days():
+    with pytest.raises(ExtractionError) as error:
+        extract_text("Monday 7 June 2027\nThank you for your order.")
+
+    assert error.value.code == "no_days_found"
