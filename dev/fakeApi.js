@@ -1,4 +1,5 @@
 import { AxiosError, CanceledError } from 'axios';
+import { omit } from 'es-toolkit';
 
 const ADVANCED_LIMIT = 10;
 const MAX_SCAN_PAGE_COUNT = 30;
@@ -23,8 +24,6 @@ function createCannedDay(dayNumber, date, scenes) {
     unitCall: '07:00',
     myCall: '06:30',
     isMyCallFallback: false,
-    callStatus: null,
-    callOptions: [],
     wrap: '18:00',
     unitBase: 'Harbour Car Park, Quay Road',
     notes: null,
@@ -55,7 +54,7 @@ function createExtractResponse({ days = CANNED_DAYS, ...overrides } = {}) {
     colourName: null,
     issueDate: null,
     pageCount: 1,
-    days,
+    days: days.map((day) => omit(day, ['scenes'])),
     scenes: days.flatMap((day) => (day.scenes ?? []).map((scene) => ({ ...scene, shootDayId: day.id }))),
     confidence: 1,
     scanPages: [],
@@ -139,7 +138,7 @@ export function createFakeApi({ periodStart = '2027-06-01', resetDate = '2027-07
       advancedUsed = count;
     },
 
-    /** Replaces fields of the canned response, for example `{ days }`. */
+    /** Replaces fields of the canned response, for example `{ days }`. Each day may carry its own `scenes`. */
     setExtractResponse(overrides) {
       extractResponse = createExtractResponse(overrides);
     },

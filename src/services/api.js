@@ -4,7 +4,8 @@ import { AppError } from '../domain/AppError';
 
 /** @typedef {import('../generated/api').components['schemas']} Schemas */
 
-const REQUEST_TIMEOUT_MS = 60_000;
+const ENTITLEMENT_TIMEOUT_MS = 15_000;
+const EXTRACTION_TIMEOUT_MS = 60_000;
 
 /** The user's own file name can name the production, so it is never sent. */
 const UPLOAD_FILE_NAME = 'schedule.pdf';
@@ -34,10 +35,7 @@ function convertErrorResponse({ status, data }) {
   return new AppError('server_error', `The server responded with status=${status}, code=${code}`);
 }
 
-function convertRequestError(error, didTimeOut) {
-  if (didTimeOut) {
-    return new AppError('timeout', `No response within ${REQUEST_TIMEOUT_MS} ms`);
-  }
+function convertRequestError(error) {
   if (isCancel(error)) {
     return new AppError('cancelled', 'The request was aborted');
   }
@@ -48,14 +46,14 @@ function convertRequestError(error, didTimeOut) {
 }
 
 /** Returns the response body. Uses its own timer, because Android reports axios's `timeout` as a network error. */
-async function sendRequest(client, { installId, signal, ...config }) {
+async function sendRequest(client, { installId, timeoutMs, signal, ...config }) {
   const controller = new AbortController();
   const abortRequest = () => controller.abort();
   let didTimeOut = false;
   const timerId = setTimeout(() => {
     didTimeOut = true;
     abortRequest();
-  }, REQUEST_TIMEOUT_MS);
+  }, timeoutMs);
   signal?.addEventListener('abort', abortRequest);
   if (signal?.aborted) {
     abortRequest();
@@ -69,7 +67,7 @@ async function sendRequest(client, { installId, signal, ...config }) {
     }
     return data;
   } catch (error) {
-    throw convertRequestError(error, didTimeOut);
+    throw didTimeOut ? new AppError('timeout', `No response within ${timeoutMs} ms`) : convertRequestError(error);
   } finally {
     clearTimeout(timerId);
     signal?.removeEventListener('abort', abortRequest);
@@ -91,7 +89,12 @@ export function createApiService({ baseUrl, adapter }) {
   return {
     /** @returns {Promise<Schemas['Entitlement']>} */
     getEntitlement(installId) {
-      return sendRequest(client, { method: 'get', url: '/v1/entitlement', installId });
+      return sendRequest(client, {
+        method: 'get',
+        url: '/v1/entitlement',
+        installId,
+        timeoutMs: ENTITLEMENT_TIMEOUT_MS,
+      });
     },
 
     /** @returns {Promise<Schemas['ExtractionResult']>} */
@@ -101,6 +104,7 @@ export function createApiService({ baseUrl, adapter }) {
         url: '/v1/extract',
         data: createUploadForm({ filePart, department, matchTerms }),
         installId,
+        timeoutMs: EXTRACTION_TIMEOUT_MS,
         signal,
         onUploadProgress: ({ loaded, total }) => {
           if (total) {

@@ -1,9 +1,11 @@
 """The worker's side of the protocol: runs one extraction under resource limits."""
 
+import os
 import resource
 import sys
 import traceback
 from collections.abc import Callable
+from typing import BinaryIO
 
 from app.extraction.errors import ExtractionError
 from app.extraction.schemas import ExtractionOptions, ExtractionResult
@@ -39,9 +41,17 @@ def run_extractor(extractor: Extractor, pdf_bytes: bytes, options: ExtractionOpt
         return ExitCode.EXCEPTION, format_redacted_traceback(error)
 
 
+def detach_stdout() -> BinaryIO:
+    """Return the pipe to the server as a private file, so that no library prints to it and no child keeps it open."""
+    output_pipe = os.fdopen(os.dup(sys.stdout.fileno()), "wb")
+    os.dup2(sys.stderr.fileno(), sys.stdout.fileno())
+    return output_pipe
+
+
 def process_job(extractor: Extractor) -> ExitCode:
     job = Job.model_validate_json(sys.stdin.buffer.readline())
     apply_resource_limits(job)
-    exit_code, output = run_extractor(extractor, sys.stdin.buffer.read(), job.options)
-    sys.stdout.buffer.write(output.encode())
+    with detach_stdout() as output_pipe:
+        exit_code, output = run_extractor(extractor, sys.stdin.buffer.read(), job.options)
+        output_pipe.write(output.encode())
     return exit_code

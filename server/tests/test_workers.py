@@ -1,0 +1,147 @@
+import json
+import resource
+import sys
+from concurrent.futures import ThreadPoolExecutor
+
+import pytest
+
+from tests.support.requests import get_error, get_used_count, post_pdf, start_upload
+from tests.support.servers import assert_processes_exit, wait_until
+
+
+@pytest.mark.parametrize("code", ["encrypted", "too_many_pages", "too_much_content", "scan_too_long"])
+def test_refusal_of_the_worker_reaches_the_client(client, code):
+    response = post_pdf(client, f"refuse {code}".encode())
+
+    assert response.status_code == 422
+    assert response.json() == {"code": code, "message": "The stub worker refused", "details": {"maxPageCount": 30}}
+
+
+def test_worker_exception_is_a_server_error_and_counts_nothing(client):
+    assert get_error(post_pdf(client, b"raise")) == (500, "server_error")
+    assert get_used_count(client) == 0
+
+
+def test_deadline_is_a_timeout_and_counts_nothing(create_client):
+    client = create_client(request_timeout_seconds=0.5)
+
+    assert get_error(post_pdf(client, b"hang")) == (504, "timeout")
+    assert get_used_count(client) == 0
+
+
+def test_deadline_leaves_no_worker(start_server):
+    server = start_server(request_timeout_seconds=1)
+
+    post_pdf(server.client, b"hang")
+
+    assert server.process.children() == []
+
+
+def test_deadline_ends_a_stalled_upload(start_server):
+    with start_upload(
+        start_server(request_timeout_seconds=0.5).client, b"succeed", should_send_body=False
+    ) as connection:
+        assert connection.getresponse().status == 504
+
+
+def test_disconnect_kills_the_worker_and_its_child(start_server):
+    server = start_server(request_timeout_seconds=600)
+
+    with start_upload(server.client, b"hang"):
+        processes = server.wait_for_hanging_worker()
+
+    assert_processes_exit(processes)
+
+
+def test_disconnect_frees_the_worker_and_counts_nothing(start_server):
+    server = start_server(worker_count=1, advanced_limit=1)
+
+    with start_upload(server.client, b"hang"):
+        server.wait_for_hanging_worker()
+
+    assert post_pdf(server.client).status_code == 200
+
+
+def test_killed_worker_is_a_server_error_and_counts_nothing(start_server):
+    server = start_server()
+
+    with start_upload(server.client, b"hang") as connection:
+        worker, _ = server.wait_for_hanging_worker()
+        worker.kill()
+        error = json.load(connection.getresponse())
+
+    assert error["code"] == "server_error"
+    assert get_used_count(server.client) == 0
+
+
+def test_killed_server_counts_nothing(start_server, client):
+    server = start_server()
+
+    with start_upload(server.client, b"hang"):
+        server.wait_for_hanging_worker()
+        server.kill_process_tree()
+
+    assert get_used_count(client) == 0
+
+
+def test_looping_worker_of_a_killed_server_exits(start_server):
+    server = start_server(request_timeout_seconds=3, ocr_process_count=1)
+
+    with start_upload(server.client, b"loop"):
+        wait_until(server.process.children)
+        workers = server.process.children()
+        server.client.get("/health")  # The event loop has sent the job by the time it answers.
+        server.process.kill()
+
+    assert_processes_exit(workers)
+
+
+@pytest.mark.parametrize("queue_limit", [{"max_queue_length": 0}, {"queue_timeout_seconds": 0.1}], ids=str)
+def test_exceeded_queue_limit_is_refused_with_retry_after(start_server, queue_limit):
+    server = start_server(**{"worker_count": 1, "queue_timeout_seconds": 600, **queue_limit})
+
+    with start_upload(server.client, b"hang"):
+        server.wait_for_hanging_worker()
+        response = post_pdf(server.client)
+
+    assert get_error(response) == (503, "server_busy")
+    assert response.headers["Retry-After"] == "15"
+
+
+def test_queued_requests_run_when_the_worker_is_free(create_client):
+    client = create_client(worker_count=1, max_queue_length=2)
+
+    with ThreadPoolExecutor(3) as executor:
+        responses = list(executor.map(post_pdf, [client] * 3))
+
+    assert [response.status_code for response in responses] == [200, 200, 200]
+
+
+def test_failed_request_releases_its_queue_slot(create_client):
+    client = create_client(worker_count=1, max_queue_length=0)
+    post_pdf(client, b"raise")
+
+    assert post_pdf(client).status_code == 200
+
+
+def test_worker_has_a_lower_priority_than_the_server(start_server):
+    server = start_server()
+
+    with start_upload(server.client, b"hang"):
+        worker, _ = server.wait_for_hanging_worker()
+
+        assert worker.nice() >= min(server.process.nice() + 15, 19)
+
+
+def test_text_that_a_library_prints_does_not_corrupt_the_result(client):
+    assert post_pdf(client, b"print warning").json()["pageCount"] == 1
+
+
+def test_worker_memory_is_limited_on_linux(client):
+    [day] = post_pdf(client, b"echo_memory_limit").json()["days"]
+
+    assert int(day["notes"]) == (2 * 1024**3 if sys.platform == "linux" else resource.RLIM_INFINITY)
+
+
+def test_failed_allocation_is_too_much_content(client):
+    assert get_error(post_pdf(client, b"allocate %d" % (sys.maxsize // 2))) == (422, "too_much_content")
