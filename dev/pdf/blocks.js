@@ -1,6 +1,6 @@
 // A block is `{ height, draw({ page, fonts, left, top, width }) }`, in PDF points with y increasing upwards.
 import { sum, sumBy } from 'es-toolkit';
-import { grayscale } from 'pdf-lib';
+import { grayscale } from 'pdf-lib/cjs';
 
 const CELL_PADDING = 3;
 const COLUMN_GAP = 8;

@@ -1,4 +1,5 @@
-import { PageSizes, PDFDocument, StandardFonts } from 'pdf-lib';
+// Code that the browser loads imports pdf-lib/cjs, because Metro misresolves the tslib import of the ES build.
+import { PageSizes, PDFDocument, StandardFonts } from 'pdf-lib/cjs';
 
 export const US_LETTER = PageSizes.Letter;
 export const A4_LANDSCAPE = [...PageSizes.A4].reverse();

@@ -1,5 +1,5 @@
 import { nextMonday } from 'date-fns/nextMonday';
-import { decodeFromBase64 } from 'pdf-lib';
+import { decodeFromBase64 } from 'pdf-lib/cjs';
 
 import { addDaysToIsoDate, formatIsoDate, parseIsoDate } from '../../src/domain/dates';
 import { listHarbourLightsSamples } from './harbourLights';
