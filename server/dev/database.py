@@ -3,12 +3,14 @@
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from uuid import uuid4
 
 from alembic import command
 from alembic.config import Config
-from sqlalchemy import Connection, Engine, text
+from sqlalchemy import Connection, Engine, make_url, text
 
 from app.database import create_database_engine
+from app.settings import Settings
 
 PYPROJECT_PATH = Path(__file__).parents[1] / "pyproject.toml"
 
@@ -47,3 +49,15 @@ def create_alembic_config(connection: Connection) -> Config:
 def migrate_database(engine: Engine) -> None:
     with engine.begin() as connection:
         command.upgrade(create_alembic_config(connection), "head")
+
+
+@contextmanager
+def create_temporary_database() -> Iterator[Engine]:
+    """Yield a new, migrated database on the PostgreSQL server of DATABASE_URL, and drop it afterwards."""
+    engine = create_database_engine(make_url(Settings().database_url).set(database=f"callslate_test_{uuid4().hex}"))
+    create_database_if_missing(engine)
+    try:
+        migrate_database(engine)
+        yield engine
+    finally:
+        drop_database(engine)

@@ -3,24 +3,19 @@ from uuid import uuid4
 
 import pytest
 from fastapi.testclient import TestClient
-from sqlalchemy import make_url
 from sqlalchemy.orm import Session
 
-from app.database import create_database_engine
 from app.settings import Settings
 from app.subscriptions import grant_subscription
-from dev.database import create_database_if_missing, drop_database, migrate_database
+from dev.database import create_temporary_database
 from tests.support.servers import STUB_WORKER, TODAY, create_test_app, run_server_process
 
 
 @pytest.fixture(scope="session")
 def engine():
-    """A new, migrated database on the PostgreSQL server of DATABASE_URL. Tests are isolated by their install ID."""
-    engine = create_database_engine(make_url(Settings().database_url).set(database=f"callslate_test_{uuid4().hex}"))
-    create_database_if_missing(engine)
-    migrate_database(engine)
-    yield engine
-    drop_database(engine)
+    """One database serves the whole run. Tests are isolated by their install ID."""
+    with create_temporary_database() as engine:
+        yield engine
 
 
 @pytest.fixture(scope="session")

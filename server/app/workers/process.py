@@ -16,7 +16,7 @@ logger = logging.getLogger(__name__)
 SERVER_DIRECTORY = Path(__file__).parents[2]
 
 # A low priority keeps the other routes fast while every core is extracting.
-LOW_PRIORITY_COMMAND = ("nice", "-n", "15")
+LOW_PRIORITY_COMMAND = ("nice", "-n", "10")
 
 # A worker parses untrusted files, so it does not inherit DATABASE_URL or any other secret.
 INHERITED_VARIABLES = ("PATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX")
