@@ -16,7 +16,9 @@ module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/dev'],
   setupFiles: ['react-native-gesture-handler/jestSetup'],
-  testTimeout: 60_000,
+  setupFilesAfterEnv: ['<rootDir>/dev/testing/setUpScreenTests.js'],
+  // With a cold cache, the first test that reads a PDF waits for Babel to transform pdf.js.
+  testTimeout: 180_000,
   transform: { '\\.mjs$': transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')}))`,
