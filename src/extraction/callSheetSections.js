@@ -40,25 +40,19 @@ function isDayDate({ date, dateLabel }) {
   return Boolean(date) && (!dateLabel || dateLabel === 'date');
 }
 
-/** Another day's front page has a different date, and a unit call, in the same places as the first front page. */
-function findFrontPageNumbers({ headings, values, advances }) {
-  const datesByPage = groupBy(headings.filter(isDayDate), ({ pageNumber }) => pageNumber);
-  const callsByPage = groupBy(
-    values.filter(({ field }) => field === 'unitCall'),
-    ({ pageNumber }) => pageNumber,
-  );
+/** Another day's front page has a different date, and its first call, in the same places as the first front page. */
+function findFrontPageNumbers({ headings, values, crewEntries, advances }) {
+  const groupByPage = (facts) => groupBy(facts, ({ pageNumber }) => pageNumber);
+  const callsByPage = groupByPage([...values.filter(({ field }) => field === 'unitCall'), ...crewEntries]);
+  const advancesByPage = groupByPage(advances);
+  const isLevel = (first, second) => Math.abs(first?.middle - second?.middle) <= MAX_ALIGNMENT_POINTS;
   const fronts = [];
-  for (const [heading] of Object.values(datesByPage)) {
+  for (const [heading] of Object.values(groupByPage(headings.filter(isDayDate)))) {
     const call = callsByPage[heading.pageNumber]?.[0];
-    const isAligned = (first, second) => Math.abs((first?.middle ?? 0) - (second?.middle ?? 0)) <= MAX_ALIGNMENT_POINTS;
-    const isAdvance = advances.some(
-      ({ pageNumber, position }) => pageNumber === heading.pageNumber && position <= heading.position,
-    );
+    const isAdvance = advancesByPage[heading.pageNumber]?.[0].position <= heading.position;
     const isRepeat = fronts.some((front) => isSamePrintedDate(front.heading.date, heading.date));
-    if (
-      fronts.length === 0 ||
-      (isAligned(fronts[0].heading, heading) && isAligned(fronts[0].call, call) && !isAdvance && !isRepeat)
-    ) {
+    const [first] = fronts;
+    if (!first || (isLevel(first.heading, heading) && isLevel(first.call, call) && !isAdvance && !isRepeat)) {
       fronts.push({ heading, call });
     }
   }

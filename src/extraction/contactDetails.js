@@ -3,6 +3,7 @@ import { findMatches, getSpan } from './patterns';
 const CONTACT_PATTERN = new RegExp(
   [
     /[\w.+'-]+@[\w-]+(?:\.[a-z-]{2,})+/, // "sam@example.com"
+    /\b[a-z][\w.+'-]{2,} ?@ ?[\w-]+(?:\.[a-z]{2,})+/, // "sam @example.com", as OCR reads it
     /\b[a-z][\w.+'-]*@[a-z]+/, // "sam@exam", cut off by its column
     /(?:[a-z]+:\/\/|www\.|\/\/\/)\S+/, // "https://example.com", "///three.word.address"
     /\+\d[\d ().-]{7,14}\d(?![\d:])/, // "+44 7700 900123"

@@ -15,7 +15,9 @@ const ORDINAL = `(?: ?(${joinAlternatives(vocabulary.ordinalSuffixes)})(?![a-z])
 /** "june", "sept" */
 const MONTH_PATTERN = new RegExp(`(?<![a-z])(?:${joinAlternatives(MONTH_INDEXES.keys())})(?![a-z])`, 'g');
 /** Before a month: "7 ", "15th of ", "25-". Group 1 is set when the number counts days, as in "day 3 ". */
-const DAY_BEFORE_PATTERN = new RegExp(`(\\bday |# ?|of )?(?<![\\d:/])(\\d{1,2})${ORDINAL}(?: of |[./-]|[.,]? {0,2})$`);
+const DAY_BEFORE_PATTERN = new RegExp(
+  `(\\bday |# ?|of )?(?<![\\d:/])(\\d{1,2})${ORDINAL}(?: of |[./'’-]|[.,]? {0,2})$`,
+);
 /** After a month: " 7", ". 14th" */
 const DAY_AFTER_PATTERN = new RegExp(`^[.,/-]? {0,2}(\\d{1,2})${ORDINAL}(?![\\da-z]|:\\d)`);
 /** After a day and month: ", 2027", "-27", " '27", " 27" */

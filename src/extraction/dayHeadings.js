@@ -2,6 +2,7 @@ import { maxBy } from 'es-toolkit';
 
 import { createSource } from './evidence';
 import { findCellAbove, findCellBelow, findLeftCell, findRightCell, getVerticalDistance } from './neighbours';
+import { isRoundTime } from './times';
 import { countUnknownWords, endsClause, hasLabel, isDoubtful, isText, isTime } from './tokens';
 
 const MAX_DAY_NUMBER = 366;
@@ -21,6 +22,8 @@ const EIGHTHS_PATTERN = /^ [0-7]\/8/;
 const TOTAL_PATTERN = /^\s*(?:of|\/)\s*\d/i;
 /** The cell beside or below a day label: "17", "#3", "1 of 5", "5/20" */
 const NUMBER_CELL_PATTERN = /^#? ?(\d{1,3})( ?(?:of|\/) ?\d+)?$/i;
+/** " of 20", or "OF" in a cell of its own */
+const OF_TOTAL_PATTERN = /^ ?of(?![a-z])/i;
 /** "2027" */
 const YEAR_CELL_PATTERN = /^20[1-9]\d$/;
 
@@ -88,8 +91,8 @@ function isFragment({ isNumeric, year, weekday }) {
   return isNumeric && year === null && weekday === null;
 }
 
-function describeCell({ left, middle, height }) {
-  return { left, middle, height };
+function describeCell({ left, right, middle, height }) {
+  return { left, right, middle, height };
 }
 
 /** "Day off" and "Travel day" are clauses of their own. "Holiday Inn" and "Drop off" only mention such a word. */
@@ -139,7 +142,8 @@ function readNeighbourNumber(rows, cell) {
   for (const findCell of [findRightCell, findCellBelow]) {
     const valueCell = findCell(rows, cell);
     const match = valueCell && NUMBER_CELL_PATTERN.exec(valueCell.text);
-    if (match && (isClearLabel || (match[2] && !match[2].includes('/')))) {
+    const hasTotal = match && OF_TOTAL_PATTERN.test(match[2] ?? findRightCell(rows, valueCell)?.text ?? '');
+    if (match && (isClearLabel || hasTotal)) {
       const isDoubtfulNumber = valueCell.doubtfulSpans.length > 0;
       return { cell, value: Number(match[1]), strength: NUMBER_STRENGTH.explicit, isDoubtful: isDoubtfulNumber };
     }
@@ -157,7 +161,7 @@ function readDate(rows, cell, index) {
     ...describeCell(cell),
     text: cell.text,
     date: completeDate(rows, cell, token.value),
-    dateLabel: findDateLabel(rows, cell, before),
+    dateLabel: isTime(next) && !isRoundTime(next.value) ? 'issueDate' : findDateLabel(rows, cell, before),
     isPadded: token.end - token.start >= 'dd/mm'.length,
     isLeading: countUnknownWords(rowTokensBefore) === 0 && !hasLabel(rowTokensBefore, 'otherTime', 'notes'),
     isInSentence: countUnknownWords(before) > MAX_LEADING_WORD_COUNT || before.some(({ meaning }) => meaning.isProse),

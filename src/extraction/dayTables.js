@@ -25,14 +25,16 @@ const DAY_NUMBER_CELL_PATTERN = /^(?:[a-z ]*day|s?d)? ?#? ?(\d{1,3})(?: ?(?:of|\
  */
 export function findTableRows(rows) {
   const tableRows = [];
+  let hasHeader = false;
   for (const row of rows) {
     if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(isDateHeading) && isHeader(row)) {
+      hasHeader = true;
       tableRows.push({
         row,
         position: getPosition(row),
         columns: row.cells.map((cell) => ({ cell, label: getColumnLabel(cell) })),
       });
-    } else if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(findFullDate)) {
+    } else if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(hasHeader ? findDate : hasFullDate)) {
       tableRows.push({ row, cells: row.cells });
     }
   }
@@ -60,9 +62,13 @@ function getColumnLabel(cell) {
   return isOnlyCrewWords(cell.tokens) ? 'crew' : null;
 }
 
-/** Ignores "4/8", which on its own is a page count. */
-function findFullDate({ tokens }) {
-  return tokens.find(({ type, start, end }) => type === 'date' && end - start > '4/8'.length);
+function findDate({ tokens }) {
+  return tokens.find(({ type }) => type === 'date');
+}
+
+/** Away from a header, "4/8" is a page count. */
+function hasFullDate(cell) {
+  return cell.text.length > '4/8'.length && findDate(cell) !== undefined;
 }
 
 /** The lines between two table rows are divided at the widest gap, since a cell can be aligned top, middle or bottom. */
@@ -104,7 +110,7 @@ function readRecord(columns, { row, cells }) {
   }
   const findOwnCell = (field) => field?.lines.find((cell) => cell.row === row);
   const findCell = (label) => findOwnCell(fields.find((field) => field.label === label));
-  const dateCell = fields.find(({ label }) => label === 'date').lines.find(findFullDate);
+  const dateCell = fields.find(({ label }) => label === 'date').lines.find(findDate);
   if (!dateCell) {
     return null;
   }
@@ -117,8 +123,8 @@ function readRecord(columns, { row, cells }) {
     position: getPosition(row),
     heading: {
       ...createSource(row.cells),
-      date: findFullDate(dateCell).value,
-      isDateDoubtful: isDoubtful(dateCell, findFullDate(dateCell)),
+      date: findDate(dateCell).value,
+      isDateDoubtful: isDoubtful(dateCell, findDate(dateCell)),
       dayNumber: numberCell ? Number(DAY_NUMBER_CELL_PATTERN.exec(numberCell.text)[1]) : null,
       isNumberDoubtful: numberCell?.doubtfulSpans.length > 0,
       blockName: findCell('block')?.tokens.find(({ type }) => type === 'number')?.text,

@@ -5,12 +5,11 @@ import { formatMinutes, MINUTES_PER_HOUR } from '../domain/dates';
 import { findMyCall } from './crew/myCall';
 import { createEvidence } from './evidence';
 import { formatEpochDay } from './resolveDates';
-import { getDuration, swapMeridiem } from './times';
+import { getDuration, MAX_DAY_MINUTES, swapMeridiem } from './times';
 
 /** A unit call printed as "1:00" to "4:59" is taken to be in the afternoon. */
 const EARLIEST_USUAL_CALL_MINUTES = 5 * MINUTES_PER_HOUR;
 const MIN_USUAL_DAY_MINUTES = 3 * MINUTES_PER_HOUR;
-const MAX_USUAL_DAY_MINUTES = 16 * MINUTES_PER_HOUR;
 
 /** Builds the ExtractedDay of a section. `section.date` is its resolved date. */
 export function buildDay(section, { department, matchTerms, isDateOrderGuessed }) {
@@ -90,7 +89,7 @@ function resolveWrap(value, unitCall) {
     return value;
   }
   const duration = unitCall ? getDuration(unitCall.minutes, value.minutes) : 0;
-  return duration >= MIN_USUAL_DAY_MINUTES && duration <= MAX_USUAL_DAY_MINUTES ? value : guessMeridiem(value);
+  return duration >= MIN_USUAL_DAY_MINUTES && duration <= MAX_DAY_MINUTES ? value : guessMeridiem(value);
 }
 
 function guessMeridiem(value) {

@@ -1,3 +1,5 @@
+import { takeWhile } from 'es-toolkit';
+
 import { cleanText, createSource } from './evidence';
 import {
   findCellAbove,
@@ -7,7 +9,7 @@ import {
   getHorizontalGap,
   getVerticalDistance,
 } from './neighbours';
-import { endsClause, hasLabel, isText, isTime } from './tokens';
+import { countUnknownWords, endsClause, hasLabel, isText, isTime, isUpperCase } from './tokens';
 
 /** Among a day's places, the lowest rank is the unit base. Only a call sheet uses a fallback. */
 const READINGS = {
@@ -23,10 +25,15 @@ const HEADING_LABELS = new Set([
 ]);
 
 const MAX_ADDRESS_LINE_COUNT = 4;
-/** In ems. */
-const MAX_LINE_SPACING = 2;
+/** In ems. Lines that lead to a postcode can be further apart. */
+const MAX_LINE_SPACING = 1.7;
+const MAX_POSTAL_LINE_SPACING = 3;
 const MAX_ROW_LABEL_GAP = 25;
 const MAX_ABBREVIATION_LENGTH = 3;
+const MAX_LABEL_WORD_COUNT = 4;
+
+/** Before the last label of a list: " / ", " & " */
+const LIST_JOINER_PATTERN = /[/&+] ?$/;
 
 /** The end of an address: "CA 90028", "M5A 3J7", "BS1 4DJ", "NSW 2000" */
 const POSTCODE_PATTERN =
@@ -42,7 +49,7 @@ export function findLabelledPlaces(rows) {
   for (const row of rows) {
     for (const cell of row.cells) {
       cell.tokens.forEach((token, index) => {
-        if (isPlaceLabel(token) && startsLabel(cell.tokens, index)) {
+        if (isPlaceLabel(token) && startsLabel(cell, index)) {
           values.push(...readPlace(rows, cell, index));
         }
       });
@@ -66,8 +73,12 @@ function isPlaceLabel(token) {
   return token.meaning.label !== undefined && token.meaning.label in READINGS;
 }
 
-function startsLabel(tokens, index) {
-  return tokens[index].startsClause || tokens.slice(0, index).every(isLabelPart);
+/** A base label can also end a short list of labels: "TRUCKS / BASECAMP". */
+function startsLabel({ tokens, text }, index) {
+  const { meaning, start, startsClause } = tokens[index];
+  const isListed =
+    meaning.label === 'unitBase' && index <= MAX_LABEL_WORD_COUNT && LIST_JOINER_PATTERN.test(text.slice(0, start));
+  return startsClause || isListed || tokens.slice(0, index).every(isLabelPart);
 }
 
 /** Labels are often joined or numbered: "UNIT BASE (UB) & CREW PARKING", "LOCATION #1". */
@@ -109,26 +120,37 @@ function belongsToExcludedPlace(rows, cell) {
   return isBelowExcluded || hasLabel(cell.tokens, 'excludedPlace');
 }
 
-/** A label among other headings is a column heading. Otherwise it labels its row, if anything is beside it. */
+/** The place is below a column heading and right of a row label. A postcode shows which of the two a label is. */
 function readNeighbourAddress(rows, cell) {
-  if (!isLabelPart(cell.tokens[0])) {
+  if (countUnknownWords(cell.tokens) > 1) {
     return [];
   }
   const [left, right, below] = [findLeftCell, findRightCell, findCellBelow].map((find) => find(rows, cell));
-  const isRightValue = right && !isBareHeading(right) && getHorizontalGap(cell, right) <= MAX_ROW_LABEL_GAP;
-  const isBelowValue = below && !startsWithHeading(below);
-  const isRowLabel = !isBelowValue || (!isBareHeading(left) && (cell.text.endsWith(':') || !left));
-  if (isRightValue && isRowLabel && (!isBelowValue || !startsWithHeading(right))) {
-    const hasOwnLabel = right.tokens.length > 0 && isPlaceLabel(right.tokens[0]) && endsClause(right.tokens, 0);
-    return readAddress(rows, right, hasOwnLabel ? 1 : 0, cell);
+  const belowLines = below && !startsWithHeading(below) ? readAddress(rows, below, 0) : [];
+  if (!right || isBareHeading(right) || getHorizontalGap(cell, right) > MAX_ROW_LABEL_GAP || hasPostcode(belowLines)) {
+    return belowLines;
   }
-  return isBelowValue ? readAddress(rows, below, 0) : [];
+  const hasOwnLabel = startsWithHeading(right);
+  if (hasOwnLabel && (belowLines.length > 0 || !isPlaceLabel(right.tokens[0]))) {
+    return belowLines;
+  }
+  const rightLines = readAddress(rows, right, hasOwnLabel ? 1 : 0, cell);
+  const looksLikeHeading = isUpperCase(right.text) && !isUpperCase(below?.text ?? '');
+  const isRowLabel = !isBareHeading(left) && (cell.text.endsWith(':') || (!left && !looksLikeHeading));
+  return belowLines.length === 0 || hasPostcode(rightLines) || isRowLabel ? rightLines : belowLines;
+}
+
+function hasPostcode(lines) {
+  return lines.some(({ text }) => POSTCODE_PATTERN.test(text));
 }
 
 function isBareHeading(cell) {
-  const last = cell?.tokens.filter(isText).pop();
-  const isOnlyKnownWords = cell?.tokens.every((token) => token.type === 'term' || token.type === 'number');
-  return Boolean(last) && (cell.text.endsWith(':') || (isOnlyKnownWords && startsWithHeading(cell)));
+  if (!cell) {
+    return false;
+  }
+  const isKnownHeading =
+    countUnknownWords(cell.tokens) === 0 && (startsWithHeading(cell) || cell.tokens[0]?.meaning.column);
+  return cell.text.endsWith(':') || Boolean(isKnownHeading);
 }
 
 function startsWithHeading(cell) {
@@ -140,7 +162,7 @@ function isHeadingAt(tokens, index) {
   const { meaning } = tokens[index];
   const next = tokens[index + 1];
   if (HEADING_LABELS.has(meaning.label)) {
-    return next?.type !== 'word' || next.startsClause || meaning.isSceneSetting;
+    return next?.type !== 'word' || next.startsClause;
   }
   return tokens[index].type === 'date' || (Boolean(meaning.departments) && isTime(next));
 }
@@ -149,16 +171,22 @@ function isHeadingAt(tokens, index) {
 function readAddress(rows, firstCell, tokenIndex, rowLabelCell = null) {
   const lines = [readLine(firstCell, tokenIndex)];
   let cell = firstCell;
-  while (lines.length < MAX_ADDRESS_LINE_COUNT && !POSTCODE_PATTERN.test(cell.text)) {
+  while (lines.length < MAX_ADDRESS_LINE_COUNT && !hasPostcode(lines)) {
     const below = findCellBelow(rows, cell);
-    if (!below || getVerticalDistance(cell, below) > MAX_LINE_SPACING || !isAddressLine(rows, below, rowLabelCell)) {
+    if (
+      !below ||
+      getVerticalDistance(cell, below) > MAX_POSTAL_LINE_SPACING ||
+      !isAddressLine(rows, below, rowLabelCell)
+    ) {
       break;
     }
     lines.push(readLine(below, 0));
     cell = below;
   }
-  // The lines under "Unit base: Mill Road" are usually about something else, unless they complete the address.
-  return tokenIndex > 0 && !POSTCODE_PATTERN.test(cell.text) ? lines.slice(0, 1) : lines;
+  // Without a postcode, the lines under "Unit base: Mill Road" are probably about something else.
+  const isUnrelated = (line, index) =>
+    index > 0 && (tokenIndex > 0 || getVerticalDistance(lines[index - 1].cell, line.cell) > MAX_LINE_SPACING);
+  return hasPostcode(lines) ? lines : takeWhile(lines, (line, index) => !isUnrelated(line, index));
 }
 
 function isAddressLine(rows, cell, rowLabelCell) {

@@ -1,6 +1,6 @@
-import { minBy } from 'es-toolkit';
+import { minBy, takeRightWhile } from 'es-toolkit';
 
-import { MINUTES_PER_HOUR } from '../domain/dates';
+import { isOnlyCrewWords } from './crew/roles';
 import { createSource } from './evidence';
 import {
   findCellAbove,
@@ -10,7 +10,7 @@ import {
   getHorizontalGap,
   getVerticalDistance,
 } from './neighbours';
-import { getDuration } from './times';
+import { isWorkingDay } from './times';
 import { countUnknownWords, endsClause, hasLabel, isDoubtful, isText, isTime } from './tokens';
 
 /** Among a day's values for one field, the lowest rank wins. A reason makes the value low-confidence. */
@@ -19,6 +19,7 @@ const READINGS = {
   wrap: { field: 'wrap', rank: 0, reason: null },
   hours: { field: 'unitCall', rank: 1, reason: null },
   weakUnitCall: { field: 'unitCall', rank: 2, reason: null, isWeak: true },
+  qualifiedCall: { field: 'unitCall', rank: 3, reason: 'weak_label' },
   qualifiedWrap: { field: 'wrap', rank: 3, reason: 'weak_label' },
   cameraWrap: { field: 'wrap', rank: 4, reason: 'camera_wrap' },
   unlabelledHours: { field: 'unitCall', rank: 5, reason: 'weak_label' },
@@ -27,12 +28,13 @@ const TIME_LABELS = new Set(['unitCall', 'weakUnitCall', 'hours', 'wrap', 'camer
 
 const MAX_WORDS_BEFORE_VALUE = 3;
 const MAX_UNKNOWN_WORDS_IN_LABEL = 2;
-const MIN_DAY_MINUTES = 5 * MINUTES_PER_HOUR;
-const MAX_DAY_MINUTES = 16 * MINUTES_PER_HOUR;
-/** Working hours are set to five minutes; sunrise and sunset are not. */
-const HOURS_STEP_MINUTES = 5;
+/** In ems: a time this near to its label is the label's even when another label stands above it. */
+const MAX_ADJACENT_GAP = 12;
 /** A line's spacing is much smaller than the gap between columns, so a vertical em counts as several horizontal ones. */
 const VERTICAL_DISTANCE_WEIGHT = 4;
+
+/** Between two labels of one time: " / ", " & " */
+const JOINED_LABEL_PATTERN = /^ ?[/&+]/;
 
 /**
  * Pairs each time label on a page with its time. Returns the unit calls and wraps as `values`, and in `labelledTimes`
@@ -69,31 +71,54 @@ function isTimeLabel(token) {
 }
 
 function matchLabel(rows, cell, index, tableTimes) {
-  const label = qualifyLabel(cell.tokens, index);
+  const label = qualifyLabel(cell, index);
   const value = label && (findInlineValue(cell, index) ?? findNeighbourValue(rows, cell, index, tableTimes));
-  if (!value || (label === 'hours' && !value.token.value.rangeEnd)) {
+  // In a crew table, "Dawn Reed" is a name.
+  if (
+    !value ||
+    (label === 'otherTime' && tableTimes.has(value.token)) ||
+    (label === 'hours' && !value.token.value.rangeEnd)
+  ) {
     return null;
   }
   return { reading: READINGS[label], ...value };
 }
 
 /** Words around a label change its meaning: "Grip call" is a department's, and "Maya wrap" is an actor's. */
-function qualifyLabel(tokens, index) {
+function qualifyLabel(cell, index) {
+  const { tokens } = cell;
   const { meaning, startsClause } = tokens[index];
   const previous = startsClause ? null : tokens[index - 1];
-  const isQualified = isText(previous) && !previous.meaning.isFiller && !previous.meaning.unit;
-  if (meaning.label === 'unitCall') {
-    return previous?.meaning.departments || previous?.meaning.isOtherCrew ? null : 'unitCall';
+  const hasSubject = isText(previous) && !previous.meaning.isFiller && !previous.meaning.unit;
+  const isComplete = endsClause(tokens, index) || tokens[index + 1].meaning.isFiller;
+  switch (meaning.label) {
+    case 'unitCall':
+      return previous && (previous.meaning.departments || previous.meaning.isOtherCrew) ? null : 'unitCall';
+    case 'weakUnitCall':
+      if (hasSubject || followsJob(cell, index) || !(isComplete || meaning.isCallWord)) {
+        return null;
+      }
+      return isComplete ? 'weakUnitCall' : 'qualifiedCall';
+    case 'wrap':
+      if (hasSubject) {
+        return 'otherTime';
+      }
+      return isComplete && !followsJob(cell, index) ? 'wrap' : 'qualifiedWrap';
+    default:
+      return meaning.label;
   }
-  if (meaning.label === 'weakUnitCall') {
-    return isQualified || tokens.some((token) => token.meaning.departments) ? null : 'weakUnitCall';
-  }
-  if (meaning.label === 'wrap') {
-    const isComplete = endsClause(tokens, index) || tokens[index + 1].meaning.isFiller;
-    const wrapLabel = isComplete ? 'wrap' : 'qualifiedWrap';
-    return isQualified ? 'otherTime' : wrapLabel;
-  }
-  return meaning.label;
+}
+
+/** In "Gaffer | Sam Reed | Call: 0700" the label is one person's. */
+function followsJob(cell, index) {
+  const namesJob = ({ tokens, left }) =>
+    left < cell.left && isOnlyCrewWords(tokens) && tokens.some(({ meaning }) => meaning.departments);
+  const hasOwnTime = isTime(cell.tokens[index + 1]);
+  const ownTokens = takeRightWhile(cell.tokens.slice(0, index), (token) => !isTime(token));
+  return (
+    ownTokens.some(isOtherSubject) ||
+    (index === 0 && hasOwnTime && cell.tokens[0].meaning.isCallWord && cell.row.cells.some(namesJob))
+  );
 }
 
 /** "Unit call (on set): 0800", or "4:30 AM Crew call" in a timeline. */
@@ -105,8 +130,14 @@ function findInlineValue(cell, index) {
   if (isTime(tokens[index - 1]) && (isTimeFirst || (index === 1 && timeIndex !== 0))) {
     return { cell, token: tokens[index - 1] };
   }
+  const isListed = tokens[index].startsClause || tokens[index - 1].text === 'and';
+  if (isTimeFirst && isListed && tokens.filter(isTime).length === 1) {
+    return { cell, token: tokens[0] };
+  }
   const between = following.slice(0, timeIndex).filter((token) => !token.meaning.isFiller && token.type !== 'date');
-  if (timeIndex < 0 || between.some((token) => isTimeLabel(token) || isOtherSubject(token))) {
+  // "Wrap / Tail lights 9:00 PM" is one time with two labels.
+  const isJoined = JOINED_LABEL_PATTERN.test(cell.text.slice(tokens[index].end));
+  if (timeIndex < 0 || between.some((token) => (isTimeLabel(token) && !isJoined) || isOtherSubject(token))) {
     return null;
   }
   const token = following[timeIndex];
@@ -142,7 +173,9 @@ function findNeighbourValue(rows, cell, index, tableTimes) {
       },
   ].filter(Boolean);
   const unclaimed = candidates.filter(({ rival }) => !isBareLabel(rival));
-  const isAlone = candidates.length === 1 && (right || hasOtherValue(rows, candidates[0].rival));
+  const isAlone =
+    candidates.length === 1 &&
+    (right ? candidates[0].distance <= MAX_ADJACENT_GAP : hasOtherValue(rows, candidates[0].rival));
   return minBy(isAlone ? candidates : unclaimed, ({ distance }) => distance) ?? null;
 }
 
@@ -153,7 +186,7 @@ function hasOtherValue(rows, labelCell) {
 function isLabelledFromLeftOrAbove(rows, valueCell, labelCell) {
   const left = findLeftCell(rows, valueCell);
   const isLeftNearer = left && getHorizontalGap(left, valueCell) < 2 * getHorizontalGap(valueCell, labelCell);
-  const isLeftLabel = isBareLabel(left) && (isLeftNearer || left.text.endsWith(':') || left.row === labelCell.row);
+  const isLeftLabel = isBareLabel(left) && (isLeftNearer || left.text.endsWith(':'));
   return isLeftLabel || isBareLabel(findCellAbove(rows, valueCell));
 }
 
@@ -199,12 +232,6 @@ function matchHours(cell, token, tableTimes) {
   return rowTokens.some(({ meaning }) => meaning.isSceneSetting)
     ? null
     : { reading: READINGS.unlabelledHours, cell, token };
-}
-
-function isWorkingDay({ minutes, rangeEnd }) {
-  const duration = rangeEnd ? getDuration(minutes, rangeEnd.minutes) : 0;
-  const isRounded = minutes % HOURS_STEP_MINUTES === 0 && duration % HOURS_STEP_MINUTES === 0;
-  return isRounded && duration >= MIN_DAY_MINUTES && duration <= MAX_DAY_MINUTES;
 }
 
 function createValues(labelCell, { reading, cell, token }) {

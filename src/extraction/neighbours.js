@@ -1,6 +1,7 @@
 // Distances are in ems of the larger of two cells.
 const MAX_LEVEL_OFFSET = 0.6;
-const MAX_STACK_DISTANCE = 4.5;
+const MAX_ALIGNMENT_OFFSET = 0.6;
+const MAX_STACK_DISTANCE = 6.5;
 const STACK_SLACK = 0.5;
 const LEVEL_ROW_REACH = 3;
 const STACK_ROW_REACH = 12;
@@ -20,6 +21,12 @@ export function getVerticalDistance(first, second) {
 
 export function getHorizontalGap(first, second) {
   return -getOverlap(first, second) / Math.max(first.height, second.height);
+}
+
+/** True when two cells share their left edge or their centre. */
+export function isAligned(first, second) {
+  const offset = Math.min(Math.abs(first.left - second.left), Math.abs(getCentre(first) - getCentre(second)));
+  return offset <= MAX_ALIGNMENT_OFFSET * first.height;
 }
 
 export function findRightCell(rows, cell) {

@@ -1,5 +1,5 @@
 import { findCrewEntries } from './crew/entries';
-import { listTableTimes, splitIntoLines } from './crew/lines';
+import { splitIntoLines } from './crew/lines';
 import { findDayHeadings, isSceneRow } from './dayHeadings';
 import { findTableRows } from './dayTables';
 import { getPosition } from './evidence';
@@ -13,8 +13,8 @@ import { tokenizeCell } from './tokens';
 export function parsePage(page) {
   const rows = buildRows(page);
   rows.forEach((row) => row.cells.forEach((cell) => (cell.tokens = tokenizeCell(cell))));
-  const lines = splitIntoLines(rows);
-  const { values, labelledTimes } = findLabelledTimes(rows, listTableTimes(lines));
+  const { lines, tableTimes } = splitIntoLines(rows);
+  const { values, labelledTimes } = findLabelledTimes(rows, tableTimes);
   return {
     hasText: rows.length > 0,
     title: readTitle(rows),

@@ -1,7 +1,10 @@
 // Tolerances are in ems (multiples of the font size) unless their name gives a unit.
 const MAX_TILT_DEGREES = 3;
+/** Smaller text is a spreadsheet's hidden row. */
+const MIN_FONT_SIZE_POINTS = 1.5;
 const MAX_WORD_GAP = 0.65;
 const MAX_SCAN_WORD_GAP = 0.9;
+const MAX_RANGE_GAP = 2;
 const MAX_WORD_OVERLAP = 0.35;
 const MIN_SPACE_WIDTH = 0.12;
 const MAX_BASELINE_OFFSET = 0.45;
@@ -16,6 +19,8 @@ const MIN_WORD_CONFIDENCE = 0.6;
 const MAX_CELL_LENGTH = 400;
 const MAX_ROW_CELL_COUNT = 80;
 
+/** A range of times with a wide gap, shown as "|", beside its dash: "0700|- 1800", "07:00 -|18:00" */
+const SPLIT_RANGE_PATTERN = /\b\d\d:?\d[05](?:\|[-–](?: ?\d\d:?\d\d|$)| [-–]\|\d\d:?\d\d)/;
 /** "C A M E R A" */
 const LETTER_SPACED_PATTERN = /^(?:[a-z] ){2,}[a-z]$/i;
 
@@ -36,7 +41,12 @@ export function buildRows(page) {
 
 function isReadable({ text, x, y, width, height, angle }) {
   const isUpright = Math.abs(angle) <= MAX_TILT_DEGREES || angle >= 360 - MAX_TILT_DEGREES;
-  return isUpright && height > 0 && Number.isSafeInteger(Math.round(x + y + width + height)) && text.trim() !== '';
+  return (
+    isUpright &&
+    height >= MIN_FONT_SIZE_POINTS &&
+    Number.isSafeInteger(Math.round(x + y + width + height)) &&
+    text.trim() !== ''
+  );
 }
 
 /** `items` are sorted by `x`, so only the latest cell of each horizontal band can continue. */
@@ -101,7 +111,10 @@ function isOverprint(previousItem, item) {
 
 function isContinuedBy(cell, nextCell, maxGap) {
   const gap = (nextCell.left - cell.right) / Math.min(cell.height, nextCell.height);
-  return gap >= -MAX_WORD_OVERLAP && gap <= maxGap && cell.text.length < MAX_CELL_LENGTH;
+  if (gap < -MAX_WORD_OVERLAP || gap > MAX_RANGE_GAP || cell.text.length >= MAX_CELL_LENGTH) {
+    return false;
+  }
+  return gap <= maxGap || SPLIT_RANGE_PATTERN.test(`${cell.text}|${nextCell.text}`);
 }
 
 function appendCell(cell, nextCell, isScan) {

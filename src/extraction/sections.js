@@ -1,10 +1,14 @@
+import { uniqBy } from 'es-toolkit';
+
 import { findCallSheetSections } from './callSheetSections';
 import { readDayTables } from './dayTables';
+import { isAligned } from './neighbours';
 import { findScheduleSections } from './scheduleSections';
 
 const FACT_KEYS = ['headings', 'tableRows', 'values', 'crewEntries', 'scenes', 'advances', 'blocks'];
 /** An untitled document with a crew table is a call sheet unless it lists more days than this. */
 const MAX_CALL_SHEET_DAY_COUNT = 3;
+const MAX_TITLE_ROW_INDEX = 2;
 
 /** Joins the facts of all pages, in document order. The title is read up to the first page that has a day. */
 export function collectContent(pages) {
@@ -75,20 +79,32 @@ function applyDayTables(content) {
 }
 
 function isSchedule({ title, advances, crewEntries }, sections) {
-  const isAdvance = ({ dateHeading }) => dateHeading.isAdvance || dateHeading.position >= advances[0]?.position;
   const hasCrewTable = crewEntries.some(({ isInTable }) => isInTable);
-  // A document that opens with "Advance schedule" has no main day.
-  const ownSections =
-    !title.isCallSheet && !hasCrewTable && sections.every(isAdvance) && advances[0]?.rowIndex <= 2
-      ? sections
-      : sections.filter((section) => !isAdvance(section));
-  const dayCount = new Set(ownSections.map(({ dateHeading: { date } }) => `${date.day}/${date.month}`)).size;
-  if (title.isCallSheet) {
-    return dayCount > 1 && ownSections.every(({ dateHeading }) => dateHeading.isTableRow);
+  // "Advance schedule" as the title of a document introduces all of its days.
+  const isAdvanceTitle =
+    !title.isCallSheet && !hasCrewTable && advances[0]?.pageNumber === 1 && advances[0].rowIndex <= MAX_TITLE_ROW_INDEX;
+  const isAdvance = ({ dateHeading }) => dateHeading.isAdvance || dateHeading.position >= advances[0]?.position;
+  const days = listDistinctDays(isAdvanceTitle ? sections : sections.filter((section) => !isAdvance(section)));
+  if (days.length > 1 && days.every(({ dateHeading }) => dateHeading.isTableRow || dateHeading.isClosing)) {
+    return true;
   }
-  if (hasCrewTable) {
-    return dayCount > (title.isSchedule ? 1 : MAX_CALL_SHEET_DAY_COUNT);
+  if (title.isCallSheet || hasCrewTable) {
+    const hasOwnCall = ({ values }) => values.some(({ field }) => field === 'unitCall');
+    const sharesPage = days.length > 1 && days[0].dateHeading.pageNumber === days[1].dateHeading.pageNumber;
+    return !title.isCallSheet && (days.length > MAX_CALL_SHEET_DAY_COUNT || (sharesPage && days.every(hasOwnCall)));
   }
-  const isStripboard = ownSections.some(({ dateHeading }) => dateHeading.isClosing);
-  return dayCount > 1 || (dayCount === 1 && advances.length === 0 && (title.isSchedule || isStripboard));
+  return (
+    days.length > 1 ||
+    (days.length === 1 && advances.length === 0 && (title.isSchedule || days[0].dateHeading.isClosing))
+  );
+}
+
+/** Counts only the sections that form a series: numbered days, table rows, and headings aligned with one another. */
+function listDistinctDays(sections) {
+  const numbered = sections.filter(({ numberHeading }) => numberHeading);
+  const getDateKey = ({ dateHeading: { date } }) => `${date.day}/${date.month}`;
+  const model = (numbered[0] ?? sections[sections.length - 1])?.dateHeading;
+  const isInSeries = ({ numberHeading, dateHeading }) =>
+    numberHeading || dateHeading.isTableRow || isAligned(dateHeading, model);
+  return uniqBy(sections.filter(isInSeries), getDateKey);
 }

@@ -5,18 +5,28 @@ import { vocabulary } from './vocabulary';
 const HOURS_PER_HALF_DAY = 12;
 export const MINUTES_PER_HALF_DAY = HOURS_PER_HALF_DAY * MINUTES_PER_HOUR;
 
+const MIN_DAY_MINUTES = 5 * MINUTES_PER_HOUR;
+export const MAX_DAY_MINUTES = 16 * MINUTES_PER_HOUR;
+const HOURS_STEP_MINUTES = 5;
+const TENTH_OF_HOUR_MINUTES = 6;
+
 const NAMED_TIME = joinAlternatives(Object.keys(vocabulary.namedTimes));
 const HOUR_SUFFIX = joinAlternatives(vocabulary.hourSuffixes);
 
-/**
- * "07:00", "0700", "07.00", "7a", "7:30 p.m.", "12:00:00 pm", "0700hrs", the mistyped "3:00:pm" and "3;30pm",
- * and a bare "7", which is a time only at the start of a range. Groups: hour, separator, minute, meridiem, suffix.
- */
-const CLOCK = `(?<![\\d/#$£]|\\d[.:]|\\b[a-z])(\\d{1,2})(?:([:;.h]?)([0-5]\\d)(?::[0-5]\\d)?)?(?:[ :]?([ap](?:\\.?m)?)|( ?(?:${HOUR_SUFFIX})))?(?![\\da-z%°]|[.:]\\d)`;
+/** "7", "07", but not the end of "1/8", "#7", "1.07" or "d7" */
+const HOUR = /(?<![\d#$£]|\b\d\d?\/|\d[.:]|\b[a-z])(\d{1,2})/.source;
+/** ":30", ".30", "30", "h30", ":30:00" and the mistyped ";30" */
+const MINUTE = /([:;.h]?)([0-5]\d)(?::[0-5]\d)?/.source;
+/** "am", " p.m", "a" and the mistyped ":pm", but not the start of "p/u" or "a.d." */
+const MERIDIEM = /[ :]?([ap]\.?m|[ap](?![./-][a-z]))/.source;
+/** "07:00", "0700", "7a", "7:30 pm", "0700hrs", and a bare "7", which is a time only at the start of a range */
+const CLOCK = `${HOUR}(?:${MINUTE})?(?:${MERIDIEM}|( ?(?:${HOUR_SUFFIX})))?(?![\\da-z%°]|[.:]\\d)`;
+/** A count before a lettered job: "1 a camera operator" */
+const COUNTED_LETTER_PATTERN = /^\d+ [ap] +[a-z\d]/;
 /** A clock time, or "12 noon" or "midnight" (group 1). */
 const TIME_PATTERN = new RegExp(`(?:\\b12(?:[:.]00)? ?|\\b)(${NAMED_TIME})\\b|${CLOCK}`, 'g');
 /** Between the two times of a range: " - ", "–", " to " */
-const RANGE_SEPARATOR_PATTERN = new RegExp(`^\\.? *(?:[-–—]+|${joinAlternatives(vocabulary.rangeWords)}) *$`);
+const RANGE_SEPARATOR_PATTERN = new RegExp(`^\\.? *(?:[-–—]+|${joinAlternatives(vocabulary.rangeWords)})[ .:']*$`);
 
 /**
  * Returns a token for each time or range of times in lower case `text`. Its value has:
@@ -44,6 +54,19 @@ export function getDuration(startMinutes, endMinutes) {
   return (endMinutes - startMinutes + MINUTES_PER_DAY) % MINUTES_PER_DAY;
 }
 
+/** True for a range of the length of a shooting day. Hours are set to five minutes; sunrise and sunset are not. */
+export function isWorkingDay({ minutes, rangeEnd }) {
+  const duration = rangeEnd ? getDuration(minutes, rangeEnd.minutes) : 0;
+  const isRounded = minutes % HOURS_STEP_MINUTES === 0 && duration % HOURS_STEP_MINUTES === 0;
+  const durations = rangeEnd?.isMeridiemMissing ? [duration, duration - MINUTES_PER_HALF_DAY] : [duration];
+  return isRounded && durations.some((length) => length >= MIN_DAY_MINUTES && length <= MAX_DAY_MINUTES);
+}
+
+/** A call is set to five minutes, or to tenths of an hour in North America. Any other time is a stamp or a sunrise. */
+export function isRoundTime({ minutes }) {
+  return minutes % HOURS_STEP_MINUTES === 0 || minutes % TENTH_OF_HOUR_MINUTES === 0;
+}
+
 export function swapMeridiem(minutes) {
   return (minutes + MINUTES_PER_HALF_DAY) % MINUTES_PER_DAY;
 }
@@ -59,7 +82,7 @@ function readClock(match) {
   const isUnpadded = hourText.length === 1;
   // "130" is a count and "0:30" is a duration.
   const isNumber = minuteText ? isUnpadded && (hour === 0 || !(separator || meridiem)) : !isTwelveHour || suffix;
-  if (isNumber || hour > 2 * HOURS_PER_HALF_DAY) {
+  if (isNumber || hour > 2 * HOURS_PER_HALF_DAY || COUNTED_LETTER_PATTERN.test(match.input.slice(match.index))) {
     return null;
   }
   const hasMeridiem = Boolean(meridiem) && isTwelveHour;
@@ -85,7 +108,7 @@ function isRange(text, first, second) {
   return !first.isBareHour || (second.hasMeridiem && (separator.length === 1 || separator.trim().length > 1));
 }
 
-/** In "1:00 - 2:00 pm" the start takes the meridiem that keeps the range within 12 hours, unless that leaves none. */
+/** In "1:00 - 2:00 pm" the start takes the meridiem that keeps the range within 12 hours. */
 function readRange(first, second) {
   if (!first.isMeridiemMissing || !second.hasMeridiem) {
     return { ...first, rangeEnd: second };

@@ -1,4 +1,4 @@
-import { capitalize } from 'es-toolkit';
+import { capitalize, takeWhile } from 'es-toolkit';
 
 import { isSceneRow } from './dayHeadings';
 import { createSource, getPosition } from './evidence';
@@ -9,6 +9,7 @@ import { countUnknownWords, endsClause, hasLabel, isText, tokenizeCell } from '.
 const MAX_TITLE_ROW_COUNT = 14;
 const PAGE_HEADER_ROW_COUNT = 2;
 const MAX_TITLE_WORD_COUNT = 6;
+const MAX_TITLE_CELL_COUNT = 4;
 const MAX_BLOCK_NAME_LENGTH = 2;
 const DOCUMENT_LABELS = ['callSheet', 'sheetNumber', 'schedule', 'dayOutOfDays'];
 
@@ -26,7 +27,7 @@ export function readTitle(rows) {
     .map((cell) => readColour(cell, namesDocument));
   return {
     isCallSheet,
-    isSchedule: hasLabel(tokens, 'schedule'),
+    isSchedule: takeWhile(cells, (cell) => !hasLabel(cell.tokens, 'unitCall', 'weakUnitCall')).some(isScheduleTitle),
     isDayOutOfDays:
       !isCallSheet && tokens.some(({ meaning }) => meaning.label === 'dayOutOfDays' || meaning.isWeekdayRow),
     unit: tokens.some(({ meaning }) => meaning.isMainUnit) ? null : (cells.map(readUnit).find(Boolean) ?? null),
@@ -68,6 +69,16 @@ function isTitleLike({ tokens }) {
   return (
     countUnknownWords(tokens) <= MAX_TITLE_WORD_COUNT &&
     !tokens.some(({ meaning }) => meaning.isProse || meaning.isReference)
+  );
+}
+
+/** "Schedule:" and "Script / Schedule" cite a schedule, and one below the call heads a running order. */
+function isScheduleTitle({ tokens, text, row }) {
+  return (
+    hasLabel(tokens, 'schedule') &&
+    !hasLabel(tokens.slice(0, 1), 'otherDate') &&
+    !text.endsWith(':') &&
+    row.cells.length <= MAX_TITLE_CELL_COUNT
   );
 }
 

@@ -88,6 +88,10 @@ export function isText(token) {
   return token?.type === 'word' || token?.type === 'term';
 }
 
+export function isUpperCase(text) {
+  return text === text.toUpperCase();
+}
+
 export function countUnknownWords(tokens) {
   return tokens.filter((token) => token.type === 'word').length;
 }

@@ -67,6 +67,7 @@ export const TERM_TRIE = buildPhraseTrie([
   ...vocabulary.sharedHeadings.map(({ phrases, departments }) => [phrases, { departments, isDepartmentName: true }]),
   ...vocabulary.weekdays.map((names, weekday) => [names, { weekday }]),
   ...vocabulary.numberWords.map((word, index) => [[word], { number: index + 1 }]),
+  [vocabulary.agencyRoles, { isAgencyRole: true }],
   [vocabulary.callWords, { isCallWord: true }],
   [vocabulary.colourRounds, { isColourRound: true }],
   [vocabulary.fillerWords, { isFiller: true }],

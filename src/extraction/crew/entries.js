@@ -1,17 +1,19 @@
+import { takeWhile } from 'es-toolkit';
+
 import { createSource } from '../evidence';
-import { findCellBelow } from '../neighbours';
+import { findCellBelow, getOverlap } from '../neighbours';
+import { isRoundTime } from '../times';
 import { countUnknownWords, hasLabel, isDoubtful, isText, isTime } from '../tokens';
-import { isTableColumn } from './columns';
+import { isTableColumn, isTimeline } from './columns';
 import { assignHeadings } from './headings';
 import { normalizeRole } from './matchTerms';
-import { assignDepartments, isOnlyCrewWords } from './roles';
+import { isTimeSlot } from './pieces';
+import { assignDepartments, isCrewTerm, isOnlyCrewWords } from './roles';
 import { joinStackedLines } from './stackedLines';
 
 const NOT_A_CALL_LABELS = ['wrap', 'cameraWrap', 'otherTime', 'radio'];
 /** Outside a table, a line with more unknown words than a person's name is a sentence. */
 const MAX_NAME_WORD_COUNT = 3;
-/** Calls are set to five minutes, or to tenths of an hour in North America. */
-const CALL_STEPS_MINUTES = [5, 6];
 
 /**
  * Returns an entry for each line of a page that gives someone a call: `time` (see findTimes) or `status`, the `role` as
@@ -21,13 +23,14 @@ export function findCrewEntries(rows, allLines, labelledTimes) {
   const lines = joinStackedLines(allLines);
   assignHeadings(lines);
   const callLines = lines.filter((line) => line.call && !labelledTimes.has(line.call.call) && isCrewCall(line));
-  // A time beside a heading is the department's call only if the people under it have none.
-  const headingsWithCalls = new Set(callLines.filter(({ pieces }) => pieces.length > 1).map(({ heading }) => heading));
+  const peopleLines = callLines.filter(({ pieces }) => pieces.some(({ tokens }) => countUnknownWords(tokens) > 0));
+  const headingsWithPeople = new Set(peopleLines.map(({ heading }) => heading).filter((heading) => heading?.call));
   return [
-    ...callLines.filter(({ ownHeading }) => !ownHeading || !headingsWithCalls.has(ownHeading)).map(createLineEntry),
+    // The calls of the people under a heading outrank a time beside it.
+    ...callLines.map((line) => createLineEntry(line, headingsWithPeople.has(line.ownHeading))),
     ...lines
       .filter(inheritsHeadingCall)
-      .map((line) => ({ ...createLineEntry({ ...line, call: line.heading.call }), basis: 'guess' })),
+      .map((line) => createLineEntry({ ...line, call: line.heading.call }, isUnderOtherDepartment(line))),
     ...findBoxedCalls(rows, lines, labelledTimes),
   ];
 }
@@ -43,17 +46,20 @@ function isCrewCall(line) {
   const { pieces, call, column, heading, rolePiece } = line;
   const tokens = pieces.flatMap((piece) => piece.tokens);
   const isOutside =
-    !line.isInline && (heading ? heading.isOutside : column?.isCast && !line.ownHeading && !line.isTimeFirst);
-  if (!tokens.some(isText) || isOutside || column?.kind === 'other' || describesOtherEvent(line, tokens)) {
-    return false;
-  }
-  if (isTableColumn(column) && !line.isTimeFirst) {
-    return true;
-  }
-  if (!rolePiece || (isTime(call.call) && !isRoundTime(call.call.value))) {
+    !line.isInline && (heading ? heading.isOutside : column?.isOutside && !line.ownHeading && !line.isTimeFirst);
+  if (!tokens.some(isText) || isOutside || column?.kind === 'other' || describesOtherEvent(line)) {
     return false;
   }
   const hasCallWord = tokens.some(({ meaning, text }) => meaning.isCallWord && text !== 'in');
+  if (isTimeSlot(call) && !hasCallWord) {
+    return false;
+  }
+  if (isTableColumn(column) && !isTimeline(column)) {
+    return true;
+  }
+  if (!rolePiece || !(isTime(call.call) ? isRoundTime(call.call.value) : column || line.isInline)) {
+    return false;
+  }
   if (line.isTimeFirst) {
     return rolePiece === pieces[0] && (hasCallWord || isOnlyCrewWords(rolePiece.tokens));
   }
@@ -63,36 +69,48 @@ function isCrewCall(line) {
   return hasCallWord || !isProse;
 }
 
-function isRoundTime({ minutes }) {
-  return CALL_STEPS_MINUTES.some((step) => minutes % step === 0);
+/** Wraps, meals, radio channels, scenes and vehicles name a department without being its call. */
+function describesOtherEvent({ pieces, call, isInline, rolePiece }) {
+  // "Dawn" and "Sr" are labels, but not in a person's name.
+  const isLabel = (piece, index) =>
+    hasLabel(
+      takeWhile(piece.tokens, ({ meaning }) => !meaning.isCallWord),
+      ...NOT_A_CALL_LABELS,
+    ) &&
+    (piece === rolePiece || countUnknownWords(piece.tokens) === 0 || (index === 0 && !rolePiece));
+  const ownPieces = pieces.slice(Math.max(0, pieces.indexOf(rolePiece) - 1));
+  const isScene = ownPieces.some(({ tokens }) => tokens[0].meaning.isSceneSetting && isText(tokens[1]));
+  return isScene || ownPieces.some(isLabel) || (isInline && isListOfOtherTimes(call.cell)) || isVehicle(rolePiece);
 }
 
-/** Wraps, meals, radio channels, scenes and vehicles ("Camera truck") name a department without being its call. */
-function describesOtherEvent({ call, isInline, rolePiece }, tokens) {
-  const roleTokens = rolePiece?.tokens ?? [];
-  const isVehicle = roleTokens.some(
-    ({ meaning, end }, index) =>
-      meaning.isDepartmentName &&
-      roleTokens[index + 1]?.meaning.label === 'vehicle' &&
-      rolePiece.cell.text[end] === ' ',
+/** "Lunch: Camera 1300, Grip 1330" */
+function isListOfOtherTimes({ tokens }) {
+  return hasLabel(tokens.slice(0, 1), ...NOT_A_CALL_LABELS) && tokens.findIndex(isCrewTerm) < tokens.findIndex(isTime);
+}
+
+/** "Camera truck" is a vehicle. "Grip/Van" is a grip who drives one. */
+function isVehicle(rolePiece) {
+  return Boolean(
+    rolePiece?.tokens.some(
+      ({ meaning, end }, index, tokens) =>
+        meaning.isDepartmentName && tokens[index + 1]?.meaning.label === 'vehicle' && rolePiece.cell.text[end] === ' ',
+    ),
   );
-  const [listLabel] = call.cell.tokens;
-  const isInOtherList = isInline && hasLabel([listLabel], ...NOT_A_CALL_LABELS) && !isTime(call.cell.tokens[1]);
-  const ownTokens = rolePiece ? tokens.slice(tokens.indexOf(roleTokens[0])) : tokens;
-  const isLabelled = hasLabel(ownTokens, ...NOT_A_CALL_LABELS) || hasLabel(tokens.slice(0, 1), ...NOT_A_CALL_LABELS);
-  return isVehicle || isInOtherList || isLabelled || tokens.some(({ meaning }) => meaning.label === 'scene');
 }
 
 /** "VIDEO (7:30 AM)" above a list of jobs and names without times. */
 function inheritsHeadingCall({ call, heading, rolePiece, pieces }) {
+  if (call || !heading?.call || heading.isOutside || pieces.length < 2 || rolePiece !== pieces[0]) {
+    return false;
+  }
   return (
-    !call &&
-    heading?.call &&
-    !heading.isOutside &&
-    pieces.length > 1 &&
-    rolePiece === pieces[0] &&
-    isOnlyCrewWords(rolePiece.tokens)
+    isOnlyCrewWords(rolePiece.tokens) && heading.piece.row.cells.length <= 2 && getOverlap(heading.piece, rolePiece) > 0
   );
+}
+
+function isUnderOtherDepartment({ heading, rolePiece }) {
+  const { departments } = assignDepartments(rolePiece.tokens, heading);
+  return heading.departments.length > 0 && !departments.some((department) => heading.departments.includes(department));
 }
 
 /** A department's name above its time, as in a row of pre-call boxes. A cast table's "MAKE-UP" column is not one. */
@@ -113,7 +131,7 @@ function findBoxedCalls(rows, lines, labelledTimes) {
     });
 }
 
-function createLineEntry({ pieces, rolePiece, call, column, heading, isInline }) {
+function createLineEntry({ pieces, rolePiece, call, column, heading, isInline }, isGuess = false) {
   const token = call.call;
   const namePiece = rolePiece ?? pieces.find(({ tokens }) => tokens.some(isText));
   const roleTokens = namePiece.tokens.filter((candidate) => isText(candidate) && candidate.meaning.label !== 'preCall');
@@ -121,6 +139,7 @@ function createLineEntry({ pieces, rolePiece, call, column, heading, isInline })
   return {
     ...createSource([call]),
     ...assignDepartments(rolePiece?.tokens ?? [], isInline ? null : heading),
+    ...(isGuess && { basis: 'guess' }),
     text: [...pieces, call].map(({ text }) => text).join(' '),
     role,
     roleWords: normalizeRole(role),
@@ -131,7 +150,7 @@ function createLineEntry({ pieces, rolePiece, call, column, heading, isInline })
     time: isTime(token) ? token.value : null,
     status: token.meaning.callStatus ?? null,
     headingDepartments: heading?.departments ?? [],
-    isInTable: isTableColumn(column) && !column.isLeading,
+    isInTable: isTableColumn(column) && !isTimeline(column),
     isDoubtful: isDoubtful(call.cell, token),
   };
 }

@@ -1,13 +1,14 @@
-import { uniq } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
-import { getCentre, getVerticalDistance } from '../neighbours';
-import { countUnknownWords, isText } from '../tokens';
-import { getColumnKind } from './columns';
-import { isCrewTerm } from './roles';
+import { getCentre, getVerticalDistance, isAligned } from '../neighbours';
+import { countUnknownWords, isText, isUpperCase } from '../tokens';
+import { getColumnKind, isTableColumn, OUTSIDE_COLUMN_KINDS } from './columns';
+import { isCrewTerm, listDepartments } from './roles';
 
 /** In ems: a heading ends at a gap of this size below its last line. */
 const MAX_LINE_GAP = 9;
-const MAX_ALIGNMENT_OFFSET = 0.6;
+
+const MAX_SIZE_DIFFERENCE = 0.18;
 /** In ems: a header this close under a heading belongs to it. */
 const MAX_HEADER_DISTANCE = 3.5;
 const MAX_UNKNOWN_WORD_COUNT = 1;
@@ -34,6 +35,29 @@ export function assignHeadings(lines) {
       heading.lastPiece = last;
     }
   }
+  continueAcrossTables(lines);
+}
+
+/** Where tables side by side are one list in two columns, the rows above the second's first heading continue the first. */
+function continueAcrossTables(lines) {
+  const linesByColumn = new Map();
+  for (const line of lines.filter(({ column }) => isTableColumn(column) && !column.isOutside)) {
+    linesByColumn
+      .set(line.column, linesByColumn.get(line.column) ?? [])
+      .get(line.column)
+      .push(line);
+  }
+  const tables = [...linesByColumn.values()].slice(0, MAX_OPEN_HEADING_COUNT);
+  for (const table of tables) {
+    const { call } = table[0];
+    const isBeside = ([first]) =>
+      first.call.left < call.left && getVerticalDistance(first.call, call) <= MAX_HEADER_DISTANCE;
+    const previous = maxBy(tables.filter(isBeside), ([first]) => first.call.left);
+    const headedIndex = table.findIndex(({ heading }) => heading && !heading.isUntitled);
+    if (previous && table[headedIndex]?.heading.departments.length > 0) {
+      table.slice(0, headedIndex).forEach((line) => (line.heading = previous[previous.length - 1].heading));
+    }
+  }
 }
 
 function findHeadingAbove(headings, leftEdge, piece) {
@@ -49,13 +73,12 @@ function readHeadings(line, current) {
     return readHeaderHeadings(line, current);
   }
   const pieces = line.pieces.filter(({ tokens }) => tokens.some((token) => token.type !== 'number'));
+  if (pieces[1] === line.rolePiece && isKnownHeading(pieces[0]) && listDepartments(pieces[0].tokens).length > 0) {
+    // The table has a department column.
+    return [createHeading(pieces[0])];
+  }
   if (line.call) {
-    const isTimedHeading =
-      pieces.length === 1 &&
-      !line.isTimeFirst &&
-      isKnownHeading(pieces[0]) &&
-      (line.isInline || matchesStyle(pieces[0], current));
-    return isTimedHeading && (line.isInline || !current?.isOutside) ? [createHeading(pieces[0], line.call)] : [];
+    return pieces.length === 1 && isTimedHeading(pieces[0], line, current) ? [createHeading(pieces[0], line.call)] : [];
   }
   if (pieces.length > 0 && pieces.every(isKnownHeading)) {
     return pieces.filter((piece) => matchesStyle(piece, current)).map((piece) => createHeading(piece));
@@ -63,17 +86,33 @@ function readHeadings(line, current) {
   return pieces.length === 1 && current && isUnknownHeading(pieces[0], current) ? [createHeading(pieces[0])] : [];
 }
 
-/** In "CAMERA | NAME | CALL" the first column names the department. "TITLE | NAME | CALL" keeps a heading just above. */
-function readHeaderHeadings({ pieces, headers }, current) {
-  const title = pieces[pieces.indexOf(headers[0]) - 1];
-  const hasTitle = title?.tokens.some(isText) && !['role', 'cast'].includes(getColumnKind(headers[0]));
-  const castHeader = headers.find((header) => getColumnKind(header) === 'cast');
-  if (castHeader) {
-    return [{ ...createHeading(castHeader), isOutside: true }];
+/** "CAMERA (7:30 AM)". In a table of vendors, "Camera" beside a time is a delivery. */
+function isTimedHeading(piece, { call, isTimeFirst }, current) {
+  if (isTimeFirst) {
+    return false;
   }
-  const isUnderHeading = current && getVerticalDistance(current.piece, headers[0]) <= MAX_HEADER_DISTANCE;
-  const isTrailingColumn = headers.every((header) => getColumnKind(header) === 'other');
-  return !hasTitle && (isUnderHeading || isTrailingColumn) ? [] : [createHeading(hasTitle ? title : headers[0])];
+  if (isKnownHeading(piece)) {
+    return piece.cell === call.cell || (matchesStyle(piece, current) && !current?.isOutside);
+  }
+  return Boolean(current?.call) && piece.cell === call.cell && isUnknownHeading(piece, current);
+}
+
+/** In "CAMERA | NAME | CALL" the first column names the department. "TITLE | NAME | CALL" keeps a heading just above. */
+function readHeaderHeadings({ pieces, headers: allHeaders }, current) {
+  const headers = allHeaders.filter((header) => getColumnKind(header) !== 'other');
+  const outsideHeader = headers.find((header) => OUTSIDE_COLUMN_KINDS.includes(getColumnKind(header)));
+  if (outsideHeader) {
+    return [{ ...createHeading(outsideHeader), isOutside: true, isUntitled: false }];
+  }
+  const title = pieces[pieces.indexOf(headers[0]) - 1];
+  if (title?.tokens.some(isText) && !allHeaders.includes(title) && getColumnKind(headers[0]) !== 'role') {
+    return [createHeading(title)];
+  }
+  const isUnderHeading =
+    current?.lastPiece === current?.piece &&
+    current &&
+    getVerticalDistance(current.piece, pieces[0]) <= MAX_HEADER_DISTANCE;
+  return headers.length === 0 || isUnderHeading ? [] : [createHeading(headers[0])];
 }
 
 function isKnownHeading({ tokens }) {
@@ -90,33 +129,31 @@ function isKnownHeading({ tokens }) {
   );
 }
 
-function isUpperCase({ text }) {
-  return Boolean(text) && text === text.toUpperCase();
-}
-
 /** Under "GRIP & ELECTRIC", a lone "Grip" is an unfilled job. */
 function matchesStyle(piece, current) {
-  return !current || isUpperCase(piece) || !isUpperCase(current.piece);
+  return !current || isUpperCase(piece.text) || !isUpperCase(current.piece.text) || current.isUntitled;
 }
 
-/** A heading outside the vocabulary is set like the one before it, and ends that one. */
+/** A heading outside the vocabulary ends the one before it. It is set like that one, or ends in a word such as "Team". */
 function isUnknownHeading(piece, current) {
-  const offset = Math.min(
-    Math.abs(piece.left - current.piece.left),
-    Math.abs(getCentre(piece) - getCentre(current.piece)),
+  const { tokens, height } = piece;
+  const isSetAlike =
+    isAligned(piece, current.piece) && Math.abs(height - current.piece.height) <= MAX_SIZE_DIFFERENCE * height;
+  const isPlainText = tokens.every((token) => token.type !== 'contact' && !token.meaning.isRole);
+  return (
+    isPlainText && matchesStyle(piece, current) && (isSetAlike || tokens[tokens.length - 1].meaning.isHeadingSuffix)
   );
-  const isPlainText = piece.tokens.every((token) => token.type !== 'contact' && !token.meaning.isRole);
-  return isPlainText && matchesStyle(piece, current) && offset <= MAX_ALIGNMENT_OFFSET * piece.height;
 }
 
 function createHeading(piece, call = null) {
   const meanings = piece.tokens.map(({ meaning }) => meaning);
-  const departments = uniq(meanings.flatMap((meaning) => meaning.departments ?? []));
+  const departments = listDepartments(piece.tokens);
   return {
     piece,
     lastPiece: piece,
     call,
     departments,
+    isUntitled: meanings.every(({ column }) => column) && !meanings.some(({ isOutside }) => isOutside),
     isShared:
       departments.length > 1 ||
       meanings.some(

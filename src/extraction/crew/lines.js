@@ -1,34 +1,52 @@
 import { getCentre } from '../neighbours';
 import { hasLabel, isText, isTime } from '../tokens';
-import { createColumn, findColumn, findHeaderPieces, isTableColumn, isTableEdge, updateColumns } from './columns';
-import { splitIntoPieces } from './pieces';
+import {
+  addCall,
+  findColumn,
+  findHeaderPieces,
+  isTableColumn,
+  isTableEdge,
+  isTimeline,
+  updateColumns,
+} from './columns';
+import { isTimeSlot, splitIntoPieces } from './pieces';
 import { findRolePiece, isCrewTerm } from './roles';
+import { findRoleBelowName } from './stackedLines';
 
 /**
- * Splits each row into lines: a line is a row of one table, or one item of a list. It has the text `pieces`, the
+ * Splits each row into `lines`. A line is a row of one table, or one item of a list. It has the text `pieces`, the
  * `rolePiece` among them, its `call` piece and that piece's `column` (or null), and `leftEdge`, where its table starts.
+ * `tableTimes` holds the call tokens that stand in crew and cast tables.
  */
 export function splitIntoLines(rows) {
   const hasTime = rows.some(({ cells }) => cells.some(({ tokens }) => tokens.some(isTime)));
+  const piecesByRow = hasTime ? rows.map(splitIntoPieces) : [];
+  const lines = [];
+  const columnsByToken = new Map();
   let columns = [];
-  return (hasTime ? rows : []).flatMap((row) => {
-    const pieces = splitIntoPieces(row);
+  for (const pieces of piecesByRow) {
     const headers = findHeaderPieces(pieces);
     columns = updateColumns(columns, pieces, headers);
-    const lines = splitRow(pieces, columns).map((line) => completeLine(line, columns, headers));
-    lines.filter(({ call, isInline }) => call && !isInline).forEach((line) => addToColumn(line, columns));
-    return lines;
-  });
-}
-
-/** Returns the call tokens that stand in crew and cast tables. */
-export function listTableTimes(lines) {
-  return new Set(lines.filter(({ column }) => isTableColumn(column) && !column.isLeading).map(({ call }) => call.call));
+    const rowLines = splitRow(pieces, columns).map((line) => completeLine(line, columns, headers));
+    for (const line of rowLines.filter(({ call, isInline }) => call && !isInline)) {
+      takeRoleBelowName(line, piecesByRow);
+      addToColumn(line, columns);
+    }
+    for (const piece of pieces.filter(({ call }) => call)) {
+      columnsByToken.set(piece.call, findColumn(columns, piece));
+    }
+    lines.push(...rowLines);
+  }
+  const tableEntries = [...columnsByToken].filter(([, column]) => isTableColumn(column) && !isTimeline(column));
+  return { lines, tableTimes: new Set(tableEntries.map(([token]) => token)) };
 }
 
 function completeLine({ pieces, call = null, isInline = false, isTimeFirst = false }, columns, headers) {
   const first = pieces[0] ?? call;
-  const edges = columns.filter((column) => isTableEdge(column) && getCentre(column) < first.left);
+  const ownColumn = call && findColumn(columns, call);
+  const edges = columns.filter(
+    (column) => isTableEdge(column) && column !== ownColumn && getCentre(column) < first.left,
+  );
   return {
     pieces,
     call,
@@ -39,17 +57,27 @@ function completeLine({ pieces, call = null, isInline = false, isTimeFirst = fal
     column: null,
     leftEdge: Math.max(...edges.map(getCentre)),
     heading: null,
+    ownHeading: null,
   };
 }
 
-function addToColumn(line, columns) {
-  line.column = findColumn(columns, line.call);
-  if (!line.column) {
-    line.column = createColumn(line.call);
-    columns.push(line.column);
+/** Moves a role that is printed under the person's name from its own row to `line`. */
+function takeRoleBelowName(line, piecesByRow) {
+  const rolePiece = !line.isTimeFirst && findRoleBelowName(line, piecesByRow);
+  if (rolePiece) {
+    piecesByRow[rolePiece.row.index] = piecesByRow[rolePiece.row.index].filter((piece) => piece !== rolePiece);
+    line.pieces.push(rolePiece);
+    line.rolePiece = rolePiece;
   }
-  const isLabelled = line.pieces.some(({ tokens }) => hasLabel(tokens, 'unitCall', 'otherTime', 'wrap'));
-  if (line.rolePiece && !line.isTimeFirst && !isLabelled) {
+}
+
+/** "TBC" can stand for a name, so it neither starts a column nor shows that one holds calls. */
+function addToColumn(line, columns) {
+  const isPlaceholder = line.call.call.meaning.callStatus === 'TBC';
+  line.column = isPlaceholder ? findColumn(columns, line.call) : addCall(columns, line.call);
+  const isLabelled = line.pieces.some(({ tokens }) => hasLabel(tokens, 'unitCall', 'otherTime', 'wrap', 'scene'));
+  const isRoleLine = line.rolePiece && !isLabelled && !isPlaceholder && !isTimeSlot(line.call);
+  if (isRoleLine && line.isTimeFirst === line.column.isLeading) {
     line.column.roleCount += 1;
   }
 }
@@ -95,11 +123,14 @@ function isListLabel({ tokens }) {
   return tokens.every(({ meaning }) => meaning.label === 'preCall');
 }
 
-/** A timeline, or a list such as "Pre-calls: 0545 HMU, 0630 Camera". */
+/** A timeline, or a list such as "Pre-calls: 0545 HMU, 0630 Camera". "0545, Camera 0630" continues the line above. */
 function startsWithTime(group, columns) {
   const first = group.find((piece) => piece.call || (piece.tokens.some(isText) && !isListLabel(piece)));
-  const column = first?.call && findColumn(columns, first);
-  return Boolean(first?.call) && (isTableColumn(column) ? column.isLeading : !group[group.length - 1].call);
+  if (!first?.call || first.cell.text[first.call.end] === ',') {
+    return false;
+  }
+  const column = findColumn(columns, first);
+  return isTableColumn(column) ? column.isLeading : !group[group.length - 1].call;
 }
 
 function pairWithFollowingText(group) {
@@ -124,7 +155,7 @@ function pairWithPrecedingText(group, columns) {
   const lines = [];
   let line = null;
   for (const piece of group) {
-    const isPlaceholder = line?.call && !isTime(line.call.call) && !piece.tokens.some(isText);
+    const isPlaceholder = line?.call && !isTime(line.call.call) && !piece.tokens.some(isCrewTerm);
     if (!line || (line.call && !piece.call && !isPlaceholder)) {
       line = { pieces: [], call: null };
       lines.push(line);

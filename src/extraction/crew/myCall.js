@@ -12,8 +12,9 @@ const TYPICAL_CALL_MINUTES = 10.5 * MINUTES_PER_HOUR;
 const MAX_USUAL_OFFSET_MINUTES = 6 * MINUTES_PER_HOUR;
 /** A call this long before the unit call on the clock is after midnight on a night shoot. */
 const MIN_NEXT_DAY_OFFSET_MINUTES = 14 * MINUTES_PER_HOUR;
-/** The confidence of a department's earliest call when it is also the call of at least half of its rows. */
-const SHARED_EARLIEST_CONFIDENCE = 0.7;
+/** The confidence of the earliest of a department's calls, unless it is one person's and far ahead of the rest. */
+const EARLIEST_CALL_CONFIDENCE = 0.7;
+const MAX_USUAL_LEAD_MINUTES = 2 * MINUTES_PER_HOUR;
 const MAX_OPTION_COUNT = 20;
 
 /**
@@ -41,7 +42,7 @@ export function findMyCall(entries, unitCall, { department, matchTerms }) {
       explainDoubtfulTime(earliest, calls, unitCall) ??
       (rows === matching
         ? createEvidence(earliest, hasChoice || calls.length < rows.length ? 'ambiguous_row' : 'match_term_row')
-        : explainDepartmentCall(earliest, calls, candidates, department)),
+        : explainDepartmentCall(earliest, calls, candidates, { department, matchTerms })),
   };
 }
 
@@ -93,9 +94,10 @@ function explainDoubtfulTime(call, calls, unitCall) {
  * The earliest call is in doubt when a row that may belong to the department is earlier still, or when the rows that
  * state it are less surely the department's than the rows that state another.
  */
-function explainDepartmentCall(earliest, calls, candidates, department) {
-  const getCertainty = ({ basis, headingDepartments, isInTable }) =>
-    Number(basis === 'role') + Number(headingDepartments.includes(department) || !isInTable);
+function explainDepartmentCall(earliest, calls, candidates, { department, matchTerms }) {
+  const getCertainty = ({ basis, departments, headingDepartments, isInTable }) =>
+    Number(basis === 'role' && (departments.length === 1 || !isInTable)) +
+    Number(headingDepartments.includes(department) || !isInTable);
   const agreeing = calls.filter(({ minutes }) => minutes === earliest.minutes);
   const certainty = agreeing.reduce((best, call) => Math.max(best, getCertainty(call)), 0);
   const isInDoubt =
@@ -108,6 +110,9 @@ function explainDepartmentCall(earliest, calls, candidates, department) {
   if (agreeing.length === calls.length) {
     return createEvidence(earliest, 'department_row');
   }
-  const isShared = agreeing.length * 2 >= calls.length;
-  return createEvidence(earliest, 'earliest_of_several', isShared ? SHARED_EARLIEST_CONFIDENCE : LOW_CONFIDENCE);
+  // A match term that names no row means that the user's own row was not found.
+  const isUsual =
+    matchTerms.length === 0 &&
+    calls.filter(({ offset }) => offset - earliest.offset <= MAX_USUAL_LEAD_MINUTES).length > 1;
+  return createEvidence(earliest, 'earliest_of_several', isUsual ? EARLIEST_CALL_CONFIDENCE : LOW_CONFIDENCE);
 }

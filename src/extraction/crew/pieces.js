@@ -1,3 +1,4 @@
+import { isWorkingDay } from '../times';
 import { isTime } from '../tokens';
 import { isCrewTerm } from './roles';
 
@@ -33,6 +34,11 @@ export function splitIntoPieces(row) {
     }
   }
   return pieces;
+}
+
+/** A short range, such as "1400 - 1415", is a slot in a running order. */
+export function isTimeSlot({ call }) {
+  return isTime(call) && call.value.rangeEnd !== null && !isWorkingDay(call.value);
 }
 
 /** The words after a call either qualify it ("7:00 @ base") or name the crew of a timeline or of the next table. */

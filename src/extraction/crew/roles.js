@@ -1,4 +1,6 @@
-import { isText } from '../tokens';
+import { uniq } from 'es-toolkit';
+
+import { endsClause, isText } from '../tokens';
 
 /** True for a department, a role, or a job outside the app's departments such as catering. */
 export function isCrewTerm({ meaning }) {
@@ -49,28 +51,36 @@ export function findRolePiece(pieces) {
  * `role`, `heading`, or `guess` (a related job, or an unknown one under a heading that two departments share).
  */
 export function assignDepartments(tokens, heading) {
-  const listDepartments = (isFlexible) =>
-    tokens
-      .filter(({ meaning }) => Boolean(meaning.isFlexible) === isFlexible)
-      .flatMap(({ meaning }) => meaning.departments ?? []);
+  const meanings = tokens.map(({ meaning }) => meaning);
   const headingDepartments = heading?.departments ?? [];
-  const named = listDepartments(false);
-  if (named.length > 0) {
-    return { departments: named, basis: 'role' };
+  if (meanings.some(({ departments, isFlexible }) => departments && !isFlexible)) {
+    // "Production & Camera" lists two departments. "Camera PA" names one.
+    const isListed = ({ meaning }, index) =>
+      !meaning.isFlexible ||
+      (meaning.isDepartmentName && (endsClause(tokens, index) || tokens[index + 1].text === 'and'));
+    // An art director under a company's name is the agency's.
+    const isUnderCompany = heading && !heading.isUntitled && headingDepartments.length === 0;
+    const isGuess = isUnderCompany && meanings.some(({ isAgencyRole }) => isAgencyRole);
+    return { departments: listDepartments(tokens.filter(isListed)), basis: isGuess ? 'guess' : 'role' };
   }
   // A runner, a best boy or a stylist belongs to the department that they are listed under.
-  const usual = listDepartments(true);
+  const usual = listDepartments(tokens);
   if (usual.length > 0) {
     const agreed = usual.filter((department) => headingDepartments.includes(department));
     const fallback = headingDepartments.length > 0 && !heading.call ? headingDepartments : usual;
     return { departments: agreed.length > 0 ? agreed : fallback, basis: 'role' };
   }
-  if (tokens.some(({ meaning }) => meaning.isOtherCrew)) {
+  if (meanings.some(({ isOtherCrew, isOutside }) => isOtherCrew || isOutside)) {
     return { departments: [], basis: 'role' };
   }
-  const related = tokens.flatMap(({ meaning }) => meaning.relatedDepartment ?? []);
-  if (related.length > 0 && !related.includes(headingDepartments[0])) {
-    return { departments: related, basis: 'guess' };
+  const related = meanings.flatMap(({ relatedDepartment }) => relatedDepartment ?? []);
+  if (related.length > 0) {
+    const agreed = related.find((department) => headingDepartments.includes(department));
+    return agreed ? { departments: [agreed], basis: 'role' } : { departments: related, basis: 'guess' };
   }
   return { departments: headingDepartments, basis: heading?.isShared ? 'guess' : 'heading' };
+}
+
+export function listDepartments(tokens) {
+  return uniq(tokens.flatMap(({ meaning }) => meaning.departments ?? []));
 }

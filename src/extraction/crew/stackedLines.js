@@ -1,11 +1,17 @@
 import { minBy } from 'es-toolkit';
 
-import { getVerticalDistance } from '../neighbours';
+import { getVerticalDistance, isAligned } from '../neighbours';
+import { countUnknownWords, isText, isUpperCase } from '../tokens';
 import { findRolePiece, isOnlyCrewWords } from './roles';
 
 /** In ems. Rows of a table are further apart than this, so such text is part of the call's own row. */
 const MAX_INTERLEAVED_DISTANCE = 0.95;
-const MAX_NEXT_LINE_DISTANCE = 1.8;
+const MAX_NEXT_LINE_DISTANCE = 1.7;
+
+const MAX_EDGE_OFFSET = 3;
+/** A time in much larger type is the general call in a box of its own. */
+const MAX_CALL_SIZE_RATIO = 2;
+const NEXT_LINE_ROW_REACH = 3;
 const LINE_SEARCH_REACH = 10;
 
 /**
@@ -32,30 +38,41 @@ export function joinStackedLines(lines) {
   });
 }
 
-function belongsTo({ pieces, leftEdge }, owner) {
+function belongsTo({ pieces, rolePiece, leftEdge }, owner) {
   const [piece] = pieces;
-  const { call, column } = owner;
-  if (
-    owner.leftEdge !== leftEdge ||
-    pieces[pieces.length - 1].left > call.left ||
-    (owner.isTimeFirst && owner.pieces.length > 0)
-  ) {
-    return false;
-  }
-  const distance = getVerticalDistance(call, piece);
-  if (distance <= MAX_INTERLEAVED_DISTANCE) {
-    return (
-      column.kind === 'call' || column.roleCount > 0 || owner.pieces.length > 0 || call.height <= piece.height * 1.2
-    );
-  }
-  const isRoleUnderName =
-    column.kind === 'call' && !column.hasRoleColumn && !owner.rolePiece && piece.middle > call.middle;
-  const isAligned = owner.pieces.some(({ left }) => Math.abs(left - piece.left) < 1);
+  const { call } = owner;
+  const isInTable =
+    Math.abs(owner.leftEdge - leftEdge) <= MAX_EDGE_OFFSET * piece.height || owner.leftEdge === leftEdge;
+  const hasOwnText = (owner.isTimeFirst && owner.pieces.length > 0) || (rolePiece && owner.rolePiece?.row === call.row);
   return (
-    isRoleUnderName &&
-    isAligned &&
-    distance <= MAX_NEXT_LINE_DISTANCE &&
-    owner.pieces.length === 1 &&
-    isOnlyCrewWords(piece.tokens)
+    isInTable &&
+    !hasOwnText &&
+    pieces[pieces.length - 1].left < call.left &&
+    call.height <= piece.height * MAX_CALL_SIZE_RATIO &&
+    getVerticalDistance(call, piece) <= MAX_INTERLEAVED_DISTANCE
   );
+}
+
+/** Returns the piece that is a job directly under the name in `line`, with nothing else beside it in its table. */
+export function findRoleBelowName({ pieces, call }, piecesByRow) {
+  const name = pieces.filter(({ tokens }) => tokens.some(isText)).pop();
+  if (!name || countUnknownWords(name.tokens) === 0 || pieces.some(({ tokens }) => isOnlyCrewWords(tokens))) {
+    return null;
+  }
+  const below = piecesByRow
+    .slice(call.row.index + 1, call.row.index + 1 + NEXT_LINE_ROW_REACH)
+    .flat()
+    .filter(
+      (piece) =>
+        getVerticalDistance(name, piece) <= MAX_NEXT_LINE_DISTANCE &&
+        piece.right > name.left &&
+        piece.left < call.right,
+    );
+  const [role] = below;
+  if (below.length !== 1 || !isAligned(role, name) || !isOnlyCrewWords(role.cell.tokens)) {
+    return null;
+  }
+  const isHeading =
+    isUpperCase(role.text) && role.tokens.every(({ meaning }) => !meaning.isRole && !meaning.relatedDepartment);
+  return isHeading ? null : role;
 }

@@ -1,0 +1,72 @@
+import { readSchedule } from '../../dev/testing/positionedText';
+
+const FRONT = 'CALL SHEET    Monday 7 June 2027    Day 1 of 20\nUnit Call: 07:00';
+const CREW_TABLE = 'POSITION    NAME        CALL\n1st AC      Sam Reed    06:30\nGaffer      Lee Wong    06:00';
+
+describe('main date', () => {
+  test.each([
+    'Issued Sunday 6 June 2027',
+    'Script: Blue 12/05/2027',
+    '6/6/27, 9:41 PM',
+    'Invoices must reach us by Friday 25 June 2027',
+  ])('is not taken from "%s"', (line) => {
+    expect(readSchedule(`${line}\n${FRONT}`).days).toMatchObject([{ date: '2027-06-07' }]);
+  });
+
+  test('is flagged when the back has another day’s header', () => {
+    const { days } = readSchedule([FRONT, `Friday 4 June 2027    Day 1 of 20\n\n${CREW_TABLE}`]);
+
+    expect(days).toMatchObject([{ date: '2027-06-07', evidence: { date: { reason: 'several_values' } } }]);
+  });
+
+  test('is never today’s date', () => {
+    expect(readSchedule('CALL SHEET    Day 1 of 4\nUnit Call: 07:00').days).toEqual([]);
+  });
+});
+
+describe('advance', () => {
+  test('gives each day its own times', () => {
+    const { kind, days } = readSchedule(`${FRONT}
+ADVANCE SCHEDULE
+Day 2 - Tuesday 8 June - 0800 - 1900
+Pre-calls: Camera 0730
+Day 3 - Wednesday 9 June - Unit Call 09:00`);
+
+    expect({ kind, days }).toMatchObject({
+      kind: 'call_sheet',
+      days: [
+        { dayNumber: 1, isAdvance: false, myCall: '07:00', wrap: null },
+        { dayNumber: 2, isAdvance: true, date: '2027-06-08', myCall: '07:30', wrap: '19:00' },
+        { dayNumber: 3, isAdvance: true, myCall: '09:00' },
+      ],
+    });
+  });
+
+  test('leaves a crew table after it to the main day', () => {
+    const { days } = readSchedule(`${FRONT}\nADVANCE SCHEDULE    Tue 8 June 2027\n\n${CREW_TABLE}`);
+
+    expect(days.map(({ myCall }) => myCall)).toEqual(['06:30', null]);
+  });
+
+  test.each(['Day 2 - Tuesday 1 June 2027', 'Day 2', 'Tuesday 8 June 2027 - Day off'])(
+    'adds no day or time for "%s"',
+    (heading) => {
+      expect(readSchedule(`${FRONT}\nADVANCE SCHEDULE\n${heading}\nWrap: 20:00`).days).toMatchObject([{ wrap: null }]);
+    },
+  );
+
+  test('can be headed "Tomorrow"', () => {
+    const { days } = readSchedule(`${FRONT}\nTomorrow: Tuesday 8 June, crew call 08:00`);
+
+    expect(days).toMatchObject([{ unitCall: '07:00' }, { unitCall: '08:00', isAdvance: true }]);
+  });
+});
+
+test('reads each call sheet of a file that holds several', () => {
+  const { days } = readSchedule([FRONT, 'CALL SHEET    Tuesday 8 June 2027    Day 2 of 20\nUnit Call: 08:00']);
+
+  expect(days).toMatchObject([
+    { dayNumber: 1, unitCall: '07:00', isAdvance: false },
+    { dayNumber: 2, unitCall: '08:00', isAdvance: false },
+  ]);
+});
