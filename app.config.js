@@ -2,12 +2,13 @@ const { version } = require('./package.json');
 
 const APP_ID = 'com.callslate.app';
 const HERO_NAVY = '#0E2A57';
+const HTTPS_URL_PATTERN = /^https:\/\/\S+$/; // https://api.example.com
 
 /** Returns the server's address. Only a development build, which takes the address from Expo's host, may omit it. */
 function getApiBaseUrl() {
   const apiBaseUrl = process.env.CALLSLATE_API_URL;
   if (!apiBaseUrl && process.env.NODE_ENV !== 'production') return undefined;
-  if (URL.parse(apiBaseUrl)?.protocol !== 'https:') {
+  if (!HTTPS_URL_PATTERN.test(apiBaseUrl)) {
     throw new Error(`Set CALLSLATE_API_URL to the server's https:// address (received "${apiBaseUrl ?? ''}").`);
   }
   return apiBaseUrl;

@@ -135,7 +135,8 @@ button.row:hover {
 .text-button input {
   position: absolute;
   inset: 0;
-  z-index: -1;
+  width: 100%;
+  cursor: pointer;
   opacity: 0;
 }
 

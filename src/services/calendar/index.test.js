@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createCalendarService } from '.';
 import { createFakeDevice } from '../../../dev/fakeDevice';
 import { createAllDayFields, TIMED_FIELDS } from '../../../dev/testing/calendarEvents';
+import { addProduction, createTestApp, THREE_DAYS } from '../../../dev/testing/createTestApp';
 import { nativeCalendarModules, resetNativeCalendar } from '../../../dev/testing/fakeNativeCalendar';
 
 jest.mock('expo', () => ({
@@ -92,4 +93,37 @@ test.each([
   jest.spyOn(nativeCalendarModules[moduleName], methodName).mockRejectedValue(new Error('The database is locked'));
 
   await expect(calendar.findEvent('event-1')).rejects.toMatchObject({ code: 'calendar_write_failed' });
+});
+
+describe.each(['ios', 'android'])('the store on %s', (platform) => {
+  let phone;
+  let app;
+  let productionId;
+
+  beforeEach(async () => {
+    phone = startPhone(platform);
+    app = await createTestApp({ calendar, device });
+    productionId = await addProduction(app, { days: [...THREE_DAYS, { date: '2027-06-12', dayNumber: 4 }] });
+    phone.clearWriteLog();
+  });
+
+  test('writes nothing in a second sync, even after every id has changed', async () => {
+    phone.changeEventIds();
+
+    const { error } = await app.actions.resyncProduction(productionId);
+
+    expect(error).toBeNull();
+    expect(phone.getWriteLog()).toEqual([]);
+  });
+
+  test('completes an interrupted change from all-day to timed', async () => {
+    phone.failWrite(1, { isApplied: true });
+    await app.actions.editDay(productionId, app.getDays(productionId)[3].id, { unitCall: '07:00' });
+
+    await app.actions.resyncProduction(productionId);
+
+    expect(phone.getEvents().filter(({ title }) => title === 'Night Shift – Day 4')).toMatchObject([
+      { allDay: false, startDate: '2027-06-11T19:00:00.000Z' },
+    ]);
+  });
 });
