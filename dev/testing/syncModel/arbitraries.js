@@ -42,7 +42,12 @@ const editedValues = fc.record(
 
 /** A failure of one calendar or storage write or, with `isRestart`, the app stopping at that write. */
 const fault = fc.option(
-  fc.record({ writeNumber: fc.integer({ min: 1, max: 12 }), isApplied: fc.boolean(), isRestart: fc.boolean() }),
+  fc.record({
+    writeNumber: fc.integer({ min: 1, max: 12 }),
+    isApplied: fc.boolean(),
+    isRestart: fc.boolean(),
+    shouldChangeEventIds: fc.boolean(),
+  }),
   { freq: 2 },
 );
 

@@ -49,6 +49,7 @@ async function runStep(model, step) {
     if (!step.fault || error.code !== 'storage_write_failed') throw error;
   }
   model.setFault(null);
+  if (step.fault?.shouldChangeEventIds) calendar.changeEventIds();
   if (step.fault?.isRestart) {
     model.app = await launchApp(services);
     await model.app.actions.refreshEntitlement();

@@ -42,26 +42,40 @@ function omitOverriddenEdit(manualEdits, { dayId, field }) {
   return { ...manualEdits, [dayId]: omit(manualEdits[dayId] ?? {}, [field]) };
 }
 
+const getPreview = ({ app }) => app.getState().importSession.preview;
+
+function findUnansweredConflict(model, answeredIds) {
+  return getPreview(model)
+    .dayChanges.flatMap(({ dayId, conflicts }) => conflicts.map((conflict) => ({ ...conflict, dayId })))
+    .find((conflict) => !answeredIds.has(conflict.id));
+}
+
+/** Answers each conflict, including any that an earlier answer raises. Returns those answered with the new value. */
+function resolveConflicts(model, conflictChoices) {
+  const answeredIds = new Set();
+  const acceptedConflicts = [];
+  let conflict = findUnansweredConflict(model, answeredIds);
+  while (conflict) {
+    const choice = selectElement(conflictChoices, answeredIds.size);
+    if (choice !== 'default') model.app.actions.resolveConflict(conflict.id, choice);
+    else if (conflict.choice === null) model.app.actions.resolveConflict(conflict.id, 'keep');
+    if (choice === 'use_new') acceptedConflicts.push(conflict);
+    answeredIds.add(conflict.id);
+    conflict = findUnansweredConflict(model, answeredIds);
+  }
+  return acceptedConflicts;
+}
+
 async function importSchedule(model, step) {
-  const { actions, getState } = model.app;
-  const getPreview = () => getState().importSession.preview;
-  await openPreview(model, step);
-  actions.setImportScope(step.scope ?? getPreview().importScope);
-
-  let { manualEdits } = model;
-  const conflicts = getPreview().dayChanges.flatMap(({ dayId, conflicts }) =>
-    conflicts.map((conflict) => ({ ...conflict, dayId })),
-  );
-  conflicts.forEach((conflict, conflictIndex) => {
-    const choice = selectElement(step.conflictChoices, conflictIndex);
-    if (choice === 'default' && conflict.choice !== null) return;
-    actions.resolveConflict(conflict.id, choice === 'use_new' ? choice : 'keep');
-    if (choice === 'use_new') manualEdits = omitOverriddenEdit(manualEdits, conflict);
-  });
-
+  const { actions } = model.app;
   const beforeImport = { days: getDaysById(model), manualEdits: model.manualEdits };
+  await openPreview(model, step);
+  actions.setImportScope(step.scope ?? getPreview(model).importScope);
+  const acceptedConflicts = resolveConflicts(model, step.conflictChoices);
+
   await actions.confirmImport();
-  Object.assign(model, { manualEdits, beforeImport });
+  model.beforeImport = beforeImport;
+  model.manualEdits = acceptedConflicts.reduce(omitOverriddenEdit, model.manualEdits);
 }
 
 function recordManualEdit(model, dayId, values) {
