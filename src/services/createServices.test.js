@@ -3,7 +3,7 @@ import { difference } from 'es-toolkit';
 import { createFakeServices } from '../../dev/createFakeServices';
 import { createServices } from './createServices';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => require('../../dev/testing/createExpoMock').createExpoMock());
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('../../dev/fakeAsyncStorage').createFakeAsyncStorage(),
 );

@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createEmitter } from '../../dev/createEmitter';
 import { createNotificationsService } from './notifications';
 
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
+jest.mock('expo', () => require('../../dev/testing/createExpoMock').createExpoMock());
 jest.mock('expo-notifications', () => ({
   ...jest.requireActual('expo-notifications'),
   addNotificationResponseReceivedListener: jest.fn(),

@@ -7,11 +7,7 @@ import { createFakeDevice } from '../../../dev/fakeDevice';
 import { createAllDayFields, TIMED_FIELDS } from '../../../dev/testing/calendarEvents';
 import { resetNativeCalendar } from '../../../dev/testing/fakeNativeCalendar';
 
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  requireNativeModule: (name) => require('../../../dev/testing/fakeNativeCalendar').nativeCalendarModules[name],
-}));
+jest.mock('expo', () => require('../../../dev/testing/createExpoMock').createExpoMock());
 
 function createAdapter(platform, timeZone) {
   jest.replaceProperty(Platform, 'OS', platform);

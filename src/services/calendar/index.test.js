@@ -6,11 +6,7 @@ import { createAllDayFields, TIMED_FIELDS } from '../../../dev/testing/calendarE
 import { addProduction, createTestApp, THREE_DAYS } from '../../../dev/testing/createTestApp';
 import { nativeCalendarModules, resetNativeCalendar } from '../../../dev/testing/fakeNativeCalendar';
 
-jest.mock('expo', () => ({
-  ...jest.requireActual('expo'),
-  isRunningInExpoGo: () => false,
-  requireNativeModule: (name) => require('../../../dev/testing/fakeNativeCalendar').nativeCalendarModules[name],
-}));
+jest.mock('expo', () => require('../../../dev/testing/createExpoMock').createExpoMock());
 
 const device = createFakeDevice({ timeZone: 'Pacific/Auckland' });
 const calendar = createCalendarService(device);
