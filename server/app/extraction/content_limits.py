@@ -10,6 +10,7 @@ MAX_INFLATED_BYTE_COUNT = 32 * 1024 * 1024
 # A dense schedule page holds about 8,000 characters.
 MAX_PAGE_CHARACTER_COUNT = 50_000
 MAX_DOCUMENT_CHARACTER_COUNT = 1_000_000
+MAX_ROW_WORD_COUNT = 1_000
 # An A3 page at 600 dpi has 70 million pixels.
 MAX_PAGE_PIXEL_COUNT = 100_000_000
 

@@ -15,6 +15,8 @@ def label_table_rows(rows: list[Row]) -> list[Row]:
     for row in rows:
         if _is_day_table_heading(row):
             heading_row = row
+            # The copy has no `next_row`, so that no stage reads a heading as a label above its value.
+            labelled_rows.append(Row(row.page_number, row.cells))
         elif heading_row and len(row.cells) > 1 and row.dates:
             labelled_rows.append(_label_cells(row, heading_row))
         else:

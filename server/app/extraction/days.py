@@ -1,5 +1,6 @@
 """Assembles one day, and its scenes, from its section."""
 
+from typing import NamedTuple
 from uuid import uuid4
 
 from app.extraction.evidence import FieldValue, create_evidence
@@ -9,6 +10,7 @@ from app.extraction.my_call import find_my_call
 from app.extraction.notes import find_notes
 from app.extraction.resolve_dates import ResolvedDate
 from app.extraction.rows import Row
+from app.extraction.scenes.anchors import SceneAnchor
 from app.extraction.scenes.details import read_scenes
 from app.extraction.schemas import Evidence, EvidenceField, ExtractedDay, Scene
 from app.extraction.sections import Section
@@ -19,13 +21,19 @@ from app.extraction.vocabulary import PhraseMatcher
 ADVANCE_HEADER_ROW_COUNT = 3
 
 
-def build_day(
-    section: Section, date: ResolvedDate, title_rows: list[Row], user_matcher: PhraseMatcher
-) -> tuple[ExtractedDay, list[Scene]]:
+class DocumentContext(NamedTuple):
+    """What is read once for the whole document."""
+
+    title_rows: list[Row]
+    table_anchors: dict[Row, SceneAnchor]
+    user_matcher: PhraseMatcher
+
+
+def build_day(section: Section, date: ResolvedDate, context: DocumentContext) -> tuple[ExtractedDay, list[Scene]]:
     day_id = uuid4()
-    scenes = read_scenes(section.rows, day_id)
+    scenes = read_scenes(section.rows, context.table_anchors, day_id)
     rows = section.rows[:ADVANCE_HEADER_ROW_COUNT] if section.is_advance else section.rows
-    unit_call, own_call = find_unit_call(rows), find_my_call(rows, user_matcher)
+    unit_call, own_call = find_unit_call(rows), find_my_call(rows, context.user_matcher)
     fields: dict[EvidenceField, FieldValue | None] = {
         "unitCall": unit_call,
         "myCall": own_call or (unit_call.flag("no_department_call") if unit_call else None),
@@ -37,7 +45,7 @@ def build_day(
         name: field.evidence for name, field in fields.items() if field
     }
     scene_cast_numbers = list(dict.fromkeys(number for scene in scenes for number in scene.cast_numbers))
-    naming_rows = [section.date_row, *(row for row in title_rows if row.find_labels("callSheet", "schedule"))]
+    naming_rows = [section.date_row, *(row for row in context.title_rows if row.find_labels("callSheet", "schedule"))]
     day = ExtractedDay(
         id=day_id,
         date=date.value,

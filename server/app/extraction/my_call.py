@@ -9,6 +9,8 @@ from app.extraction.rows import Row
 from app.extraction.times import read_time
 from app.extraction.vocabulary import VOCABULARY, PhraseMatcher
 
+# A time more than this many font sizes from the name belongs to the table beside it.
+MAX_NAME_TO_TIME_GAP = 12
 REASONS_BY_NAME_KIND = {"matchTerms": "match_term_row", "headings": "department_row", "roles": "department_row"}
 
 # " dept call" in "Camera dept call: 06:30"
@@ -43,4 +45,6 @@ def _find_named_calls(row: Row, user_matcher: PhraseMatcher) -> Iterator[tuple[s
         if not name.kinds.isdisjoint(REASONS_BY_NAME_KIND) and not row.has_word_before(name.start):
             suffix = CALL_SUFFIX_PATTERN.match(row.text, name.end)
             if time := read_time(row.text, suffix.end() if suffix else name.end):
-                yield name.kinds, create_time_value(time, row, [row.get_cell(name.start), row.get_cell(time.start)])
+                name_cell, time_cell = row.get_cell(name.start), row.get_cell(time.start)
+                if time_cell.left - name_cell.right <= MAX_NAME_TO_TIME_GAP * name_cell.height:
+                    yield name.kinds, create_time_value(time, row, [name_cell, time_cell])

@@ -32,11 +32,16 @@ def find_notes(rows: list[Row]) -> str | None:
 
 def _read_note_lines(row: Row, label: PhraseMatch) -> Iterator[str]:
     """Yield the text after "Notes:", or under a "Notes" heading that has its row to itself."""
-    if value := row.find_label_value(label):
+    value = row.find_label_value(label)
+    if value and not (row.is_cell_end(label.end) and _is_heading(value)):
         yield value.text
         yield from _take_prose(row, value, MAX_LINE_GAP)
     elif len(row.cells) == 1 and len(row.words) <= MAX_HEADING_WORD_COUNT and row.is_cell_end(label.end):
         yield from _take_prose(row, row.cells[0], MAX_LABEL_TO_VALUE_GAP)
+
+
+def _is_heading(cell: Cell) -> bool:
+    return cell.text.isupper() and len(cell.words) < MIN_SENTENCE_WORD_COUNT
 
 
 def _take_prose(row: Row, cell: Cell, max_gap: float) -> Iterator[str]:

@@ -7,15 +7,16 @@ import pypdfium2 as pdfium
 
 from app.extraction.day_out_of_days import split_grid_sections
 from app.extraction.day_tables import label_table_rows
-from app.extraction.days import build_day
+from app.extraction.days import DocumentContext, build_day
 from app.extraction.errors import ExtractionError
 from app.extraction.layout import Page
 from app.extraction.my_call import create_user_matcher
 from app.extraction.pdf_text import open_document, read_text_pages
 from app.extraction.resolve_dates import ResolvedDate, is_us_paper, resolve_dates
-from app.extraction.rows import Row, build_rows
+from app.extraction.rows import build_rows
 from app.extraction.scans.detection import find_scan_page_numbers
-from app.extraction.schemas import DocumentKind, ExtractionOptions, ExtractionResult, ScanPage, TextItem
+from app.extraction.scenes.tables import find_table_anchors
+from app.extraction.schemas import ExtractionOptions, ExtractionResult, ScanPage, TextItem
 from app.extraction.sections import TITLE_ROW_COUNT, Section, split_sections
 from app.extraction.titles import find_colour, find_issue_date
 
@@ -44,11 +45,14 @@ def read_pages(pdf_bytes: bytes, options: ExtractionOptions) -> list[Page]:
 def extract_from_pages(pages: list[Page], options: ExtractionOptions) -> ExtractionResult:
     rows = [row for page in pages for row in build_rows(page)]
     title_rows = rows[:TITLE_ROW_COUNT]
-    kind, sections = _split_document(rows)
+    grid_sections = split_grid_sections(rows)
+    rows = label_table_rows(rows)
+    kind, sections = ("schedule", grid_sections) if grid_sections else split_sections(rows)
     prefers_month_first = is_us_paper(pages[0])
     user_matcher = create_user_matcher(options.department, options.match_terms)
+    context = DocumentContext(title_rows, find_table_anchors(rows), user_matcher)
     days_with_scenes = [
-        build_day(section, date, title_rows, user_matcher)
+        build_day(section, date, context)
         for section, date in _resolve_section_dates(sections, options.today, prefers_month_first)
     ]
     if not days_with_scenes:
@@ -65,12 +69,6 @@ def extract_from_pages(pages: list[Page], options: ExtractionOptions) -> Extract
         confidence=min(day.confidence for day, _ in days_with_scenes),
         scan_pages=[_convert_scan_page(page) for page in pages if page.is_scan],
     )
-
-
-def _split_document(rows: list[Row]) -> tuple[DocumentKind, list[Section]]:
-    if grid_sections := split_grid_sections(rows):
-        return "schedule", grid_sections
-    return split_sections(label_table_rows(rows))
 
 
 def _resolve_section_dates(

@@ -1,5 +1,6 @@
 """Turns printed dates into calendar dates. The day and month order is decided once for the document."""
 
+import math
 from datetime import date, timedelta
 from typing import NamedTuple
 
@@ -9,8 +10,9 @@ from app.extraction.layout import Page
 MAX_SCHEDULE_AGE = timedelta(days=60)
 # A month this far before the previous day's month is in the next year.
 MIN_ROLLOVER_MONTH_COUNT = 7
-US_PAPER_WIDTH = 612
-PAPER_WIDTH_TOLERANCE = 4
+# Letter and Legal. A scan keeps the shape of its paper but not the size.
+US_PAPER_ASPECT_RATIOS = (11 / 8.5, 14 / 8.5)
+ASPECT_RATIO_TOLERANCE = 0.02
 
 
 class ResolvedDate(NamedTuple):
@@ -21,7 +23,10 @@ class ResolvedDate(NamedTuple):
 
 
 def is_us_paper(page: Page) -> bool:
-    return abs(min(page.width, page.height) - US_PAPER_WIDTH) <= PAPER_WIDTH_TOLERANCE
+    short_side, long_side = sorted((page.width, page.height))
+    return any(
+        math.isclose(long_side, ratio * short_side, rel_tol=ASPECT_RATIO_TOLERANCE) for ratio in US_PAPER_ASPECT_RATIOS
+    )
 
 
 def resolve_dates(

@@ -7,6 +7,7 @@ from dataclasses import dataclass, field, replace
 from functools import cached_property
 from itertools import accumulate, pairwise
 
+from app.extraction.content_limits import MAX_ROW_WORD_COUNT, validate_count
 from app.extraction.dates import PrintedDate, find_dates
 from app.extraction.layout import Page, TextBox, Word
 from app.extraction.vocabulary import VOCABULARY, PhraseMatch, PhraseMatcher
@@ -130,6 +131,7 @@ def create_cell(words: list[Word]) -> Cell:
 
 
 def _build_cells(words: list[Word]) -> list[Cell]:
+    validate_count("row_word_count", len(words), MAX_ROW_WORD_COUNT)
     first_word, *other_words = sorted(words, key=lambda word: word.left)
     groups = [[first_word]]
     for word in other_words:

@@ -63,6 +63,10 @@ def test_flags_a_call_from_one_role():
     assert read_day("1st AC   07:15").evidence["myCall"].confidence == 0.5
 
 
+def test_takes_no_call_from_the_table_beside_a_department_heading():
+    assert read_day(f"CAMERA{' ' * 60}12:00 PM   Lunch").my_call is None
+
+
 def test_falls_back_to_the_unit_call():
     day = read_day("Unit Call 07:00   Camera Wrap 17:30   Camera truck 05:00")
 

@@ -72,3 +72,7 @@ def test_survives_mutations_of_a_fixture(name):
 @given(page_texts)
 def test_survives_arbitrary_text(text):
     assert describe_outcome(extract_text, text)
+
+
+def test_refuses_a_row_with_too_many_words():
+    assert describe_outcome(extract_text, "7/6/27 " * 1_001) == "too_much_content"

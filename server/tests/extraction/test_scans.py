@@ -41,6 +41,12 @@ def test_returns_words_only_for_the_scanned_pages_of_a_mixed_document(page_image
     assert [(page.page_number, page.items[0].text) for page in scan_pages] == [(2, "CALL")]
 
 
+def test_reads_the_cast_of_a_scanned_day_out_of_days():
+    days = extract_schedule(create_scan_pdf(render_fixture("day-out-of-days")), create_options()).days
+
+    assert days[0].cast_numbers == ["1", "2", "6"]
+
+
 def test_a_blank_scan_has_no_days():
     with pytest.raises(ExtractionError) as error:
         read_calls(Image.new("L", (850, 1100), 255))
@@ -78,7 +84,8 @@ def test_erases_ruling_lines():
 
 
 @pytest.mark.parametrize(
-    ("text", "expected"), [("7:O0AM", "7:00AM"), ("l0;30", "10:30"), ("8:00AN", "8:00AM"), ("|Gaffer", "Gaffer")]
+    ("text", "expected"),
+    [("7:O0AM", "7:00AM"), ("l0;30", "10:30"), ("8:00AN", "8:00AM"), ("|Gaffer", "Gaffer"), ("WwW", "W")],
 )
 def test_corrects_a_misread_word(text, expected):
     assert correct_text(text) == expected

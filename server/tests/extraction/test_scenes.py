@@ -57,6 +57,24 @@ def test_reads_a_strip_without_a_setting_from_its_column():
     assert read_numbers("12   EXT   QUAY      2/8\n\n13         MONTAGE   1/8") == ["12", "13"]
 
 
+def test_reads_a_number_that_runs_into_its_description():
+    assert read_numbers(f"{TABLE}101-2B Ben waits outside      2       D1    1/8") == ["14", "101-2B"]
+
+
+def test_takes_no_scene_from_a_page_count_under_the_number():
+    assert read_numbers("SC/PGS   SET\n14       Kitchen\n3/8      Ada burns the toast") == ["14"]
+
+
+def test_takes_no_scene_from_a_time_in_a_running_order():
+    assert read_numbers("0900   INT KITCHEN\n1430   EXT QUAY") == []
+
+
+def test_reads_a_cast_list_that_wraps_above_the_number():
+    scene = extract_call_sheet("SCENE   SET    CAST\n               1, 2,\n14      Hall   3, 4").scenes[0]
+
+    assert scene.cast_numbers == ["1", "2", "3", "4"]
+
+
 def test_ends_a_scene_table_at_the_cast_table():
     assert read_numbers(f"{TABLE}ID      CHARACTER     ARTISTE\n1       Ada           Mia Cole") == ["14"]
 

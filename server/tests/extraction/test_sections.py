@@ -22,6 +22,21 @@ def test_a_date_under_its_day_number_opens_the_day():
     assert list_scenes_by_day(result) == {1: ["4"], 2: ["9"]}
 
 
+def test_one_scene_heading_serves_every_day_under_it():
+    result = extract_text("SC   SET\nDay 1 - 7 June 2027\n4    Hall\n     Total   3/8\nDay 2 - 8 June 2027\n9    Yard")
+
+    assert list_scenes_by_day(result) == {1: ["4"], 2: ["9"]}
+
+
+def test_a_spreadsheet_row_without_a_date_belongs_to_the_day_above():
+    result = extract_text(
+        "Day   Date        Scene   Set\n1     14/6/2027   4       Hall\n                  5       Attic\n"
+        "2     15/6/2027   9       Yard"
+    )
+
+    assert list_scenes_by_day(result) == {1: ["4", "5"], 2: ["9"]}
+
+
 def test_an_advance_day_has_its_own_scenes():
     result = extract_call_sheet(
         "4   INT   HALL\nADVANCE SCHEDULE - DAY 2\nCrew Call 10:00 - Tue 8.6.27\n9   EXT   YARD"

@@ -17,6 +17,8 @@ DIGITS_BY_LOOKALIKE = str.maketrans("OoQDIl|SB", "000011158")
 # "D" and "y" in "Day"
 ASCENDER_PATTERN = re.compile(r"[A-Z0-9bdfhijklt/()]")
 DESCENDER_PATTERN = re.compile(r"[gjpqy,;()@]")
+# "Ww", "WwW": the lone "W" of a working day, read in both letter cases at once
+MISREAD_WORK_CODE_PATTERN = re.compile(r"[Ww]?(?:Ww|wW)[Ww]?")
 # "7:O0AM", "l0;30", "8:00AN"
 MISREAD_TIME_PATTERN = re.compile(
     r"(?=.*\d)(?P<hour>[\dOoQIl|]?[\dOoQIlSB])[:;](?P<minute>[0-5OoQDIl][\dOoQDS])(?P<meridiem>[AaPp][MmNn]?)?"
@@ -26,6 +28,8 @@ MISREAD_TIME_PATTERN = re.compile(
 def correct_text(text: str) -> str:
     """Strip rule fragments, and restore the digits of a word that has the shape of a time."""
     text = text.strip(RULE_FRAGMENTS)
+    if MISREAD_WORK_CODE_PATTERN.fullmatch(text):
+        return "W"
     if not (match := MISREAD_TIME_PATTERN.fullmatch(text)):
         return text
     clock_time = f"{match['hour']}:{match['minute']}".translate(DIGITS_BY_LOOKALIKE)

@@ -12,7 +12,9 @@ SKEW_STEP_DEGREES = 0.1
 SKEW_SAMPLE_SCALE = 0.3
 MIN_EDGE_CONTRAST = 50
 PAPER_PERCENTILE = 90
-MIN_LIGHT_TO_PAPER_RATIO = 0.62
+MAX_BANNER_TO_PAPER_RATIO = 0.62
+MIN_LIGHT_TEXT_TO_PAPER_RATIO = 0.85
+MAX_NOISE_CONTRAST = 30
 # A light patch larger than this, in square points, is paper rather than a light letter.
 MAX_LETTER_AREA = 90
 MAX_STROKE_WIDTH = 6
@@ -59,15 +61,21 @@ def _create_kernel(width: float, height: float, pixels_per_point: float) -> MatL
 def _extract_ink(image: MatLike, pixels_per_point: float) -> MatLike:
     """Return each pixel's contrast with the fill behind it, for dark and for light text alike."""
     kernel = _create_kernel(MAX_STROKE_WIDTH, MAX_STROKE_WIDTH, pixels_per_point)
+    paper_level = np.percentile(image.astype(np.uint8), PAPER_PERCENTILE)
+    banner_mask = _find_banners((image > MAX_BANNER_TO_PAPER_RATIO * paper_level).astype(np.uint8), pixels_per_point)
+    light_letter_mask = banner_mask * (image > MIN_LIGHT_TEXT_TO_PAPER_RATIO * paper_level)
+    light_text_mask = cv2.dilate(light_letter_mask, kernel) * banner_mask
+    # Light letters are painted out first, or the fill between them would count as dark ink.
+    dark_text_image = cv2.copyTo(cv2.morphologyEx(image, cv2.MORPH_OPEN, kernel), light_text_mask, image.copy())
+    light_ink = _measure_dark_ink(cv2.bitwise_not(image), kernel)
+    return cv2.copyTo(light_ink, light_text_mask, _measure_dark_ink(dark_text_image, kernel))
 
-    def measure_dark_ink(source: MatLike) -> MatLike:
-        background = cv2.morphologyEx(source, cv2.MORPH_CLOSE, kernel)
-        return cv2.divide(cv2.subtract(background, source), np.maximum(background, MIN_BACKGROUND_LEVEL), scale=255)
 
-    light_mask = image > MIN_LIGHT_TO_PAPER_RATIO * np.percentile(image.astype(np.uint8), PAPER_PERCENTILE)
-    banner_mask = _find_banners(light_mask.astype(np.uint8), pixels_per_point)
-    light_text_mask = cv2.dilate(banner_mask * light_mask, kernel) * banner_mask
-    return cv2.copyTo(measure_dark_ink(cv2.bitwise_not(image)), light_text_mask, measure_dark_ink(image))
+def _measure_dark_ink(image: MatLike, kernel: MatLike) -> MatLike:
+    background = cv2.morphologyEx(image, cv2.MORPH_CLOSE, kernel)
+    contrast = cv2.subtract(background, image)
+    contrast[contrast < MAX_NOISE_CONTRAST] = 0
+    return cv2.divide(contrast, np.maximum(background, MIN_BACKGROUND_LEVEL), scale=255)
 
 
 def _select_components(mask: MatLike, is_selected: Callable[[MatLike], NDArray[np.bool_]]) -> MatLike:

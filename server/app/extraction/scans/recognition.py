@@ -3,6 +3,7 @@
 import math
 import threading
 from concurrent.futures import ThreadPoolExecutor
+from typing import NamedTuple
 
 import cv2
 import numpy as np
@@ -10,6 +11,7 @@ import pypdfium2 as pdfium
 from cv2.typing import MatLike
 
 from app.extraction.layout import Page, Word
+from app.extraction.rows import LABEL_MATCHER
 from app.extraction.scans.corrections import correct_line
 from app.extraction.scans.preprocessing import clean_image
 from app.extraction.scans.tesseract import POINTS_PER_INCH, SegmentationMode, run_tesseract
@@ -25,6 +27,7 @@ MIN_LEGIBLE_CONFIDENCE = 0.8
 MIN_LEGIBLE_WORD_LENGTH = 3
 MIN_LEGIBLE_RATIO = 0.25
 ORIENTATION_CROP_SIZE = 220
+EDGE_THRESHOLDS = (100, 200)
 
 
 def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], process_count: int) -> list[Page]:
@@ -34,26 +37,34 @@ def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], proce
         return list(executor.map(PageRecogniser(document, dpi).recognise_page, page_numbers))
 
 
+class PageSettings(NamedTuple):
+    quarter_turn_count: int
+    mode: SegmentationMode
+
+
 class PageRecogniser:
     def __init__(self, document: pdfium.PdfDocument, dpi: int) -> None:
         self._document = document
         self._pdfium_lock = threading.Lock()  # PDFium is not thread-safe.
         self._pixels_per_point = dpi / POINTS_PER_INCH
-        # The pages of one scan usually share an orientation, so the last one found is tried first.
-        self._quarter_turn_count = 0
+        # The pages of one scan are usually alike, so the last settings that worked are tried first.
+        self._settings = PageSettings(quarter_turn_count=0, mode=SegmentationMode.SPARSE_TEXT)
 
     def recognise_page(self, page_number: int) -> Page:
         image = self._render_page(page_number)
-        initial_turn_count = self._quarter_turn_count
-        page = self._read_image(_rotate_image(image, initial_turn_count), page_number)
-        character_count = sum(len(word.text) for word in page.words)
-        if _count_legible_characters(page.words) > MIN_LEGIBLE_RATIO * character_count:
-            return page
-        turn_count = self._find_quarter_turn_count(image)
-        if turn_count == initial_turn_count:
-            return page
-        self._quarter_turn_count = turn_count
-        return self._read_image(_rotate_image(image, turn_count), page_number)
+        settings = self._settings
+        page = self._read_image(image, page_number, settings)
+        if (
+            not _is_legible(page)
+            and (turn_count := self._find_quarter_turn_count(image)) != settings.quarter_turn_count
+        ):
+            self._settings = settings = settings._replace(quarter_turn_count=turn_count)
+            page = self._read_image(image, page_number, settings)
+        # Sparse mode suits boxes and strips, but drops the lone numbers and letters that fill a grid.
+        if settings.mode is SegmentationMode.SPARSE_TEXT and _is_day_out_of_days(page):
+            self._settings = settings = settings._replace(mode=SegmentationMode.SINGLE_BLOCK)
+            page = self._read_image(image, page_number, settings)
+        return page
 
     def _render_page(self, page_number: int) -> MatLike:
         with self._pdfium_lock:
@@ -65,9 +76,9 @@ class PageRecogniser:
             pdf_page.close()
         return image
 
-    def _read_image(self, image: MatLike, page_number: int) -> Page:
-        scale = self._pixels_per_point
-        lines = run_tesseract(clean_image(image, scale), scale, SegmentationMode.SPARSE_TEXT)
+    def _read_image(self, image: MatLike, page_number: int, settings: PageSettings) -> Page:
+        image, scale = _rotate_image(image, settings.quarter_turn_count), self._pixels_per_point
+        lines = run_tesseract(clean_image(image, scale), scale, settings.mode)
         words = [word for line in lines for word in correct_line(line)]
         return Page(page_number, image.shape[1] / scale, image.shape[0] / scale, words, is_scan=True)
 
@@ -88,9 +99,17 @@ def _rotate_image(image: MatLike, quarter_turn_count: int) -> MatLike:
 
 
 def _crop_densest_area(image: MatLike, size: int) -> MatLike:
-    edge_density = cv2.blur(cv2.Canny(image, 100, 200), (size, size), borderType=cv2.BORDER_CONSTANT)
+    edge_density = cv2.blur(cv2.Canny(image, *EDGE_THRESHOLDS), (size, size), borderType=cv2.BORDER_CONSTANT)
     _, _, _, centre = cv2.minMaxLoc(edge_density)
     return cv2.getRectSubPix(image, (size, size), centre)
+
+
+def _is_day_out_of_days(page: Page) -> bool:
+    return "dayOutOfDays" in LABEL_MATCHER.find_kinds(" ".join(word.text for word in page.words))
+
+
+def _is_legible(page: Page) -> bool:
+    return _count_legible_characters(page.words) > MIN_LEGIBLE_RATIO * sum(len(word.text) for word in page.words)
 
 
 def _count_legible_characters(words: list[Word]) -> int:

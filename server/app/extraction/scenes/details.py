@@ -1,26 +1,31 @@
 """Reads the description, the cast numbers and the page count that are printed around each scene number."""
 
+import math
 import re
 from collections.abc import Iterator
+from itertools import groupby, pairwise
 from textwrap import shorten
 from uuid import UUID
 
 from app.extraction.contact_details import remove_contact_details
 from app.extraction.layout import TextBox
 from app.extraction.rows import MAX_LINE_GAP, Cell, Row, create_cell
-from app.extraction.scenes.numbers import SceneAnchor, find_anchors, get_nearby_indexes, is_total_row
+from app.extraction.scenes.anchors import SceneAnchor, find_labelled_anchors, get_nearby_rows, remove_page_counts
 from app.extraction.scenes.patterns import (
     CAST_LIST_PATTERN,
     CAST_NUMBER_PATTERN,
     PAGE_COUNT_PATTERN,
     SETTING_PATTERN,
 )
+from app.extraction.scenes.strips import find_strip_anchors
+from app.extraction.scenes.tables import is_total_row
 from app.extraction.schemas import Scene
 from app.extraction.vocabulary import VOCABULARY, normalise_phrase
 
 # Distances are multiples of the font size, measured between baselines.
 MAX_SET_NAME_RISE = 2.3
 MAX_STRIP_DEPTH = 3.5
+MAX_LINE_SPACING = 1.5
 SAME_LINE_TOLERANCE = 0.45
 MAX_ALIGNMENT_OFFSET = 1
 MAX_STRIP_ROW_COUNT = 6
@@ -32,9 +37,9 @@ STRIP_LABEL_WORDS = {*VOCABULARY["timesOfDay"], *VOCABULARY["labels"]["scene"], 
 LONG_WORD_PATTERN = re.compile(r"[^\W\d_]{3,}")
 
 
-def read_scenes(rows: list[Row], shoot_day_id: UUID) -> list[Scene]:
+def read_scenes(rows: list[Row], table_anchors: dict[Row, SceneAnchor], shoot_day_id: UUID) -> list[Scene]:
     """Return the scenes of one day in printed order. A scene that is listed twice keeps its first entry."""
-    anchors = find_anchors(rows)
+    anchors = _find_anchors(rows, table_anchors)
     strips = list(_split_strips(rows, anchors))
     value_cells = [cell for strip in strips for cell in strip if not _is_text(cell)]
     cast_column = _find_column(rows, value_cells, "cast", CAST_LIST_PATTERN)
@@ -52,31 +57,39 @@ def read_scenes(rows: list[Row], shoot_day_id: UUID) -> list[Scene]:
     return list(scenes.values())
 
 
+def _find_anchors(rows: list[Row], table_anchors: dict[Row, SceneAnchor]) -> list[SceneAnchor]:
+    strip_anchors = find_strip_anchors(rows, table_anchors)
+    anchors = [anchor for row in rows if (anchor := table_anchors.get(row) or strip_anchors.get(row))]
+    # Beside a table or strips, "Scene 92:" introduces a department's requirements, which can be for another day.
+    return remove_page_counts(anchors) or list(find_labelled_anchors(rows))
+
+
 def _is_text(cell: Cell) -> bool:
     return any(word.lower() not in STRIP_LABEL_WORDS for word in LONG_WORD_PATTERN.findall(cell.text))
 
 
 def _split_strips(rows: list[Row], anchors: list[SceneAnchor]) -> Iterator[list[Cell]]:
-    """Yield the cells of each scene, from its first line to the first line of the next scene."""
-    nearby_cells = [list(_find_nearby_cells(rows, anchor)) for anchor in anchors]
-    tops = [
-        (rows[anchor.row_index].page_number, _find_strip_top(cells, anchor.cell))
-        for anchor, cells in zip(anchors, nearby_cells, strict=True)
-    ]
-    for index, (page_number, top) in enumerate(tops):
-        number_cell = anchors[index].cell
-        _, bottom = min(
-            [(page_number, number_cell.bottom + MAX_STRIP_DEPTH * number_cell.height), *tops[index + 1 : index + 2]]
-        )
-        yield [cell for cell in nearby_cells[index] if top <= cell.bottom < bottom]
+    """Yield the cells of each scene, from its first line to the first line of the next scene on the page."""
+    indexes_by_row = {row: index for index, row in enumerate(rows)}
+    for _, group in groupby(anchors, key=lambda anchor: anchor.row.page_number):
+        areas = [
+            (
+                anchor.cell,
+                list(_list_cells(get_nearby_rows(rows, indexes_by_row[anchor.row], MAX_STRIP_ROW_COUNT), anchor)),
+            )
+            for anchor in group
+        ]
+        tops = [_find_strip_top(cells, number_cell) for number_cell, cells in areas]
+        for (number_cell, cells), (top, next_top) in zip(areas, pairwise([*tops, math.inf]), strict=True):
+            bottom = min(next_top, number_cell.bottom + MAX_STRIP_DEPTH * number_cell.height)
+            yield [cell for cell in cells if top <= cell.bottom < bottom]
 
 
-def _find_nearby_cells(rows: list[Row], anchor: SceneAnchor) -> Iterator[Cell]:
-    """Yield the cells around `anchor`, without the scene number itself, day banners and totals."""
+def _list_cells(nearby_rows: list[Row], anchor: SceneAnchor) -> Iterator[Cell]:
+    """Yield the cells around `anchor` without the number itself, down to the next day banner or total."""
     last_word = anchor.cell.words[-1]
-    for index in get_nearby_indexes(rows, anchor.row_index, MAX_STRIP_ROW_COUNT):
-        row = rows[index]
-        if index > anchor.row_index and (row.dates or is_total_row(row)):
+    for row in nearby_rows:
+        if row.cells[0].top > anchor.cell.bottom and (row.dates or is_total_row(row)):
             return
         for cell in row.cells:
             if last_word not in cell.words:
@@ -98,7 +111,12 @@ def _find_strip_top(cells: list[Cell], number_cell: Cell) -> float:
     set_names = [
         cell for cell in _select_first_column(text_cells) if cell.text.isupper() or SETTING_PATTERN.match(cell.text)
     ]
-    return min(number_cell.bottom, set_names[-1].bottom if set_names else number_cell.bottom) - tolerance
+    top = min(cell.bottom for cell in [number_cell, *set_names[-1:]])
+    # A long cast list wraps after a comma, and can start higher still.
+    for cell in reversed(cells):
+        if 0 < top - cell.bottom <= MAX_LINE_SPACING * cell.height and cell.text.endswith(",") and not _is_text(cell):
+            top = cell.bottom
+    return top - tolerance
 
 
 def _select_first_column(cells: list[Cell]) -> list[Cell]:
