@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { remove } from 'es-toolkit';
 import { AppDriver } from '../../e2e/support/AppDriver';
 import { createFakeApi } from '../fakeApi';
@@ -23,16 +22,10 @@ export class ScreenshotDriver extends AppDriver {
     this.options = options;
   }
 
-  async openApp() {
-    const { fontScale, safeAreaInsets } = this.options;
-    const session = await this.page.context().newCDPSession(this.page);
-    await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+  async installApp() {
     await routeFakeApi(this.page, this.fakeApi);
-    await super.openApp();
-    if (fontScale !== 1) {
-      await this.page.evaluate((scale) => globalThis.callslateDev.setFontScale(scale), fontScale);
-      await this.relaunchApp();
-    }
+    await this.page.evaluate((scale) => globalThis.callslateDev.setFontScale(scale), this.options.fontScale);
+    await super.installApp();
   }
 
   /** Accepts the console errors so far that contain `text`, for a state that provokes them. */
@@ -45,21 +38,26 @@ export class ScreenshotDriver extends AppDriver {
     if (this.options.fontScale !== 1) await this.page.evaluate(scaleText, this.options.fontScale);
   }
 
-  /** Writes `name`.png to `directory`, and to its full/ subdirectory the same screen unrolled, if it scrolls. */
-  async captureScreen(directory, name) {
-    const { page } = this;
-    await page.mouse.move(0, 0);
+  async captureScreen(path) {
+    await this.page.mouse.move(0, 0);
     await this.waitForLayout();
-    await page.screenshot({ path: path.join(directory, `${name}.png`) });
+    await this.page.screenshot({ path });
     await this.checkAccessibility();
+  }
 
+  /** Captures all the content of a screen that scrolls, and nothing for one that does not. */
+  async captureUnrolledScreen(path) {
+    const { page } = this;
     const overflow = await page.evaluate(measureOverflow);
-    if (overflow > 0) {
-      const viewport = page.viewportSize();
-      await page.setViewportSize({ ...viewport, height: Math.min(viewport.height + overflow, MAX_FULL_HEIGHT) });
-      await this.waitForLayout();
-      await page.screenshot({ path: path.join(directory, 'full', `${name}.png`) });
-      await page.setViewportSize(viewport);
-    }
+    if (overflow === 0) return;
+
+    // A taller viewport would reset the font scale, so only the app's own element grows.
+    const height = Math.min(page.viewportSize().height + overflow, MAX_FULL_HEIGHT);
+    const style = await page.addStyleTag({
+      content: `body { overflow: visible !important } .preview { position: absolute; height: ${height}px }`,
+    });
+    await this.waitForLayout();
+    await page.screenshot({ path, fullPage: true, scale: 'css' });
+    await style.evaluate((element) => element.remove());
   }
 }

@@ -9,7 +9,7 @@ export default defineConfig(createBrowserConfig({ port: 8081, reuseExistingServe
   outputDir: '../../test-results/screenshots',
   use: { deviceScaleFactor: 2 },
   projects: [
-    { name: 'phone', use: { ...PHONE, colorSchemes: ['light', 'dark'] } },
+    { name: 'phone', use: { ...PHONE, hasDarkVariant: true } },
     { name: 'small', use: { ...SMALL_PHONE, locale: 'en-US', hasLongText: true } },
     { name: 'large-text', use: { ...PHONE, fontScale: 2 } },
   ],

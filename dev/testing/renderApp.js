@@ -1,13 +1,18 @@
 import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
 import { escapeRegExp } from 'es-toolkit';
+import { AccessibilityInfo } from 'react-native';
 import { App } from '../../App';
+import { loadPdfjs } from '../../src/services/pdfText/loadPdfjs';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createFakeServices } from '../createFakeServices';
 import { FakeDateTimePicker } from '../FakeDateTimePicker';
 import { SEED_NOW, seedApp } from './seedApp';
 
-// The first read of a PDF in a test file also loads pdf.js.
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache Babel takes a long time over pdf.js. Loading it here keeps that out of every timeout.
+loadPdfjs();
+
+// Long enough to read a PDF.
+configure({ asyncUtilTimeout: 10_000 });
 
 /** Testing Library includes an icon's private-use glyph in the accessible name, although the icon is hidden. */
 const ICON_GLYPHS_PATTERN = '[\\p{Private_Use} ]*';
@@ -37,6 +42,8 @@ export async function renderApp({ seed, beforeLaunch, ...serviceOptions } = {}) 
   const services = createFakeServices({ now: SEED_NOW, DateTimePicker: FakeDateTimePicker, ...serviceOptions });
   const productionIds = seed ? await seedServices(services, seed) : [];
   await beforeLaunch?.(services);
+  // Without transitions, no animation updates the app after a step has ended.
+  AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   await render(<App services={services} />);
   await flushPendingWork();
   return { services, productionIds };

@@ -8,6 +8,13 @@ function createProxy(getProperty) {
   return new Proxy({}, { get: (target, name) => getProperty(name) });
 }
 
+export async function loadDevEntry(page) {
+  // Unconnected sockets keep Metro from reloading the page when a source file changes.
+  await page.routeWebSocket(/\/(hot|message)\b/, () => {});
+  await page.goto('/');
+  await page.getByText('What’s your department?').waitFor();
+}
+
 /** Drives the dev entry in `page`. With `fakeApi`, a seed can hold a subscription. */
 export class AppDriver {
   constructor(page, fakeApi) {
@@ -22,14 +29,14 @@ export class AppDriver {
     );
   }
 
-  /** Opens a fresh install at `SEED_NOW`. */
-  async openApp() {
-    // Unconnected sockets keep Metro from reloading the page when a source file changes.
-    await this.page.routeWebSocket(/\/(hot|message)\b/, () => {});
-    await this.page.goto('/');
+  /** Starts a fresh install, with new stand-ins, at `SEED_NOW`. */
+  async installApp() {
+    await this.page.evaluate((now) => {
+      globalThis.callslateDev.reinstall();
+      // React mounts the app after this task, so its store never reads the real clock.
+      globalThis.callslateDev.services.clock.getNow = () => new Date(now);
+    }, SEED_NOW);
     await this.waitForText('What’s your department?');
-    await this.setNow(SEED_NOW);
-    await this.relaunchApp();
   }
 
   /** Fixes the app's clock. `Date` keeps running, because animations read it. */

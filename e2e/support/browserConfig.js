@@ -4,9 +4,6 @@ import path from 'node:path';
 const CHROMIUM_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 const ROOT_DIRECTORY = path.join(__dirname, '..', '..');
 
-/** Metro compiles the bundle on the first request, which takes minutes with a cold cache. */
-const METRO_TIMEOUT_MS = 600_000;
-
 function findChromium() {
   const executablePath = process.env.PATH.split(path.delimiter)
     .flatMap((directory) => CHROMIUM_NAMES.map((name) => path.join(directory, name)))
@@ -21,13 +18,14 @@ function findChromium() {
 export function createBrowserConfig({ port, ...metroOptions }) {
   const baseURL = `http://localhost:${port}`;
   return {
+    globalSetup: path.join(__dirname, 'buildBundle.js'),
     fullyParallel: true,
     timeout: 180_000,
     expect: { timeout: 20_000 },
     reporter: 'list',
     use: {
       baseURL,
-      launchOptions: { executablePath: findChromium() },
+      launchOptions: { executablePath: findChromium(), args: ['--font-render-hinting=none'] },
       actionTimeout: 20_000,
       locale: 'en-GB',
       timezoneId: 'Europe/London',
@@ -39,7 +37,6 @@ export function createBrowserConfig({ port, ...metroOptions }) {
         command: `npx expo start dev --localhost --port ${port}`,
         cwd: ROOT_DIRECTORY,
         url: `${baseURL}/status`,
-        timeout: METRO_TIMEOUT_MS,
         ...metroOptions,
       },
     ],

@@ -1,5 +1,5 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { AppDriver } from './AppDriver';
+import { AppDriver, loadDevEntry } from './AppDriver';
 
 /** Chromium logs every 4xx and 5xx response, including the refusals that the app handles. */
 function isRefusedExtraction(message) {
@@ -23,7 +23,8 @@ export const test = baseTest.extend({
 
   async app({ page }, provide) {
     const app = new AppDriver(page);
-    await app.openApp();
+    await loadDevEntry(page);
+    await app.installApp();
     await provide(app);
     await app.checkAccessibility();
   },

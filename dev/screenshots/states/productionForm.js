@@ -14,7 +14,7 @@ async function openCalendarPicker(app) {
 async function openEditForm(app) {
   await app.launchWithSeed({ productions: [{ name: app.productionName, files: ['harbour-blue'] }] });
   await app.pressControl(/Drama · /);
-  await app.pressControl('More');
+  await app.pressControl('More actions');
   await app.pressControl(/^Edit production/);
   await app.waitForText('London time');
 }

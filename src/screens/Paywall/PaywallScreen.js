@@ -15,7 +15,7 @@ import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useApp';
 import { useFreeSyncText } from '../../hooks/useFreeSyncText';
 import { formatCount } from '../../text/formats';
-import { describePurchaseFailure, describeReason, getSubscribeLabel } from './paywallText';
+import { describeReason, getSubscribeLabel, NOTICES_BY_FAILURE_CODE } from './paywallText';
 import { PlanList } from './PlanList';
 import { usePlans, usePurchase } from './usePurchase';
 
@@ -56,10 +56,23 @@ export function PaywallScreen({ navigation, route }) {
     }
   }, [hasSubscription, isFocused, navigation]);
 
+  function getPrimaryAction() {
+    if (pendingOperation) {
+      return { label: pendingOperation === 'purchase' ? 'Waiting for the store…' : 'Restoring…', isLoading: true };
+    }
+    if (failureCode === 'unconfirmed') {
+      return { label: 'Check again', icon: 'refresh', onPress: startRestore };
+    }
+    if (plans?.length === 0) {
+      return { label: 'Try again', icon: 'refresh', onPress: reloadPlans };
+    }
+    return { label: getSubscribeLabel(reason), isDisabled: plans === null, onPress: () => startPurchase(selectedPlan) };
+  }
+
   const header = (
     <ScreenHeader isModal>
       <TextButton
-        label={pendingOperation === 'restore' ? 'Restoring…' : 'Restore purchases'}
+        label="Restore purchases"
         isDisabled={pendingOperation !== null}
         onPress={startRestore}
         style={styles.restoreButton}
@@ -68,17 +81,8 @@ export function PaywallScreen({ navigation, route }) {
   );
   const footer = (
     <View style={styles.stack}>
-      {failureCode && <Notice {...describePurchaseFailure(failureCode)} />}
-      {plans?.length === 0 ? (
-        <AppButton label="Try again" icon="refresh" onPress={reloadPlans} />
-      ) : (
-        <AppButton
-          label={pendingOperation === 'purchase' ? 'Waiting for the store…' : getSubscribeLabel(reason)}
-          isLoading={pendingOperation === 'purchase'}
-          isDisabled={plans === null || pendingOperation === 'restore'}
-          onPress={() => startPurchase(selectedPlan)}
-        />
-      )}
+      {failureCode && <Notice {...NOTICES_BY_FAILURE_CODE[failureCode]} />}
+      <AppButton {...getPrimaryAction()} />
     </View>
   );
 

@@ -1,6 +1,5 @@
-import { describeError } from '../../text/errorText';
-
-const NOTICES_BY_FAILURE_CODE = {
+/** The props of the `Notice` for each `failureCode` of `usePurchase`. */
+export const NOTICES_BY_FAILURE_CODE = {
   cancelled: { tone: 'primary', title: 'Cancelled', message: 'You haven’t been charged.' },
   refused: {
     tone: 'error',
@@ -12,15 +11,10 @@ const NOTICES_BY_FAILURE_CODE = {
     title: 'The store isn’t available',
     message: 'You haven’t been charged. Try again in a little while.',
   },
-  offline: {
-    tone: 'warning',
-    title: 'Needs a connection',
-    message: 'Once you have signal, tap Restore purchases to finish.',
-  },
   unconfirmed: {
     tone: 'warning',
-    title: 'Your purchase isn’t confirmed yet',
-    message: 'There’s no need to buy again. Tap Restore purchases in a minute.',
+    title: 'Couldn’t confirm your subscription',
+    message: 'If you’ve paid, there’s no need to pay again. Check again when you have signal.',
   },
   nothing_to_restore: {
     tone: 'primary',
@@ -28,11 +22,6 @@ const NOTICES_BY_FAILURE_CODE = {
     message: 'Check that this phone is signed in to the store account you subscribed with.',
   },
 };
-
-/** Returns the props of the `Notice` for a purchase or restore that ended with `failureCode`. */
-export function describePurchaseFailure(failureCode) {
-  return NOTICES_BY_FAILURE_CODE[failureCode] ?? { tone: 'error', ...describeError(failureCode) };
-}
 
 const SUBSCRIBE_LABELS = {
   sync: 'Subscribe and sync',

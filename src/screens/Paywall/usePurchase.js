@@ -3,6 +3,9 @@ import { useToast } from '../../components/ToastProvider';
 import { useActions, useAppState, useServices } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
 
+/** Any other error comes from the server, after the store may have taken the payment. */
+const BILLING_ERROR_CODES = ['cancelled', 'refused', 'unavailable'];
+
 /** Returns the store's plans: null while they load, and none when the store is unavailable. */
 export function usePlans() {
   const { getPlans } = useActions();
@@ -23,8 +26,8 @@ export function usePlans() {
 }
 
 /**
- * Runs one purchase or restore at a time. `pendingOperation` is 'purchase', 'restore' or null. `failureCode` is an
- * `AppError` code, 'unconfirmed' or 'nothing_to_restore' after an attempt that left the user without a subscription.
+ * Runs one purchase or restore at a time. `pendingOperation` is 'purchase', 'restore' or null. `failureCode` is a
+ * billing error code, 'unconfirmed' or 'nothing_to_restore' after an attempt that left the user without a subscription.
  */
 export function usePurchase() {
   const { device } = useServices();
@@ -36,7 +39,7 @@ export function usePurchase() {
     setAttempt({ operation, failureCode: null });
     const failureCode = await sendRequest().then(
       (hasSubscription) => (hasSubscription ? null : inactiveCode),
-      (error) => error.code ?? 'unexpected',
+      ({ code }) => (BILLING_ERROR_CODES.includes(code) ? code : 'unconfirmed'),
     );
     setAttempt({ operation, failureCode });
     if (!failureCode) {

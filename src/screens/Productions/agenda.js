@@ -12,13 +12,18 @@ function getWallClockRange(day) {
   return { start: `${day.date} ${times.startTime}`, end: `${times.endDate} ${times.endTime}` };
 }
 
+/** A day without a call sorts last on its date, so that it never hides a known call. */
+function getSortTime(day) {
+  return getDayTimes(day)?.startTime ?? '23:59';
+}
+
 /** Returns how far `production` has got at `now`, in its own time zone. A day stays upcoming until it wraps. */
-export function getProgress(production, now) {
+function getProgress(production, now) {
   const days = getShootDays(production);
   const today = getLocalDate(now, production.timeZone);
   const wallClockNow = `${today} ${getLocalTime(now, production.timeZone)}`;
   const upcomingDays = days.filter((day) => getWallClockRange(day).end > wallClockNow);
-  const [nextDay = null] = sortBy(upcomingDays, [(day) => getWallClockRange(day).start]);
+  const [nextDay = null] = sortBy(upcomingDays, ['date', getSortTime]);
   return {
     production,
     days,
@@ -30,10 +35,8 @@ export function getProgress(production, now) {
   };
 }
 
-/** A day without a call sorts last on its date, so that it never hides a known call. */
 function getNextCallTimestamp({ production, nextDay }) {
-  const startTime = getDayTimes(nextDay)?.startTime ?? '23:59';
-  return convertToInstant(nextDay.date, startTime, production.timeZone).getTime();
+  return convertToInstant(nextDay.date, getSortTime(nextDay), production.timeZone).getTime();
 }
 
 /**
@@ -59,5 +62,5 @@ export function listCallsOnDate(productions, date) {
       .filter((day) => day.date === date)
       .map((day) => ({ production, day })),
   );
-  return sortBy(calls, [({ day }) => getDayTimes(day)?.startTime ?? '24:00']);
+  return sortBy(calls, [({ day }) => getSortTime(day)]);
 }
