@@ -2,6 +2,7 @@ import { isEqual, pick } from 'es-toolkit';
 
 import { createSyncResult, listRepairChanges } from '../domain/calendar/syncReport';
 import { canSyncProduction } from '../domain/entitlement';
+import { appendLogEntry } from '../domain/revisions/compaction';
 import { updateProduction } from './persistence';
 import { syncCalendar } from './sync/syncCalendar';
 import { areNotificationsStale, getScheduledReminders, syncNotifications } from './sync/syncNotifications';
@@ -63,7 +64,7 @@ function logRepairs(context, productionId, operations) {
     if (changes.length === 0) return production;
     const createdAt = clock.getNow().toISOString();
     const entry = { id: crypto.createId(), productionId, revisionId: null, source: 'resync', createdAt, changes };
-    return { ...production, changeLog: [...production.changeLog, entry] };
+    return { ...production, changeLog: appendLogEntry(production.changeLog, entry) };
   });
 }
 
