@@ -24,7 +24,7 @@ export async function importPdfs(files, options) {
     const events = listShootEvents(services);
     const eventIds = new Set([...previousEvents, ...events].map(({ id }) => id));
     imports.push({
-      error: error?.code ?? null,
+      error: error && getReportedCode(error),
       errorMessage: error?.message ?? null,
       kind: preview?.kind ?? null,
       colour: preview?.colour ?? error?.revision?.colour ?? null,
@@ -55,6 +55,11 @@ async function setUpProduction(store, { department, matchTerms, mode }) {
   if (mode === 'advanced') await actions.purchasePlan('monthly');
   const [calendar] = await actions.listCalendars();
   return actions.createProduction({ name: 'Test', type: 'Other', calendar, kitPrepEnabled: true });
+}
+
+/** The app words a Day Out of Days differently, but for Basic it is a PDF with no readable day. */
+function getReportedCode({ code }) {
+  return code === 'needs_advanced' ? 'no_days_found' : code;
 }
 
 function listShootEvents({ calendar }) {

@@ -58,3 +58,17 @@ export function createSchedule(days, properties) {
 export function createCallSheet(mainDay, ...advanceDays) {
   return createSchedule([mainDay, ...advanceDays.map((day) => ({ ...day, isAdvance: true }))], { kind: 'call_sheet' });
 }
+
+// Three kinds of PDF that each state `values` for Day 2, on 8 June 2027.
+
+export function createDay2Schedule(values) {
+  return createSchedule([createExtractedDay(2, '2027-06-08', values)]);
+}
+
+export function createDay2CallSheet(values) {
+  return createCallSheet(createExtractedDay(2, '2027-06-08', values));
+}
+
+export function createDay2Advance(values) {
+  return createCallSheet(createExtractedDay(1, '2027-06-07'), createExtractedDay(2, '2027-06-08', values));
+}

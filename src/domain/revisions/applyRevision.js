@@ -1,10 +1,11 @@
 import { pick } from 'es-toolkit';
+import { appendLogEntry } from './compaction';
 import { selectCurrentRevisionId } from './history';
 import { createUndoSnapshot } from './undo';
 
 /**
  * Returns `production` with `preview` applied and recorded. `importRecord` is the part of the ScheduleRevision that
- * describes the file and its reading. A first import changes nothing, so it has no change log entry and no undo.
+ * describes the file and its reading. A first import revises nothing, so it has no change log entry and no undo.
  */
 export function applyRevision(production, preview, importRecord) {
   const revision = {
@@ -31,7 +32,7 @@ export function applyRevision(production, preview, importRecord) {
   };
   return {
     ...nextProduction,
-    changeLog: [...production.changeLog, entry],
+    changeLog: appendLogEntry(production.changeLog, entry),
     undoSnapshot: createUndoSnapshot(revision.id, production.days, nextProduction.days),
   };
 }

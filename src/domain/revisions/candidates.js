@@ -1,4 +1,4 @@
-import { groupBy, orderBy, sortBy, uniq } from 'es-toolkit';
+import { groupBy, memoize, orderBy, sortBy, uniq } from 'es-toolkit';
 import { getDate, getDayNumber } from '../storedDay';
 import { countDaysApart, findNearestByDate, getBlockKey, normaliseLabel } from './blocks';
 import { listDayNumbers } from './pdfDays';
@@ -15,18 +15,23 @@ export function createSections(storedDays, pdfDays) {
     byDate: groupBy(storedCandidates, ({ date }) => date),
   };
   return Object.values(groupBy(pdfDays, getLabelKey)).map((sectionDays) => {
-    const candidates = sortBy(listCompatibleCandidates(index, sectionDays), ['date']);
+    const candidates = listCompatibleCandidates(index, sectionDays);
     return { pdfDays: sectionDays, candidates: narrowToOneBlock(candidates, sectionDays) };
   });
 }
 
 /** Returns `storedDays` as matching sees them, ascending by date. */
 export function createCandidates(storedDays) {
-  return sortBy(storedDays.map(createCandidate), ['date']);
+  return sortCandidates(storedDays.map(createCandidate));
+}
+
+/** The ID breaks ties, so that a PDF matches the same one of two equal days each time. */
+function sortCandidates(candidates) {
+  return sortBy(candidates, ['date', ({ day }) => day.id]);
 }
 
 export function listCandidates(sections) {
-  return uniq(sections.flatMap((section) => section.candidates));
+  return uniq(uniq(sections.map((section) => section.candidates)).flat());
 }
 
 export function listSectionDays(sections) {
@@ -68,11 +73,14 @@ function getLabelKey({ unit, block }) {
 function listCompatibleCandidates({ byUnit, byLabel, byDate }, sectionDays) {
   const [{ unit, block }] = sectionDays;
   if (block === null) return byUnit[normaliseLabel(unit)] ?? [];
-  return uniq([
+
+  const unlabelled = byLabel[getLabelKey({ unit, block: null })] ?? [];
+  const labelled = [
     ...(byLabel[getLabelKey({ unit, block })] ?? []),
-    ...(byLabel[getLabelKey({ unit, block: null })] ?? []),
     ...sectionDays.flatMap((pdfDay) => byDate[pdfDay.date]?.filter((other) => canRelabel(other, pdfDay)) ?? []),
-  ]);
+  ];
+  // Sections that share one array also share the work on it, which keeps a PDF of many new blocks linear in days.
+  return labelled.length === 0 ? unlabelled : sortCandidates(uniq([...labelled, ...unlabelled]));
 }
 
 /** A label that was only inferred gives way to a PDF that prints another for the same day. */
@@ -81,13 +89,23 @@ function canRelabel({ day, dayNumbers }, pdfDay) {
   return day.isBlockInferred && isSameUnit && dayNumbers.some((number) => [null, pdfDay.dayNumber].includes(number));
 }
 
+function groupByBlock(candidates) {
+  return Object.values(groupBy(candidates, ({ blockKey }) => blockKey));
+}
+
+const hasRepeatedDayNumbers = memoize(
+  (candidates) => {
+    const dayNumbers = groupByBlock(candidates).flatMap((block) => uniq(listDayNumbers(block)));
+    return uniq(dayNumbers).length < dayNumbers.length;
+  },
+  { cache: new WeakMap() },
+);
+
 /** Where day numbers repeat across blocks, a number identifies a day only within one block. */
 function narrowToOneBlock(candidates, sectionDays) {
-  const blocks = Object.values(groupBy(candidates, ({ blockKey }) => blockKey));
-  const dayNumbers = blocks.flatMap((block) => uniq(listDayNumbers(block)));
-  if (uniq(dayNumbers).length === dayNumbers.length) return candidates;
-
-  const narrowed = new Set([...filterByExactMatch(candidates, sectionDays), ...selectBlock(blocks, sectionDays)]);
+  if (!hasRepeatedDayNumbers(candidates)) return candidates;
+  const block = selectBlock(groupByBlock(candidates), sectionDays);
+  const narrowed = new Set([...filterByExactMatch(candidates, sectionDays), ...block]);
   return candidates.filter((candidate) => narrowed.has(candidate));
 }
 

@@ -52,7 +52,9 @@ function compareFields(before, after, sceneChanges) {
   const hasPersonalCall = !before.isMyCallFallback || !after.isMyCallFallback;
   const fields = [...EDITABLE_FIELDS, 'callStatus'].filter((field) => field !== 'myCall' || hasPersonalCall);
   const fieldChanges = fields.map((field) => ({ field, oldValue: before[field], newValue: after[field] }));
-  const listChange = sceneChanges.length === 0 ? findListChange(before, after) : undefined;
+  // A renumbered date takes over that number's scenes and cast, which is not a second change.
+  const isListExplained = sceneChanges.length > 0 || before.dayNumber !== after.dayNumber;
+  const listChange = isListExplained ? undefined : findListChange(before, after);
   return [...fieldChanges.filter(isDifferent), ...(listChange ? [listChange] : [])];
 }
 

@@ -22,6 +22,6 @@ export function findMissingDayNumbers(listedDays, handAddedDays) {
   return uniq(missingNumbers).sort((first, second) => first - second);
 }
 
-export function getNumberKey(day) {
+function getNumberKey(day) {
   return `${getBlockKey(day)}|${getDayNumber(day)}`;
 }

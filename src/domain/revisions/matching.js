@@ -1,6 +1,7 @@
-import { groupBy, sortBy } from 'es-toolkit';
+import { memoize, sortBy } from 'es-toolkit';
 import { countDaysApart } from './blocks';
 import { getExactKey } from './candidates';
+import { groupByEachKey } from './groupByEachKey';
 
 /** A pass pairs a PDF day with a candidate that has its key. A null key matches nothing. */
 function createPasses(scope, today) {
@@ -21,13 +22,12 @@ export function matchDays(sections, scope, today) {
 
   const matchedCandidates = new Set();
   for (const { getKey, listKeys } of createPasses(scope, today)) {
+    const getIndex = memoize((candidates) => groupByEachKey(candidates, listKeys));
     for (const { pdfDays, candidates } of sections) {
-      const entries = candidates.flatMap((candidate) => listKeys(candidate).map((key) => ({ key, candidate })));
-      const entriesByKey = groupBy(entries, ({ key }) => key);
       for (const pdfDay of pdfDays.filter((day) => !matches.has(day) && getKey(day) !== null)) {
-        const availableCandidates = (entriesByKey[getKey(pdfDay)] ?? [])
-          .map(({ candidate }) => candidate)
-          .filter((candidate) => !matchedCandidates.has(candidate));
+        const availableCandidates = (getIndex(candidates).get(getKey(pdfDay)) ?? []).filter(
+          (candidate) => !matchedCandidates.has(candidate),
+        );
         if (availableCandidates.length === 0) continue;
         const candidate = selectBestCandidate(availableCandidates, pdfDay);
         matches.set(pdfDay, candidate);

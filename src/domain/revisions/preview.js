@@ -2,6 +2,7 @@ import { intersection, pick, uniq } from 'es-toolkit';
 import { deriveShootDay, getShootDays } from '../shootDays';
 import { getBlockKey } from './blocks';
 import { countChanges, findEarlierCalls, listChanges, subtractDates } from './changes';
+import { compactPastDays } from './compaction';
 import { compareDays } from './dayChanges';
 import { listNextDays, planRevision } from './planRevision';
 import { findShiftedRuns } from './shiftedRuns';
@@ -12,7 +13,7 @@ import { findShiftedRuns } from './shiftedRuns';
  */
 export function createPreview({ production, schedule, choices, today }) {
   const plan = planRevision({ storedDays: production.days, schedule, choices, today });
-  const storedDays = listNextDays(plan);
+  const storedDays = compactPastDays(listNextDays(plan), today);
   const days = getShootDays({ days: storedDays });
   const comparedDays = compareDays(plan.outcomes);
   const dayChanges = comparedDays.filter(({ kind }) => kind !== 'unchanged');

@@ -1,12 +1,13 @@
 import { difference, groupBy, uniq, zip } from 'es-toolkit';
+import { groupByEachKey } from './groupByEachKey';
 
 /**
  * Returns the scenes that moved between, joined or left the days of `dayPairs` (`{ before, after }` ShootDays), as a
  * map from day ID to scene changes. A move is listed under both of its days.
  */
 export function findSceneChanges(dayPairs) {
-  const pairsLosingScene = groupPairsByScene(dayPairs, ({ before, after }) => subtractScenes(before, after));
-  const pairsGainingScene = groupPairsByScene(dayPairs, ({ before, after }) => subtractScenes(after, before));
+  const pairsLosingScene = groupByEachKey(dayPairs, ({ before, after }) => subtractScenes(before, after));
+  const pairsGainingScene = groupByEachKey(dayPairs, ({ before, after }) => subtractScenes(after, before));
 
   const entries = uniq([...pairsLosingScene.keys(), ...pairsGainingScene.keys()]).flatMap((sceneNumber) =>
     zip(pairsLosingScene.get(sceneNumber) ?? [], pairsGainingScene.get(sceneNumber) ?? [])
@@ -30,18 +31,7 @@ function subtractScenes(shootDay, otherShootDay) {
   return difference(listSceneNumbers(shootDay), listSceneNumbers(otherShootDay));
 }
 
-function groupPairsByScene(dayPairs, listNumbers) {
-  const pairsByScene = new Map();
-  for (const pair of dayPairs) {
-    for (const sceneNumber of listNumbers(pair)) {
-      if (!pairsByScene.has(sceneNumber)) pairsByScene.set(sceneNumber, []);
-      pairsByScene.get(sceneNumber).push(pair);
-    }
-  }
-  return pairsByScene;
-}
-
-/** Leaves out scenes that only followed their day number, came or went with their day, or were read for the first time. */
+/** Leaves out scenes that only followed their day number, came or went with their day, or were unknown before. */
 function isReportable(fromPair, toPair) {
   if (!toPair) return fromPair.after !== null;
   if (!fromPair) return listSceneNumbers(toPair.before).length > 0;

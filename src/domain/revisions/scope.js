@@ -32,7 +32,7 @@ export function isScopeAmbiguous(kind, sections, today) {
 function isNewBlock(sections) {
   const labelledSections = sections.filter(({ pdfDays }) => pdfDays[0].block !== null);
   const hasExactMatch = sections.some(({ pdfDays, candidates }) => filterByExactMatch(candidates, pdfDays).length > 0);
-  return labelledSections.length > 0 && labelledSections.every(hasNewLabel) && !hasExactMatch;
+  return labelledSections.length > 0 && !hasExactMatch && labelledSections.every(hasNewLabel);
 }
 
 /** "Block 1" is never new: the days stored without a label are that block. */
