@@ -60,14 +60,13 @@ export function CallOptions({ day, onChoose }) {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'flex-start', marginTop: SPACING.sm },
-  options: { alignSelf: 'stretch', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  options: { alignSelf: 'stretch', gap: SPACING.xs, marginTop: SPACING.sm },
   option: {
     minHeight: MIN_TOUCH_SIZE,
-    maxWidth: '100%',
     gap: SPACING.sm,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.xs,
     borderRadius: RADII.tile,
   },
-  role: { flexShrink: 1 },
+  role: { flex: 1 },
 });

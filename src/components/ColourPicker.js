@@ -2,14 +2,14 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { REVISION_COLOURS } from '../constants/choices';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '../constants/theme';
 import { useActions } from '../hooks/useApp';
 import { formatColourName } from '../text/dayText';
 import { AppIcon } from './AppIcon';
 import { OptionSheet } from './OptionSheet';
 import { RevisionChip } from './RevisionChip';
 import { StatusChip } from './StatusChip';
-import { Touchable } from './Touchable';
+import { SummaryControl } from './SummaryControl';
 
 const COLOUR_OPTIONS = [
   ...REVISION_COLOURS.map((colour) => ({
@@ -22,17 +22,17 @@ const COLOUR_OPTIONS = [
 ];
 
 /** The colour of the import in `preview`, after the colour that it follows. A tap changes it. */
-export function ColourPicker({ preview, style }) {
+export function ColourPicker({ preview }) {
   const { colors } = useTheme();
   const { setImportColour } = useActions();
   const [isOpen, setIsOpen] = useState(false);
   const { colour, colourName, previousColour, previousColourName } = preview;
   return (
     <>
-      <Touchable
-        aria-label={`Revision colour: ${formatColourName(preview) ?? 'none'}`}
+      <SummaryControl
+        label={colour ? `Revision colour: ${formatColourName(preview)}` : 'Set colour'}
         onPress={() => setIsOpen(true)}
-        style={[styles.picker, style]}
+        contentStyle={styles.picker}
       >
         {colour && previousColour && (
           <>
@@ -45,7 +45,7 @@ export function ColourPicker({ preview, style }) {
         ) : (
           <StatusChip tone="neutral" label="Set colour" />
         )}
-      </Touchable>
+      </SummaryControl>
       <OptionSheet
         isVisible={isOpen}
         title="Revision colour"
@@ -64,6 +64,5 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.xs,
-    borderRadius: RADII.tile / 2,
   },
 });

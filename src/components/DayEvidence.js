@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit';
+import { union, uniqBy } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { SPACING } from '../constants/theme';
@@ -6,8 +6,13 @@ import { useAppState } from '../hooks/useApp';
 import { explainEvidence } from '../text/evidenceText';
 import { AppText } from './AppText';
 
+/** The flagged fields, and the call when other rows could be the user's. */
+function listDoubtfulFields(day) {
+  return union(day.callOptions.length > 0 ? ['myCall'] : [], day.lowConfidenceFields);
+}
+
 /** For each of `fields`, why `day` has its value, and the PDF's own words. */
-export function DayEvidence({ day, fields = day.lowConfidenceFields }) {
+export function DayEvidence({ day, fields = listDoubtfulFields(day) }) {
   const { colors } = useTheme();
   const department = useAppState((state) => state.profile.department);
   const explanations = fields.map((field) => ({ field, text: explainEvidence(day, field, department) }));

@@ -4,7 +4,7 @@ import { formatDayName } from '../text/dayText';
 import { AppText } from './AppText';
 import { ChipRow } from './ChipRow';
 import { DATE_TILE_SIZE, DateTile } from './DateTile';
-import { Touchable } from './Touchable';
+import { SummaryControl } from './SummaryControl';
 
 /** Below this width, measured in unscaled text, `details` take the whole row instead of lining up with the name. */
 const MIN_INDENTED_WIDTH = 360;
@@ -13,13 +13,11 @@ const MIN_INDENTED_WIDTH = 360;
  * A day in a list: its date tile, its name with `badges`, `children` under the name, and `trailing` at the end. That
  * part is one control, read as `accessibilityLabel`. `details` sit below it and can hold controls of their own.
  */
-export function DayRow({ day, accessibilityLabel, onPress, badges, trailing, details, children, ...controlProps }) {
+export function DayRow({ day, accessibilityLabel, badges, trailing, details, children, ...controlProps }) {
   const { width, fontScale } = useWindowDimensions();
-  const Summary = onPress ? Touchable : View;
-  const roleProps = onPress ? { onPress: () => onPress() } : { role: 'group', accessible: true };
   return (
     <View>
-      <Summary aria-label={accessibilityLabel} style={styles.summary} {...roleProps} {...controlProps}>
+      <SummaryControl label={accessibilityLabel} contentStyle={styles.summary} {...controlProps}>
         <View style={styles.tile}>
           <DateTile date={day.date} isFlagged={day.lowConfidenceFields.includes('date')} />
         </View>
@@ -31,7 +29,7 @@ export function DayRow({ day, accessibilityLabel, onPress, badges, trailing, det
           {children}
         </View>
         {trailing}
-      </Summary>
+      </SummaryControl>
       {details && (
         <View style={[styles.details, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>{details}</View>
       )}

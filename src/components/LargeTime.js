@@ -1,5 +1,6 @@
 import { COMPACT_MAX_FONT_SCALE } from '../constants/theme';
 import { useFormats } from '../hooks/useFormats';
+import { NO_BREAK_SPACE } from '../text/formats';
 import { AppText } from './AppText';
 
 /** The call time on a hero card. On a 12-hour clock, AM or PM is set smaller than the digits. */
@@ -8,7 +9,11 @@ export function LargeTime({ time }) {
   return (
     <AppText variant="display" color="onHero" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
       {digits}
-      {meridiem && <AppText variant="headline" color="onHero">{`\u00A0${meridiem}`}</AppText>}
+      {meridiem && (
+        <AppText variant="headline" color="onHero">
+          {NO_BREAK_SPACE + meridiem}
+        </AppText>
+      )}
     </AppText>
   );
 }

@@ -4,13 +4,13 @@ import { AppText } from './AppText';
 import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
-/** A row of a card or sheet: an icon tile, a title over a description, and `children` at the end. */
-export function ListRow({ icon, tone, title, description, onPress, style, children, ...containerProps }) {
+/** A row of a card or sheet: an icon tile or `leading`, a title over a description, and `children` at the end. */
+export function ListRow({ leading, icon, tone, title, description, onPress, style, children, ...containerProps }) {
   const Container = onPress ? Touchable : View;
   const pressProps = onPress && { onPress: () => onPress() };
   return (
     <Container style={[styles.row, style]} {...pressProps} {...containerProps}>
-      {icon && <IconTile icon={icon} tone={tone} />}
+      {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
           {title}

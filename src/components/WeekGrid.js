@@ -5,7 +5,7 @@ import { COMPACT_MAX_FONT_SCALE, RADII, SPACING } from '../constants/theme';
 import { addDaysToIsoDate, parseIsoDate } from '../domain/dates';
 import { AppText } from './AppText';
 import { Card } from './Card';
-import { Touchable } from './Touchable';
+import { SummaryControl } from './SummaryControl';
 
 const WEEKDAY_INITIALS = ['M', 'T', 'W', 'T', 'F', 'S', 'S'];
 
@@ -17,29 +17,45 @@ function GridText(textProps) {
 
 function DayCell({ date, cell }) {
   const { colors, tones } = useTheme();
-  const { tone, caption, accessibilityLabel, isOutlined, isStruckThrough, onPress } = cell ?? {};
+  const dayOfMonth = parseIsoDate(date).getDate();
+  if (!cell) {
+    return (
+      <View aria-hidden style={[styles.cell, styles.cellContent]}>
+        <GridText style={styles.date}>{dayOfMonth}</GridText>
+      </View>
+    );
+  }
+  const { tone, caption, accessibilityLabel, isOutlined, isStruckThrough, onPress } = cell;
   const { foreground = colors.secondaryText, background } = tones[tone] ?? {};
-  const Container = onPress ? Touchable : View;
-  const roleProps = onPress ? { onPress } : { role: 'img', accessible: true };
   return (
-    <Container
-      {...(cell ? { ...roleProps, 'aria-label': accessibilityLabel } : { 'aria-hidden': true })}
-      style={[
-        styles.cell,
-        { backgroundColor: background },
-        isOutlined && [styles.outlined, { borderColor: colors.primary }],
-      ]}
+    <SummaryControl
+      label={accessibilityLabel}
+      onPress={onPress}
+      style={[styles.cell, { backgroundColor: background }]}
+      contentStyle={[styles.cellContent, isOutlined && [styles.outlined, { borderColor: colors.primary }]]}
     >
       <GridText
-        variant={cell ? 'bodyStrong' : 'body'}
+        variant="bodyStrong"
         style={[styles.date, { color: foreground }, isStruckThrough && styles.struckThrough]}
       >
-        {parseIsoDate(date).getDate()}
+        {dayOfMonth}
       </GridText>
       <GridText variant="smallStrong" adjustsFontSizeToFit style={[styles.caption, { color: foreground }]}>
         {caption}
       </GridText>
-    </Container>
+    </SummaryControl>
+  );
+}
+
+function WeekdayInitials() {
+  return (
+    <View aria-hidden style={styles.week}>
+      {WEEKDAY_INITIALS.map((initial, index) => (
+        <GridText key={index} variant="small" style={styles.initial}>
+          {initial}
+        </GridText>
+      ))}
+    </View>
   );
 }
 
@@ -50,20 +66,14 @@ function DayCell({ date, cell }) {
 export function WeekGrid({ weeks, getCell, children }) {
   return (
     <Card style={styles.grid}>
-      <View aria-hidden style={styles.week}>
-        {WEEKDAY_INITIALS.map((initial, index) => (
-          <GridText key={index} variant="small" style={styles.initial}>
-            {initial}
-          </GridText>
-        ))}
-      </View>
-      {weeks.map(({ startDate, label }) => (
+      {weeks.map(({ startDate, label }, weekIndex) => (
         <View key={startDate}>
           {Boolean(label) && (
             <GridText variant="overline" style={styles.label}>
               {label}
             </GridText>
           )}
+          {weekIndex === 0 && <WeekdayInitials />}
           <View style={styles.week}>
             {range(WEEKDAY_INITIALS.length)
               .map((dayOffset) => addDaysToIsoDate(startDate, dayOffset))
@@ -81,10 +91,11 @@ export function WeekGrid({ weeks, getCell, children }) {
 const styles = StyleSheet.create({
   grid: { gap: SPACING.xs, padding: 10 },
   week: { flexDirection: 'row', gap: SPACING.xs },
-  initial: { flex: 1, paddingVertical: 2, textAlign: 'center' },
+  initial: { flex: 1, paddingTop: 2, paddingBottom: 6, textAlign: 'center' },
   label: { padding: SPACING.xs },
-  cell: { flex: 1, minHeight: 46, alignItems: 'center', justifyContent: 'center', borderRadius: RADII.tile },
-  outlined: { borderWidth: 1, borderStyle: 'dashed' },
+  cell: { flex: 1, borderRadius: RADII.tile },
+  cellContent: { alignItems: 'center', paddingVertical: 6 },
+  outlined: { paddingVertical: 5, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.tile },
   date: { lineHeight: 20 },
   struckThrough: { textDecorationLine: 'line-through' },
   caption: { minHeight: 15, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },

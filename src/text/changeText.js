@@ -1,19 +1,13 @@
 import { partition } from 'es-toolkit';
 import { convertToMinutes, MINUTES_PER_DAY } from '../domain/dates';
-import { FIELD_LABELS, formatDayName, formatFieldValue, TIME_FIELDS } from './dayText';
-import { formatDuration, formatList, joinDetails } from './formats';
+import { FIELD_LABELS, formatFieldValue, TIME_FIELDS } from './dayText';
+import { formatDuration, formatList } from './formats';
 
 export const CHANGE_KINDS = {
   added: { label: 'Added', icon: 'plus', tone: 'success' },
   moved: { label: 'Moved', icon: 'arrow-right', tone: 'primary' },
   removed: { label: 'Removed', icon: 'minus', tone: 'error' },
   changed: { label: 'Changed', icon: 'pencil-outline', tone: 'warning' },
-};
-
-const EVENT_REPAIR_TEXTS = {
-  recreated: 'put back in the calendar',
-  repaired: 'corrected in the calendar',
-  duplicate_removed: 'duplicate event removed',
 };
 
 /** "1 h earlier". Takes the shorter way round the clock, so 23:00 to 01:00 is "2 h later". */
@@ -72,45 +66,4 @@ export function describeSceneChanges(sceneChanges, formats) {
         `${scenes.length === 1 ? 'Scene' : 'Scenes'} ${formatList(scenes.map((scene) => scene.sceneNumber))} ${verb}`,
     );
   return [...movedScenes.map((scene) => describeSceneChange(scene, formats)), ...groupLines];
-}
-
-/** Returns { icon, tone, title, oldText, newText, detail } for one Change of a change log entry. */
-export function describeLoggedChange(change, formats) {
-  const dayName = formatDayName(change);
-  const dateText = formats.formatDate(change.date);
-  if (change.kind === 'moved') {
-    const { oldText, newText } = describeFieldChange({ ...change, field: 'date' }, formats);
-    return { ...CHANGE_KINDS.moved, title: `${dayName} moved`, oldText, newText };
-  }
-  if (change.kind !== 'field') {
-    return { ...CHANGE_KINDS[change.kind], title: `${dayName} ${change.kind}`, detail: dateText };
-  }
-  if (change.field === 'scenes') {
-    const title = describeSceneChange({ ...change, fromDate: change.oldValue, toDate: change.newValue }, formats);
-    return { icon: 'movie-open-outline', tone: 'primary', title, detail: dateText };
-  }
-  if (change.field === 'event') {
-    return {
-      icon: 'sync',
-      tone: 'success',
-      title: `${dayName} ${EVENT_REPAIR_TEXTS[change.newValue]}`,
-      detail: dateText,
-    };
-  }
-  const { oldText, newText, detail } = describeFieldChange(change, formats);
-  const fieldName =
-    { myCall: 'call', dayNumber: 'renumbered' }[change.field] ?? FIELD_LABELS[change.field].toLowerCase();
-  return {
-    ...CHANGE_KINDS.changed,
-    title: `${dayName} ${fieldName}`,
-    oldText,
-    newText,
-    detail: joinDetails(detail, dateText),
-  };
-}
-
-/** A logged change as one sentence, for sharing and for screen readers: "Day 8 moved: from Wed 10 Mar to Sat 13 Mar". */
-export function formatLoggedChange(change, formats) {
-  const { title, oldText, newText, detail } = describeLoggedChange(change, formats);
-  return `${title}: ${formatValueChange({ oldText, newText, detail })}`;
 }

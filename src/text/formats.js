@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { isMonthFirstLocale, isSameMonth, MINUTES_PER_HOUR, parseIsoDate } from '../domain/dates';
 
-const NO_BREAK_SPACE = '\u00A0';
+export const NO_BREAK_SPACE = '\u00A0';
 
 const DAY_FIRST_PATTERNS = { short: 'd MMM', medium: 'EEE d MMM', long: 'EEEE d MMMM', withYear: 'd MMM yyyy' };
 const MONTH_FIRST_PATTERNS = { short: 'MMM d', medium: 'EEE MMM d', long: 'EEEE, MMMM d', withYear: 'MMM d, yyyy' };

@@ -1,5 +1,5 @@
 import { formatCallDifference } from '../../text/changeText';
-import { formatCount, formatList } from '../../text/formats';
+import { formatCount, formatList, NO_BREAK_SPACE } from '../../text/formats';
 
 const MAX_LISTED_DATES = 2;
 const DAYS_PER_WEEK = 7;
@@ -53,7 +53,7 @@ export function describePreview(preview, formats) {
   const sentences = [
     gainedDates.length + freedDates.length === 0 && 'Your dates are the same',
     ...otherSentences,
-    counts.unchanged > 0 && `${formatCount(counts.unchanged, 'day')} unchanged`,
+    counts.unchanged > 0 && `${formatCount(counts.unchanged, 'day')} unchanged`.replaceAll(' ', NO_BREAK_SPACE),
   ].filter(Boolean);
   return { title, subtitle: sentences.map((sentence) => `${sentence}.`).join(' ') };
 }

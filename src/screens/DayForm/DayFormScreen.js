@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import { AppButton } from '../../components/AppButton';
 import { CardGroup } from '../../components/Card';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
@@ -63,9 +62,14 @@ export function DayFormScreen({ navigation, route }) {
     navigation.pop(isImport ? 1 : 2);
   });
 
+  const header = (
+    <ScreenHeader title={dayId ? `Edit ${formatDayName(day)}` : 'Add a day'} isModal>
+      {dayId && <TextButton color="error" label="Delete" accessibilityLabel="Delete this day" onPress={deleteDay} />}
+    </ScreenHeader>
+  );
   return (
     <Screen
-      header={<ScreenHeader title={dayId ? `Edit ${formatDayName(day)}` : 'Add a day'} isModal />}
+      header={header}
       footer={<AppButton label={dayId ? 'Save' : 'Add day'} isLoading={isSaving} onPress={submitForm} />}
     >
       <CardGroup>
@@ -96,18 +100,7 @@ export function DayFormScreen({ navigation, route }) {
         maxLength={MAX_TEXT_LENGTHS.notes}
         multiline
       />
-      {dayId && (
-        <TextButton
-          icon="trash-can-outline"
-          color="error"
-          label="Delete this day"
-          onPress={deleteDay}
-          style={styles.delete}
-        />
-      )}
       <ConfirmSheet {...discardSheetProps} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ delete: { alignSelf: 'center' } });

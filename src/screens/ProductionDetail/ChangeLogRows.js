@@ -5,6 +5,7 @@ import { ChipRow } from '../../components/ChipRow';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { IconAction } from '../../components/IconAction';
 import { IconTile } from '../../components/IconTile';
+import { SummaryControl } from '../../components/SummaryControl';
 import { TextButton } from '../../components/TextButton';
 import { ValueChange } from '../../components/ValueChange';
 import { SPACING } from '../../constants/theme';
@@ -12,24 +13,22 @@ import { useActions, useServices } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { useSyncReport } from '../../hooks/useSyncReport';
 import { useTask } from '../../hooks/useTask';
-import { describeLoggedChange, formatLoggedChange } from '../../text/changeText';
 import { formatCount, joinDetails } from '../../text/formats';
+import { describeLoggedDay, formatLoggedDay } from './changeLogText';
 import { formatRevisionName, RevisionLabel } from './RevisionLabel';
 import { useInstantFormat } from './useInstantFormat';
 
-export function EntryHeaderRow({ production, entry }) {
+export function EntryHeaderRow({ production, entry, dayGroups }) {
   const formats = useFormats();
   const formatInstant = useInstantFormat();
   const { device } = useServices();
-  const { changes } = entry;
   const revision = production.revisions.find(({ id }) => id === entry.revisionId);
-  const countText = changes.length > 0 ? formatCount(changes.length, 'change') : 'No changes';
+  const countText = dayGroups.length > 0 ? formatCount(dayGroups.length, 'change') : 'No changes';
 
   const [shareEntry] = useTask(() => {
     const heading = joinDetails(production.name, formatRevisionName(revision), countText);
-    return device.shareText(
-      [heading, ...changes.map((change) => `- ${formatLoggedChange(change, formats)}`)].join('\n'),
-    );
+    const lines = dayGroups.map((dayChanges) => `- ${formatLoggedDay(describeLoggedDay(dayChanges, formats))}`);
+    return device.shareText([heading, ...lines].join('\n'));
   });
 
   return (
@@ -50,17 +49,23 @@ export function EntryHeaderRow({ production, entry }) {
   );
 }
 
-export function ChangeRow({ change }) {
-  const formats = useFormats();
-  const { icon, tone, title, oldText, newText, detail } = describeLoggedChange(change, formats);
+export function ChangeRow({ dayChanges }) {
+  const description = describeLoggedDay(dayChanges, useFormats());
+  const { icon, tone, title, dateText, lines } = description;
   return (
-    <View accessible role="group" aria-label={formatLoggedChange(change, formats)} style={styles.change}>
-      <IconTile icon={icon} tone={tone} size={34} isRound />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{title}</AppText>
-        <ValueChange oldText={oldText} newText={newText} detail={detail} />
+    <SummaryControl label={formatLoggedDay(description)} contentStyle={styles.change}>
+      <IconTile icon={icon} tone={tone} size={36} isRound />
+      <View style={styles.lines}>
+        <ChipRow>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {lines.length > 0 && dateText && <ValueChange detail={dateText} />}
+        </ChipRow>
+        {lines.length === 0 && <ValueChange detail={dateText} />}
+        {lines.map((line, index) => (
+          <ValueChange key={index} {...line} />
+        ))}
       </View>
-    </View>
+    </SummaryControl>
   );
 }
 
@@ -94,11 +99,11 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', paddingLeft: SPACING.lg, padding: SPACING.xs },
   change: {
     flexDirection: 'row',
-    alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  lines: { flex: 1, gap: 2 },
   action: { justifyContent: 'flex-start', marginHorizontal: 0, paddingHorizontal: SPACING.lg, borderRadius: 0 },
 });

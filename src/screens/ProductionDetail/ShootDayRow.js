@@ -10,6 +10,7 @@ import { getDayTimes } from '../../domain/dayTimes';
 import { useFormats } from '../../hooks/useFormats';
 import { CHANGE_KINDS } from '../../text/changeText';
 import { describeDay } from '../../text/dayText';
+import { joinDetails } from '../../text/formats';
 
 const LABEL_BY_DAY_OFFSET = ['Today', 'Tomorrow'];
 
@@ -45,10 +46,12 @@ export function ShootDayRow({ day, today, changeKind, onPress }) {
   const badges = (
     <>
       {times?.isOvernight && <AppIcon name="weather-night" size={16} color={colors.text} />}
-      {relativeLabel && <StatusChip tone="accent" label={relativeLabel} />}
+      {relativeLabel && !change && <StatusChip tone="accent" label={relativeLabel} />}
       {change && <StatusChip tone={change.tone} label={change.label} />}
     </>
   );
+  // A row has room for one chip, and a change takes it.
+  const subtitle = joinDetails(change && relativeLabel, day.unitBase);
   const needsCheck = day.lowConfidenceFields.length > 0;
   const accessibilityLabel = [describeDay(day, formats), relativeLabel, change?.label, needsCheck && 'Needs a check']
     .filter(Boolean)
@@ -61,9 +64,9 @@ export function ShootDayRow({ day, today, changeKind, onPress }) {
       badges={badges}
       trailing={<DayHours day={day} times={times} />}
     >
-      {day.unitBase && (
+      {subtitle !== '' && (
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>
-          {day.unitBase}
+          {subtitle}
         </AppText>
       )}
     </DayRow>

@@ -5,6 +5,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { SPACING } from '../../constants/theme';
 import { canUndoRevision } from '../../domain/revisions/history';
 import { ChangeRow, EntryActionRow, EntryHeaderRow, UndoRow } from './ChangeLogRows';
+import { groupChangesByDay } from './changeLogText';
 
 const COLLAPSED_CHANGE_COUNT = 5;
 
@@ -14,17 +15,18 @@ export function useChangeLogList(production) {
   const undoableRevisionId = canUndoRevision(production) ? production.undoSnapshot.revisionId : undefined;
 
   function buildEntryRows(entry) {
-    const isCollapsed = entry.changes.length > COLLAPSED_CHANGE_COUNT + 1 && !expandedEntryIds.includes(entry.id);
-    const changes = isCollapsed ? entry.changes.slice(0, COLLAPSED_CHANGE_COUNT) : entry.changes;
+    const dayGroups = groupChangesByDay(entry.changes);
+    const isCollapsed = dayGroups.length > COLLAPSED_CHANGE_COUNT + 1 && !expandedEntryIds.includes(entry.id);
+    const visibleGroups = isCollapsed ? dayGroups.slice(0, COLLAPSED_CHANGE_COUNT) : dayGroups;
     const expandEntry = () => setExpandedEntryIds([...expandedEntryIds, entry.id]);
     const elements = [
-      <EntryHeaderRow key="header" production={production} entry={entry} />,
-      ...changes.map((change, index) => <ChangeRow key={index} change={change} />),
+      <EntryHeaderRow key="header" production={production} entry={entry} dayGroups={dayGroups} />,
+      ...visibleGroups.map((dayChanges) => <ChangeRow key={dayChanges[0].dayId} dayChanges={dayChanges} />),
       isCollapsed && (
         <EntryActionRow
           key="expand"
           icon="chevron-down"
-          label={`Show all ${entry.changes.length} changes`}
+          label={`Show all ${dayGroups.length} changes`}
           onPress={expandEntry}
         />
       ),

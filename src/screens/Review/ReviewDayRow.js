@@ -58,10 +58,11 @@ export function ReviewDayRow({ day, onEdit }) {
   const formats = useFormats();
   const { chooseImportCallOption } = useActions();
   const hasTimes = TIME_FIELDS.some((field) => day[field]);
+  const sceneText = day.scenes.length > 0 && formatCount(day.scenes.length, 'scene');
   const details = (
     <>
       {hasTimes && (
-        <View style={styles.times}>
+        <View aria-hidden style={styles.times}>
           {TIME_FIELDS.map((field) => (
             <TimeCell key={field} day={day} field={field} />
           ))}
@@ -74,9 +75,9 @@ export function ReviewDayRow({ day, onEdit }) {
   return (
     <DayRow
       day={day}
-      accessibilityLabel={`Edit ${describeDay(day, formats)}`}
+      accessibilityLabel={[`Edit ${describeDay(day, formats)}`, sceneText].filter(Boolean).join(', ')}
       onPress={onEdit}
-      badges={day.scenes.length > 0 && <StatusChip tone="neutral" label={formatCount(day.scenes.length, 'scene')} />}
+      badges={sceneText && <StatusChip tone="neutral" label={sceneText} />}
       trailing={<AppIcon name="pencil-outline" color={colors.secondaryText} />}
       details={details}
     >

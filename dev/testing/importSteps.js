@@ -1,0 +1,77 @@
+import { screen } from '@testing-library/react-native';
+import { fillField, pressControl, renderApp } from './renderApp';
+import { createScheduleFile, queueFile } from './seedApp';
+
+/** Five numbered days from Monday 7 June 2027. Thursday is a day off. */
+export const FIVE_DAYS = ['2027-06-07', '2027-06-08', '2027-06-09', '2027-06-11', '2027-06-12'].map((date, index) => ({
+  date,
+  dayNumber: index + 1,
+  unitCall: '07:00',
+  wrap: '18:00',
+  unitBase: 'Mill Road',
+  departmentCalls: { Camera: '06:30' },
+}));
+
+/** Returns `days` with `changesByDayNumber` applied. A null change drops the day. */
+export function reviseDays(days, changesByDayNumber) {
+  return days
+    .filter((day) => changesByDayNumber[day.dayNumber] !== null)
+    .map((day) => ({ ...day, ...changesByDayNumber[day.dayNumber] }));
+}
+
+/** Renders the app on the detail screen of a production that has imported `files`. Resolves to the services. */
+export async function openProduction({ files = [createScheduleFile({ days: FIVE_DAYS })], seed, ...options } = {}) {
+  const { services } = await renderApp({ seed: { productions: [{ files }], ...seed }, ...options });
+  await pressControl(/^Harbour Lights/);
+  return services;
+}
+
+/** Starts an import from Production detail, and picks `file`. */
+export async function chooseFile(services, file) {
+  await queueFile(services, file);
+  await pressControl(/^Import (schedule|revision)$/);
+  await screen.findByRole('button', { name: 'Change file' });
+}
+
+/** Renders the app on the Import screen of a draft production, with `file` chosen. Resolves to the services. */
+export async function openImport(file, options) {
+  const services = await openProduction({ files: [], ...options });
+  await chooseFile(services, file);
+  return services;
+}
+
+/** Renders the app on the Review screen of `file`. Resolves to the services. */
+export async function openReview(file, options) {
+  const services = await openImport(file, options);
+  await pressControl('Read schedule');
+  await screen.findByRole('heading', { name: 'Review' });
+  return services;
+}
+
+/** Reads `file` from Production detail, as far as the Changes screen. */
+export async function readRevision(services, file) {
+  await chooseFile(services, file);
+  await pressControl('Read schedule');
+  await screen.findByRole('heading', { name: 'Changes' });
+}
+
+/** Presses the main button of Review or Changes, and waits for Production detail. */
+export async function confirmPreview() {
+  await pressControl(/^(Sync to calendar|Confirm)/);
+  await screen.findByRole('tab', { name: 'Days' });
+}
+
+/** Sets a date or time of the day form through the picker stand-in. */
+export async function pickValue(label, value) {
+  await pressControl(new RegExp(`^${label}: `));
+  await fillField(`${label} value`, value);
+  await pressControl('Done');
+}
+
+export function getShootEvents(services) {
+  return services.calendar.getEvents().filter((event) => event.title.startsWith('Harbour Lights'));
+}
+
+export function getShootDates(services) {
+  return getShootEvents(services).map((event) => event.start.slice(0, 10));
+}
