@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { parseSections } from '../../src/domain/calendar/eventNotes';
 import { isDayItemKey } from '../../src/domain/calendar/itemKeys';
 import { getShootDays } from '../../src/domain/shootDays';
@@ -6,6 +7,7 @@ import { createApiService } from '../../src/services/api';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createFakeServices } from '../createFakeServices';
 import { createFakeBilling, createServerGrant } from '../fakeBilling';
+import { createFakeCrypto } from '../fakeCrypto';
 import { importWithDefaults } from './importWithDefaults';
 
 /** Imports `files` (`{ name, bytes }`) in order into one new production. Resolves to the state after each. */
@@ -41,6 +43,8 @@ export async function importPdfs(files, options) {
 
 function createServices({ today, timeZone, locale, mode, serverUrl }) {
   const serverServices = mode === 'advanced' && {
+    // The stand-in's IDs are sequential, so every run would share one install ID and its allowance.
+    crypto: { ...createFakeCrypto(), createId: () => randomUUID() },
     api: createApiService({ baseUrl: serverUrl }),
     billing: createFakeBilling({ grantSubscription: createServerGrant(serverUrl) }),
   };

@@ -7,7 +7,7 @@ import { getDate, omitFields } from '../storedDay';
 const MAX_CHANGE_LOG_LENGTH = 200_000;
 const MAX_LOGGED_VALUE_LENGTH = 160;
 
-/** Returns `days` without what a past day no longer needs: its call options, and scenes that its call sheet replaced. */
+/** Drops what past `days` no longer need: call options, and scenes that a call sheet replaced. */
 export function compactPastDays(days, today) {
   return days.map((day) => {
     const hasReplacedScenes = Boolean(day.callSheet.scenes && day.schedule.scenes);

@@ -3,7 +3,7 @@ import { deriveShootDay } from '../shootDays';
 import { EDITABLE_FIELDS, getDate } from '../storedDay';
 import { findSceneChanges, listSceneNumbers } from './sceneChanges';
 
-/** Returns a DayChange for each of `outcomes` that the user can see, by date. Untouched days have the kind `unchanged`. */
+/** Returns a DayChange for each of `outcomes` that the user can see, by date. Untouched days are `unchanged`. */
 export function compareDays(outcomes) {
   const dayPairs = sortBy(outcomes, [({ storedDay, nextDay }) => getDate(nextDay ?? storedDay)]).map((outcome) => ({
     outcome,

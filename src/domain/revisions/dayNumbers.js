@@ -2,7 +2,7 @@ import { groupBy, range, uniq } from 'es-toolkit';
 import { getDate, getDayNumber } from '../storedDay';
 import { getBlockKey } from './blocks';
 
-/** Returns the `unmatchedDays` that are upcoming and share a block and a number with an upcoming one of `listedDays`. */
+/** Returns the upcoming `unmatchedDays` that share a block and a number with an upcoming one of `listedDays`. */
 export function findDuplicateDays(unmatchedDays, listedDays, today) {
   const isUpcomingAndNumbered = (day) => !day.isDeleted && getDayNumber(day) !== null && getDate(day) >= today;
   const listedKeys = new Set(listedDays.filter(isUpcomingAndNumbered).map(getNumberKey));

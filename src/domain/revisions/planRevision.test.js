@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { createProductionFrom, importSchedule, previewSchedule } from '../../../dev/testing/revisions';
+import { createProductionFrom, previewSchedule } from '../../../dev/testing/revisions';
 import { createCallSheet, createExtractedDay, createSchedule } from '../../../dev/testing/schedules';
 import { addDaysToIsoDate } from '../dates';
 

@@ -1,7 +1,7 @@
 import { isEqual, keyBy, pickBy } from 'es-toolkit';
 import { selectCurrentRevisionId } from './history';
 
-/** Returns what turns `nextDays` back into `previousDays`: the added IDs, and the old value of each changed property. */
+/** Returns what turns `nextDays` back into `previousDays`: added IDs, removed days and changed properties. */
 export function createUndoSnapshot(revisionId, previousDays, nextDays) {
   const previousDayIds = new Set(previousDays.map(({ id }) => id));
   const nextDaysById = keyBy(nextDays, ({ id }) => id);
