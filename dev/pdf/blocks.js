@@ -12,7 +12,7 @@ const DEFAULT_STYLE = { fontSize: 9, font: 'regular', align: 'left', textShade: 
 export const TITLE_STYLE = { fontSize: 18, font: 'bold', align: 'centre' };
 export const CENTRED_STYLE = { align: 'centre' };
 export const HEADING_STYLE = { font: 'bold', fillShade: 0.88 };
-export const BANNER_STYLE = { font: 'bold', align: 'centre', textShade: 1, fillShade: 0.15 };
+const BANNER_STYLE = { font: 'bold', align: 'centre', textShade: 1, fillShade: 0.15 };
 
 /**
  * Returns a row of ruled cells. A cell is a string or `{ text, ...style }`, and `\n` starts a new line.

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { readFixture } from '../../dev/fixtures/readFixture';
 import { AppError } from '../domain/AppError';

@@ -5,6 +5,7 @@ import { AppError } from '../../domain/AppError';
 import { findContentStreams } from './findContentStreams';
 import { createTimeSlicer } from './timeSlice';
 
+/** A dense call sheet has about 6,000 characters on a page. */
 const MAX_PAGE_CHARACTER_COUNT = 50_000;
 const MAX_DOCUMENT_CHARACTER_COUNT = 1_000_000;
 const MAX_INFLATED_BYTE_COUNT = 32 * 1024 * 1024;
@@ -15,8 +16,9 @@ const CHUNK_BYTE_COUNT = 2048;
 /**
  * Rejects with `too_much_content` when the content of the PDF `bytes` inflates past MAX_INFLATED_BYTE_COUNT.
  * pdf.js inflates a whole stream into memory and has no limit of its own, so this runs first and keeps no output.
+ * `onChunk` is called after each chunk, and stops the check by throwing.
  */
-export async function validateInflatedSize(bytes) {
+export async function validateInflatedSize(bytes, onChunk) {
   const yieldWhenDue = createTimeSlicer();
   let inflatedByteCount = 0;
   for (const stream of findContentStreams(bytes)) {
@@ -32,6 +34,7 @@ export async function validateInflatedSize(bytes) {
       }
       validateCount('inflatedByteCount', inflatedByteCount, MAX_INFLATED_BYTE_COUNT);
       await yieldWhenDue();
+      onChunk();
     }
   }
 }

@@ -17,7 +17,7 @@ function getPageCount(bytes) {
 function readPages(bytes, { signal, onPage } = {}) {
   return withPdfDocument(bytes, async (pdfDocument) => {
     const pageCount = getValidatedPageCount(pdfDocument);
-    await validateInflatedSize(bytes);
+    await validateInflatedSize(bytes, () => throwIfAborted(signal));
     const countCharacters = createCharacterCounter();
     const pages = [];
     for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
