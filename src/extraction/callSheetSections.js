@@ -1,6 +1,7 @@
 import { groupBy, maxBy } from 'es-toolkit';
 
-import { isSamePrintedDate } from './resolveDates';
+import { NUMBER_STRENGTH } from './dayNumbers';
+import { getDateKey, isSamePrintedDate } from './resolveDates';
 
 /** What makes a date the call sheet's own, as opposed to a stamp, a deadline or a header left over from another day. */
 const DATE_SCORES = {
@@ -27,8 +28,8 @@ const MAX_ALIGNMENT_POINTS = 4;
 export function findCallSheetSections(content) {
   const pageNumbers = findFrontPageNumbers(content);
   return pageNumbers.flatMap((pageNumber, index) => {
-    const isInSheet = (fact) =>
-      (index === 0 || fact.pageNumber >= pageNumber) && !(fact.pageNumber >= pageNumbers[index + 1]);
+    const [firstPageNumber, nextPageNumber] = [index === 0 ? 0 : pageNumber, pageNumbers[index + 1] ?? Infinity];
+    const isInSheet = (fact) => fact.pageNumber >= firstPageNumber && fact.pageNumber < nextPageNumber;
     const [headings, values, crewEntries, advances] = ['headings', 'values', 'crewEntries', 'advances'].map((key) =>
       content[key].filter(isInSheet),
     );
@@ -59,36 +60,57 @@ function findFrontPageNumbers({ headings, values, crewEntries, advances }) {
   return fronts.map(({ heading }) => heading.pageNumber);
 }
 
-function splitSheet({ headings, values, crewEntries, advances }) {
+function splitSheet(sheet) {
+  const { headings, values, advances } = sheet;
   const dated = headings.filter(isDayDate);
-  const advanceStart = advances.find(({ position }) => position > dated[0].position)?.position ?? Infinity;
+  const advance = advances.find(({ position }) => position > dated[0].position);
+  const advanceStart = advance?.position ?? Infinity;
   const isAboveAdvance = ({ position }) => position < advanceStart;
   const { dateHeading, hasRivalDate } = chooseMainDate(dated.filter(isAboveAdvance));
-  const numberHeading = chooseDayNumber(headings.filter(isAboveAdvance), dateHeading);
-  // Where the only dates follow an advance heading, the sheet's own date may be missing or drawn as a picture.
-  const isDateDoubtful = hasRivalDate || advances[0]?.position <= dateHeading.position;
-  const mainSection = { dateHeading, numberHeading, hasRivalDate: isDateDoubtful, values: [], crewEntries: [] };
-  const advanceSections = findAdvanceSections(headings, mainSection, advanceStart);
-  const start = Math.min(advanceStart, advanceSections[0]?.dateHeading.position ?? Infinity);
-  const backPageNumbers = new Set(crewEntries.filter(({ isInTable }) => isInTable).map(({ pageNumber }) => pageNumber));
+  const mainSection = {
+    dateHeading,
+    numberHeading: chooseDayNumber(headings.filter(isAboveAdvance), dateHeading),
+    // Where the only dates follow an advance heading, the sheet's own date may be missing or drawn as a picture.
+    hasRivalDate: hasRivalDate || advances.some(({ position }) => position <= dateHeading.position),
+    values: [],
+    crewEntries: [],
+  };
+  const firstCall = values.find(({ field }) => field === 'unitCall');
+  const mainEnd = Math.min(Math.max(dateHeading.position, firstCall?.position ?? 0), advanceStart - 1);
+  const advanceSections = findAdvanceSections(
+    headings.filter(({ position }) => position > mainEnd),
+    mainSection,
+    advanceStart,
+  );
+  distributeFacts(sheet, mainSection, advanceSections, advance);
+  return [mainSection, ...advanceSections];
+}
+
+/** What follows an advance heading is the advance day's, except the main day's crew list and the page that it is on. */
+function distributeFacts({ values, crewEntries }, mainSection, advanceSections, advance) {
+  const start = Math.min(advance?.position ?? Infinity, advanceSections[0]?.dateHeading.position ?? Infinity);
+  const namedEntries = crewEntries.filter(({ isInTable, words, roleWords }) => isInTable && words !== roleWords);
+  const listedPeople = new Set(namedEntries.filter(({ position }) => position < start).map(({ words }) => words));
+  const mainCrew = new Set(namedEntries.filter(({ words }) => !listedPeople.has(words)));
+  const crewPageNumbers = new Set(Array.from(mainCrew, ({ pageNumber }) => pageNumber));
 
   const findSection = (fact) => {
-    if (fact.position < start || fact.isInTable) {
+    if (fact.position < start || mainCrew.has(fact)) {
       return mainSection;
     }
     const section =
-      advanceSections.filter((advance) => advance.dateHeading.position <= fact.position).pop() ?? advanceSections[0];
-    const advancePageNumber = (section?.dateHeading ?? advances[advances.length - 1]).pageNumber;
-    return fact.pageNumber > advancePageNumber && backPageNumbers.has(fact.pageNumber) ? mainSection : section;
+      advanceSections.filter(({ dateHeading }) => dateHeading.position <= fact.position).pop() ?? advanceSections[0];
+    const isOnCrewPage =
+      fact.pageNumber > (section?.dateHeading ?? advance).pageNumber && crewPageNumbers.has(fact.pageNumber);
+    return isOnCrewPage ? mainSection : section;
   };
   values.forEach((value) => findSection(value)?.values.push(value));
   crewEntries.forEach((entry) => findSection(entry)?.crewEntries.push(entry));
-  return [mainSection, ...advanceSections];
 }
 
 function chooseMainDate(headings) {
   const largestHeight = maxBy(headings, ({ height }) => height).height;
-  const countsByDate = groupBy(headings, ({ date }) => `${date.day}/${date.month}`);
+  const headingsByDate = groupBy(headings, ({ date }) => getDateKey(date));
   const candidates = headings.map((heading) => {
     const features = {
       weekday: heading.date.weekday !== null,
@@ -96,7 +118,7 @@ function chooseMainDate(headings) {
       dayNumber: heading.dayNumber !== null,
       firstPage: heading.pageNumber === headings[0].pageNumber,
       largestType: heading.height === largestHeight,
-      repeated: countsByDate[`${heading.date.day}/${heading.date.month}`].length > 1,
+      repeated: headingsByDate[getDateKey(heading.date)].length > 1,
       clockTime: heading.hasClockTime,
       sentence: heading.isInSentence || heading.isInScene,
       advance: heading.isAdvance || heading.isNonShoot,
@@ -112,47 +134,46 @@ function chooseMainDate(headings) {
   return { dateHeading: best.heading, hasRivalDate: candidates.some(isRival) };
 }
 
-/** A plain "Day 3" far from the header and from the date is a story day. */
+/** A plain "Day 3" far from the header and from the date is a story day. The date's own page outranks any other. */
 function chooseDayNumber(headings, dateHeading) {
-  const isNearDate = ({ position }) => Math.abs(position - dateHeading.position) <= NEAR_ROW_COUNT;
-  const candidates = headings.filter(
-    (heading) =>
-      heading.dayNumber !== null &&
-      (heading === dateHeading ||
-        heading.numberStrength > 1 ||
-        (heading.numberStrength > 0 && (isNearDate(heading) || heading.rowIndex < HEADER_ROW_COUNT))),
-  );
+  const isSureEnough = (heading) => {
+    const isProminent = isNear(heading, dateHeading) || heading.rowIndex < HEADER_ROW_COUNT;
+    return (
+      heading === dateHeading || heading.numberStrength >= (isProminent ? NUMBER_STRENGTH.plain : NUMBER_STRENGTH.sheet)
+    );
+  };
   const isOtherDay = (heading) =>
     heading.position > dateHeading.position && isDayDate(heading) && !isSamePrintedDate(heading.date, dateHeading.date);
-  const getScore = (heading) => heading.numberStrength + (heading.pageNumber === dateHeading.pageNumber ? 3 : 0);
-  return (
-    maxBy(
-      candidates.filter((heading) => !isOtherDay(heading)),
-      getScore,
-    ) ?? null
+  const candidates = headings.filter(
+    (heading) => heading.dayNumber !== null && isSureEnough(heading) && !isOtherDay(heading),
   );
+  const getScore = ({ numberStrength, pageNumber }) =>
+    numberStrength + (pageNumber === dateHeading.pageNumber ? NUMBER_STRENGTH.explicit : 0);
+  return maxBy(candidates, getScore) ?? null;
 }
 
-/** Without an advance heading, an advance day is marked "Tomorrow" or has a later day number. */
 function findAdvanceSections(headings, mainSection, advanceStart) {
-  const { dateHeading: mainDate, numberHeading: mainNumber } = mainSection;
-  const sections = [];
+  const mainNumber = mainSection.numberHeading?.dayNumber ?? null;
+  const sections = [mainSection];
   headings.forEach((heading, index) => {
-    const isLaterDay =
-      heading.isAdvance || (heading.dayNumber > (mainNumber?.dayNumber ?? Infinity) && heading.isLeading);
+    if (!isDayDate(heading) || heading.isInSentence || heading.isInScene || heading.isNonShoot) {
+      return;
+    }
+    const isOwnNumber = (other) =>
+      other?.dayNumber > (mainNumber ?? 0) && (other === heading || (!other.date && isNear(other, heading)));
+    const numberHeading = [heading, headings[index - 1], headings[index + 1]].find(isOwnNumber) ?? null;
+    // Without an advance heading above it, an advance day is marked "Tomorrow" or has a later day number.
     const isBanner =
-      heading.position >= advanceStart ? !heading.isInScene : isLaterDay && heading.position > mainDate.position;
-    const isNewDate = () =>
-      [mainSection, ...sections].every(({ dateHeading }) => !isSamePrintedDate(dateHeading.date, heading.date));
-    if (isDayDate(heading) && isBanner && !heading.isInSentence && !heading.isNonShoot && isNewDate()) {
-      const isOwnNumber = (other) =>
-        other?.dayNumber > (mainNumber?.dayNumber ?? 0) &&
-        (other === heading || (!other.date && Math.abs(other.position - heading.position) <= NEAR_ROW_COUNT));
-      const numberHeading = [heading, headings[index - 1], headings[index + 1]].find(isOwnNumber) ?? null;
-      if (numberHeading || heading.isLeading || Math.abs(heading.position - advanceStart) <= NEAR_ROW_COUNT) {
-        sections.push({ dateHeading: heading, numberHeading, mainSection, values: [], crewEntries: [] });
-      }
+      heading.position >= advanceStart
+        ? numberHeading || heading.isLeading || isNear(heading, { position: advanceStart })
+        : heading.isAdvance || (mainNumber !== null && numberHeading && heading.isLeading);
+    if (isBanner && !sections.some(({ dateHeading }) => isSamePrintedDate(dateHeading.date, heading.date))) {
+      sections.push({ dateHeading: heading, numberHeading, mainSection, values: [], crewEntries: [] });
     }
   });
-  return sections;
+  return sections.slice(1);
+}
+
+function isNear(first, second) {
+  return Math.abs(first.position - second.position) <= NEAR_ROW_COUNT;
 }

@@ -19,6 +19,13 @@ describe('main date', () => {
     expect(days).toMatchObject([{ date: '2027-06-07', evidence: { date: { reason: 'several_values' } } }]);
   });
 
+  test.each([
+    ['June 14-15, 2027', '2027-06-14'],
+    ['Monday 7th & Tuesday 8th June 2027', '2027-06-08'],
+  ])('is flagged when printed as "%s"', (text, date) => {
+    expect(readSchedule(`CALL SHEET\n${text}`).days).toMatchObject([{ date, evidence: { date: { confidence: 0.5 } } }]);
+  });
+
   test('is never today’s date', () => {
     expect(readSchedule('CALL SHEET    Day 1 of 4\nUnit Call: 07:00').days).toEqual([]);
   });
@@ -54,6 +61,20 @@ Day 3 - Wednesday 9 June - Unit Call 09:00`);
       expect(readSchedule(`${FRONT}\nADVANCE SCHEDULE\n${heading}\nWrap: 20:00`).days).toMatchObject([{ wrap: null }]);
     },
   );
+
+  test('keeps its own list of department calls', () => {
+    const { days } = readSchedule(`${FRONT}\nADVANCE SCHEDULE    Tue 8 June 2027\nCamera    0500\nGrip      0515`);
+
+    expect(days.map(({ myCall }) => myCall)).toEqual(['07:00', '05:00']);
+  });
+
+  test('keeps a crew table that lists the same people again', () => {
+    const nextDay = `Day 2 - Tuesday 8 June 2027\n${CREW_TABLE.replace('06:30', '05:00')}`;
+
+    const { days } = readSchedule(`${FRONT}\n${CREW_TABLE}\n${nextDay}`);
+
+    expect(days.map(({ myCall }) => myCall)).toEqual(['06:30', '05:00']);
+  });
 
   test('can be headed "Tomorrow"', () => {
     const { days } = readSchedule(`${FRONT}\nTomorrow: Tuesday 8 June, crew call 08:00`);

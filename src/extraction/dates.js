@@ -20,8 +20,12 @@ const DAY_BEFORE_PATTERN = new RegExp(
 );
 /** After a month: " 7", ". 14th" */
 const DAY_AFTER_PATTERN = new RegExp(`^[.,/-]? {0,2}(\\d{1,2})${ORDINAL}(?![\\da-z]|:\\d)`);
+/** The other day of a range: "-15" after "june 14", and "7th & tuesday " before "8th june" */
+const LAST_DAY_PATTERN = new RegExp(`^(?:[-–]| ?& ?)\\d{1,2}${ORDINAL}(?![\\da-z/]|[.:]\\d)`);
+const FIRST_DAY_PATTERN = new RegExp(`(?<!\\bday )\\b\\d{1,2}${ORDINAL}(?:[-–]| ?& ?)(?:(?:${WEEKDAY}) )?$`);
 /** After a day and month: ", 2027", "-27", " '27", " 27" */
-const YEAR_PATTERN = /^(?:[ ,./-]{0,3}(20\d\d)(?!\d|-\d{4})|(?:[/-]|,? ?['’]|,? (?=[23]))(\d\d)(?![\da-z/]|[.:]\d| p))/;
+const YEAR_PATTERN =
+  /^(?:[ ,./-]{0,3}(20\d\d)(?!\d|-\d{4})|(?:[./-]?|,? ?['’]|,? (?=[23]))(\d\d)(?![\da-z/]|[.:]\d| p))/;
 /** "07/06/2027", "7.6.27", "07-06-27" */
 const NUMERIC_DATE_PATTERN = /(?<![\d/]|\d[.:])(\d{1,2})( ?\/ ?|[.-])(\d{1,2})\2(20\d\d|\d\d)(?![\d/]|[.:]\d)/g;
 /** "2027-06-07" */
@@ -40,8 +44,8 @@ function indexNames(nameLists) {
 }
 
 /**
- * Returns a token for each date in lower case `text`. Its value is `{ day, month, year, weekday, isNumeric }`, with
- * null for what is not printed. A numeric date is stored day first until the document's date order is known.
+ * Returns a token for each date in lower case `text`. Its value is `{ day, month, year, weekday, isNumeric, isRange }`,
+ * with null for what is not printed. A numeric date is stored day first until the document's date order is known.
  */
 export function findDates(text) {
   const dates = findMatches(MONTH_PATTERN, text).map((match) => readNamedDate(text, match));
@@ -61,16 +65,21 @@ function readNamedDate(text, monthMatch) {
   const before = DAY_BEFORE_PATTERN.exec(text.slice(Math.max(0, start - PREFIX_LENGTH), start));
   const after = DAY_AFTER_PATTERN.exec(text.slice(end));
   if (after) {
-    const ending = readYear(text, end + after[0].length);
+    const dayEnd = end + after[0].length;
+    const lastDay = LAST_DAY_PATTERN.exec(text.slice(dayEnd));
+    const isRange = lastDay !== null && after[0][0] !== '-';
+    const ending = readYear(text, isRange ? dayEnd + lastDay[0].length : dayEnd);
     if (!before || before[1] || after[2] || ending.hasCentury) {
-      return { day: Number(after[1]), month, start, ...ending };
+      return { day: Number(after[1]), month, start, isRange, ...ending };
     }
   }
   if (!before) {
     return null;
   }
   const dayLength = before[0].length - (before[1]?.length ?? 0);
-  return { day: Number(before[2]), month, start: start - dayLength, ...readYear(text, end) };
+  const dayStart = start - dayLength;
+  const isRange = FIRST_DAY_PATTERN.test(text.slice(Math.max(0, dayStart - PREFIX_LENGTH), dayStart));
+  return { day: Number(before[2]), month, start: dayStart, isRange, ...readYear(text, end) };
 }
 
 function readYear(text, offset) {
@@ -106,12 +115,12 @@ function isPossibleDate({ day, month, isNumeric }) {
   return Math.min(day, month) >= 1 && Math.max(day, month) <= MAX_DAY_OF_MONTH && smallestMonth <= MONTHS_PER_YEAR;
 }
 
-function createDateToken(text, { day, month, year, isNumeric = false, start, end }) {
+function createDateToken(text, { day, month, year, isNumeric = false, isRange = false, start, end }) {
   const before = WEEKDAY_BEFORE_PATTERN.exec(text.slice(Math.max(0, start - PREFIX_LENGTH), start));
   const after = before ? null : WEEKDAY_AFTER_PATTERN.exec(text.slice(end));
   return {
     type: 'date',
-    value: { day, month, year, isNumeric, weekday: WEEKDAY_INDEXES.get((before ?? after)?.[1]) ?? null },
+    value: { day, month, year, isNumeric, isRange, weekday: WEEKDAY_INDEXES.get((before ?? after)?.[1]) ?? null },
     start: start - (before?.[0].length ?? 0),
     end: end + (after?.[0].length ?? 0),
   };

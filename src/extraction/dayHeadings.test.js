@@ -15,6 +15,7 @@ test.each([
   'DAY\n6 of 20',
   'DAY    6    OF    20',
   'Day 6/8',
+  'DATE    DAY\n        6',
   'CALL SHEET 7    DAY 6 OF 20',
 ])('reads the day number in "%s"', (text) => {
   expect(readMainDay(`Monday 7 June 2027\n${text}`).dayNumber).toBe(6);
@@ -33,4 +34,13 @@ test('reads a year on the line after its date', () => {
 
 test('reads a weekday in a cell of its own', () => {
   expect(readMainDay('THURSDAY    CALL SHEET    DATE: 03/04/27').date).toBe('2027-03-04');
+});
+
+test.each([
+  'REVISED CALL SHEET - Monday 7 June 2027',
+  'CALL SHEET - REVISED    Monday 7 June 2027',
+  'Schedule for Monday 7 June 2027',
+  'D6 - 07JUN27',
+])('reads the date in "%s"', (text) => {
+  expect(readMainDay(text).date).toBe('2027-06-07');
 });

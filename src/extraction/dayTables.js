@@ -5,14 +5,16 @@ import { isOnlyCrewWords } from './crew/roles';
 import { createSource, getPosition } from './evidence';
 import { readColumnPlace } from './labelledPlaces';
 import { readColumnTimes } from './labelledTimes';
-import { getOverlap } from './neighbours';
-import { isDoubtful, isTime } from './tokens';
+import { getOverlap, getVerticalDistance } from './neighbours';
+import { isDoubtful, tokenizeCell } from './tokens';
 
 const COLUMN_LABELS = new Set([
   ...['date', 'dayNumber', 'block', 'unitCall', 'weakUnitCall', 'hours', 'wrap', 'cameraWrap'],
   ...['unitBase', 'weakUnitBase', 'location', 'scene'],
 ]);
 const MIN_COLUMN_COUNT = 2;
+/** In ems. */
+const MAX_HEADER_LINE_SPACING = 1.5;
 /** In ems: how far a wrapped line can be from the line that holds its row's date. */
 const MAX_WRAPPED_LINE_DISTANCE = 2.8;
 
@@ -27,14 +29,11 @@ export function findTableRows(rows) {
   const tableRows = [];
   let hasHeader = false;
   for (const row of rows) {
-    if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(isDateHeading) && isHeader(row)) {
+    const columns = row.hasLabel && row.cells.some(isDateHeading) ? readColumns(rows, row) : null;
+    if (columns) {
       hasHeader = true;
-      tableRows.push({
-        row,
-        position: getPosition(row),
-        columns: row.cells.map((cell) => ({ cell, label: getColumnLabel(cell) })),
-      });
-    } else if (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(hasHeader ? findDate : hasFullDate)) {
+      tableRows.push({ row, position: getPosition(row), columns });
+    } else if (row.hasDate && (hasHeader || (row.cells.length >= MIN_COLUMN_COUNT && row.cells.some(hasFullDate)))) {
       tableRows.push({ row, cells: row.cells });
     }
   }
@@ -46,15 +45,38 @@ function isDateHeading({ tokens }) {
   return tokens.length <= 2 && tokens.some(({ meaning }) => meaning.label === 'date');
 }
 
-function isHeader({ cells }) {
-  const hasValue = cells.some(({ tokens }) => tokens.some((token) => token.type === 'date' || isTime(token)));
-  return !hasValue && cells.filter(getColumnLabel).length >= MIN_COLUMN_COUNT;
+/** Returns the columns of the header at `row`, whose headings can wrap onto the lines around it, or null. */
+function readColumns(rows, row) {
+  const isHeaderLine = ({ hasDate, hasTime, cells }) =>
+    !hasDate &&
+    !hasTime &&
+    cells.length >= MIN_COLUMN_COUNT &&
+    getVerticalDistance(cells[0], row.cells[0]) <= MAX_HEADER_LINE_SPACING;
+  const lines = rows
+    .slice(Math.max(0, row.index - 1), row.index + 2)
+    .filter((line) => line === row || isHeaderLine(line));
+  const stacks = [];
+  for (const cell of lines.flatMap(({ cells }) => cells)) {
+    const stack = stacks.find(([first]) => getOverlap(first, cell) > 0);
+    if (stack) {
+      stack.push(cell);
+    } else {
+      stacks.push([cell]);
+    }
+  }
+  const columns = stacks.map(readColumn);
+  return !row.hasDate && !row.hasTime && columns.filter(({ label }) => label).length >= MIN_COLUMN_COUNT
+    ? columns
+    : null;
+}
+
+function readColumn(stack) {
+  const text = stack.map((line) => line.text).join(' ');
+  const cell = { ...stack[0], text, tokens: tokenizeCell({ text }) };
+  return { cell, label: stack.some(isDateHeading) ? 'date' : getColumnLabel(cell) };
 }
 
 function getColumnLabel(cell) {
-  if (isDateHeading(cell)) {
-    return 'date';
-  }
   const label = cell.tokens.find(({ meaning }) => !meaning.isFiller)?.meaning.label;
   if (COLUMN_LABELS.has(label)) {
     return label;
@@ -71,11 +93,13 @@ function hasFullDate(cell) {
   return cell.text.length > '4/8'.length && findDate(cell) !== undefined;
 }
 
-/** The lines between two table rows are divided at the widest gap, since a cell can be aligned top, middle or bottom. */
+/** A cell can be aligned top, middle or bottom, so the lines between two dates divide at a weekday or the widest gap. */
 function addWrappedLines(rows, upper, lower) {
   const between = rows.slice(upper.row.index + 1, lower ? lower.row.index + 1 : upper.row.index + 1);
   const getGapAbove = (row) => Math.round(row.middle - rows[row.index - 1].middle);
-  const splitIndex = maxBy(between.reverse(), getGapAbove)?.index ?? rows.length;
+  const startsWithWeekday = ({ cells }) =>
+    cells[0]?.tokens.length === 1 && cells[0].tokens[0].meaning.weekday !== undefined;
+  const splitIndex = (between.reverse().find(startsWithWeekday) ?? maxBy(between, getGapAbove))?.index ?? rows.length;
   const listLines = ({ row }, start, end) =>
     rows
       .slice(start, end)
@@ -108,7 +132,7 @@ function readRecord(columns, { row, cells }) {
   for (const cell of cells) {
     maxBy(fields, (field) => getOverlap(field.cell, cell)).lines.push(cell);
   }
-  const findOwnCell = (field) => field?.lines.find((cell) => cell.row === row);
+  const findOwnCell = (field) => field?.lines.find((cell) => cell.row === row) ?? field?.lines[0];
   const findCell = (label) => findOwnCell(fields.find((field) => field.label === label));
   const dateCell = fields.find(({ label }) => label === 'date').lines.find(findDate);
   if (!dateCell) {
@@ -130,11 +154,11 @@ function readRecord(columns, { row, cells }) {
       blockName: findCell('block')?.tokens.find(({ type }) => type === 'number')?.text,
     },
     values: filledFields.flatMap((field) => [
-      ...readColumnTimes(field.label, field.cell, findOwnCell(field) ?? field.lines[0]),
+      ...readColumnTimes(field.label, field.cell, findOwnCell(field)),
       ...readColumnPlace(field.label, field.lines),
     ]),
     crewEntries: filledFields
-      .filter((field) => field.label === 'crew' && findOwnCell(field))
+      .filter((field) => field.label === 'crew')
       .flatMap((field) => createCallEntry(field.cell, findOwnCell(field))),
   };
 }

@@ -55,3 +55,26 @@ test('reads short dates beside a weekday column', () => {
 
   expect(days.map(({ date }) => date)).toEqual(['2027-06-07', '2027-06-08']);
 });
+
+test('reads headings that wrap onto a second line', () => {
+  const { days } = readSchedule(`Shoot    Date          Unit     Camera
+Day                    Call     Wrap
+1        14/06/2027    07:00    18:00
+2        15/06/2027    08:00    19:00`);
+
+  expect(days[1]).toMatchObject({
+    dayNumber: 2,
+    myCall: '08:00',
+    wrap: '19:00',
+    evidence: { wrap: { reason: 'camera_wrap' } },
+  });
+});
+
+test('reads a date that wraps below its weekday', () => {
+  const { days } = readSchedule('Date      Call\nMon       07:00\n7 June\nTue       08:00\n8 June');
+
+  expect(days).toMatchObject([
+    { date: '2027-06-07', unitCall: '07:00' },
+    { date: '2027-06-08', unitCall: '08:00' },
+  ]);
+});

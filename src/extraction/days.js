@@ -42,12 +42,12 @@ export function buildDay(section, { department, matchTerms, isDateOrderGuessed }
 }
 
 function createDateEvidence({ date, dateHeading, hasRivalDate }, isOrderGuessed) {
-  const { day, month, year } = dateHeading.date;
+  const { day, month, year, isRange } = dateHeading.date;
   const reason = [
     date.hasWeekdayMismatch && 'weekday_mismatch',
     isOrderGuessed && day !== month && 'date_order_guessed',
     dateHeading.isDateDoubtful && 'scan_uncertain',
-    hasRivalDate && 'several_values',
+    (hasRivalDate || isRange) && 'several_values',
     date.isYearDoubtful && 'year_inferred',
   ].find(Boolean);
   if (reason) {

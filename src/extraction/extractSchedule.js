@@ -25,6 +25,7 @@ export function extractSchedule(
   const decision = decideDateOrder(dayDates, otherDates, { today, locale });
   const dateOrder = chosenOrder ?? decision.dateOrder;
   resolveDates(dayDates, dateOrder, today).forEach((date, index) => (sections[index].date = date));
+  assignBlocks(sections, content.blocks, kind);
 
   const options = {
     department,
@@ -33,7 +34,7 @@ export function extractSchedule(
   };
   const days = mergeRepeatedDays(sections.filter(hasUsableDate)).map((section) => ({
     ...buildDay(section, options),
-    block: findBlockLabel(content.blocks, section, kind),
+    block: section.block,
     unit: content.title.unit,
   }));
   return {
@@ -74,11 +75,16 @@ function mergeRepeatedDays(sections) {
   return merged;
 }
 
-function findBlockLabel(blocks, { dateHeading }, kind) {
-  const block =
-    kind === 'call_sheet' ? blocks[0] : blocks.filter(({ position }) => position <= dateHeading.position).pop();
-  const name = dateHeading.blockName ?? block?.name;
-  return name ? `Block ${name}` : null;
+/** Sets `block` on `sections`, which are in document order. A call sheet can name its block below its date. */
+function assignBlocks(sections, blocks, kind) {
+  let index = kind === 'call_sheet' ? 0 : -1;
+  for (const section of sections) {
+    while (blocks[index + 1]?.position <= section.dateHeading.position) {
+      index += 1;
+    }
+    const name = section.dateHeading.blockName ?? blocks[index]?.name;
+    section.block = name ? `Block ${name}` : null;
+  }
 }
 
 /** A call sheet's "Schedule: 12/05/27" cites another document, so only an explicit label counts there. */

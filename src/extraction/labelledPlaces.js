@@ -46,7 +46,7 @@ const LABEL_END_PATTERN = /^\)?\s*[:;@=–—-]/;
 /** Returns a `unitBase` value for each base, crew parking and location label on a page that has a place. */
 export function findLabelledPlaces(rows) {
   const values = [];
-  for (const row of rows) {
+  for (const row of rows.filter((candidate) => candidate.hasLabel)) {
     for (const cell of row.cells) {
       cell.tokens.forEach((token, index) => {
         if (isPlaceLabel(token) && startsLabel(cell, index)) {

@@ -1,4 +1,10 @@
-import { listLowConfidenceFields, readCallSheetDay } from '../../dev/testing/positionedText';
+import {
+  createItem,
+  createPage,
+  listLowConfidenceFields,
+  readCallSheetDay,
+  readSchedule,
+} from '../../dev/testing/positionedText';
 
 describe('unit call', () => {
   test.each([
@@ -11,6 +17,8 @@ describe('unit call', () => {
     ['left of its label and other words', '7:00 AM - Load in & crew call\n8:00 AM - First shot'],
     ['at the start of its slot in a timeline', '7:00 AM    7:30 AM    Crew call    0:30'],
     ['between other labelled times', 'Breakfast    06:00    Crew Call    07:00    Lunch    13:00'],
+    ['in the first of two timelines', '7:00 AM    CREW CALL    1:00 PM    LUNCH'],
+    ['when it shares a timeline row', '7:00 AM    LOAD IN / CREW CALL'],
     ['after a date', 'GENERAL CALL TIME:\nMonday, June 7th @ 7:00 AM'],
     ['beside a department’s crew call', 'Grip crew call: 06:00\nCrew call: 07:00'],
     ['with a bare label', 'CALL TIME\n7:00am'],
@@ -27,6 +35,22 @@ describe('unit call', () => {
     ['an address', 'CREW CALL\n1015 Mill Road'],
   ])('is not taken from %s', (_, body) => {
     expect(readCallSheetDay(body).unitCall).toBeNull();
+  });
+
+  test.each([
+    ['above its caption', [createItem('7:00 AM', 0, 40, { height: 20 }), createItem('CREW CALL', 0, 64)]],
+    [
+      'below a remark',
+      [
+        createItem('CREW CALL', 0, 40),
+        createItem('(check the back)', 0, 52, { height: 6 }),
+        createItem('7:00 AM', 0, 60, { height: 20 }),
+      ],
+    ],
+  ])('is read in large type %s', (_, extraItems) => {
+    const { days } = readSchedule(createPage('CALL SHEET    Monday 7 June 2027', { extraItems }));
+
+    expect(days[0].unitCall).toBe('07:00');
   });
 
   test('is flagged when the sheet states two', () => {

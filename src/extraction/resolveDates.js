@@ -66,6 +66,11 @@ export function formatEpochDay(epochDay) {
   return new Date(epochDay * MILLISECONDS_PER_DAY).toISOString().slice(0, 'yyyy-MM-dd'.length);
 }
 
+/** Returns a key that groups printed dates by day and month. */
+export function getDateKey({ day, month }) {
+  return `${day}/${month}`;
+}
+
 /** True when two printed dates can be the same day, whatever the document's date order. */
 export function isSamePrintedDate(first, second) {
   const isSwapped = first.isNumeric !== second.isNumeric && first.day === second.month && first.month === second.day;

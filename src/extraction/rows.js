@@ -17,7 +17,7 @@ const MIN_WORD_CONFIDENCE = 0.6;
 
 // Far above any real page. They bound the cost of the neighbour searches and regular expressions of later stages.
 const MAX_CELL_LENGTH = 400;
-const MAX_ROW_CELL_COUNT = 80;
+const MAX_ROW_CELL_COUNT = 48;
 
 /** A range of times with a wide gap, shown as "|", beside its dash: "0700|- 1800", "07:00 -|18:00" */
 const SPLIT_RANGE_PATTERN = /\b\d\d:?\d[05](?:\|[-–](?: ?\d\d:?\d\d|$)| [-–]\|\d\d:?\d\d)/;
@@ -32,7 +32,7 @@ export function buildRows(page) {
   const items = page.items.filter(isReadable).sort((first, second) => first.x - second.x);
   const cells = joinItems(items, page.isScan ? MAX_SCAN_WORD_GAP : MAX_WORD_GAP, page.isScan);
   return groupByBaseline(cells).map((rowCells, index) => {
-    const row = { pageNumber: page.pageNumber, index, middle: rowCells[0].middle, cells: [] };
+    const row = { pageNumber: page.pageNumber, index, middle: rowCells[0].middle };
     row.cells = rowCells.sort((first, second) => first.left - second.left).slice(0, MAX_ROW_CELL_COUNT);
     row.cells.forEach((cell) => (cell.row = row));
     return row;

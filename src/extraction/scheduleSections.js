@@ -1,5 +1,6 @@
-import { countBy, minBy } from 'es-toolkit';
+import { groupBy, minBy } from 'es-toolkit';
 
+import { NUMBER_STRENGTH } from './dayNumbers';
 import { isSamePrintedDate } from './resolveDates';
 
 /** A day's number and its date can be on separate lines, this many rows apart. */
@@ -23,12 +24,12 @@ export function findScheduleSections(content) {
     .map((section) => ({ ...section, values: section.values.filter(({ isFallback }) => !isFallback) }));
 }
 
-/** Returns the headings whose date stands at the same place on several pages, as a print date does. */
+/** Returns the headings at a height where several pages have a date, always the same one, as a print date is. */
 export function findRunningDates(headings) {
-  const getKey = ({ date, middle }) => `${date.day}/${date.month} ${Math.round(middle)}`;
   const candidates = headings.filter(({ date, dayNumber, isTableRow }) => date && dayNumber === null && !isTableRow);
-  const counts = countBy(candidates, getKey);
-  return candidates.filter((heading) => counts[getKey(heading)] > 1);
+  return Object.values(groupBy(candidates, ({ middle }) => Math.round(middle)))
+    .filter((group) => group.length > 1 && group.every(({ date }) => isSamePrintedDate(date, group[0].date)))
+    .flat();
 }
 
 function selectBanners(allHeadings) {
@@ -48,7 +49,9 @@ function selectBanners(allHeadings) {
 }
 
 function isNumberedBanner({ date, dayNumber, isInSentence, numberStrength, isLeading }) {
-  return Boolean(date) && dayNumber !== null && (numberStrength > 0 || isLeading || !isInSentence);
+  return (
+    Boolean(date) && dayNumber !== null && (numberStrength > NUMBER_STRENGTH.mentioned || isLeading || !isInSentence)
+  );
 }
 
 /** An unnumbered date is a day only if it looks like the numbered ones. An undated number only ends the day before. */
@@ -60,7 +63,9 @@ function isBanner(heading, style) {
     return false;
   }
   if (!heading.date) {
-    return heading.numberStrength > 0 && Math.abs(heading.left - style.left) <= MAX_ALIGNMENT_POINTS;
+    return (
+      heading.numberStrength > NUMBER_STRENGTH.mentioned && Math.abs(heading.left - style.left) <= MAX_ALIGNMENT_POINTS
+    );
   }
   return heading.dateCount === 1 && (heading.date.weekday !== null || !style.hasWeekdays);
 }
@@ -104,7 +109,15 @@ function splitAtHeadings(headings) {
   for (const heading of headings) {
     if (!section || startsAnotherDay(section, heading)) {
       const start = nextStart ?? heading.position;
-      section = { start, dateHeading: null, numberHeading: null, values: [], crewEntries: [], scenes: [] };
+      section = {
+        start,
+        end: Infinity,
+        dateHeading: null,
+        numberHeading: null,
+        values: [],
+        crewEntries: [],
+        scenes: [],
+      };
       sections.push(section);
       nextStart = null;
     }
@@ -138,7 +151,7 @@ function distribute(facts, sections, key) {
     while (sections[index + 1]?.start <= fact.position) {
       index += 1;
     }
-    if (index >= 0 && !(fact.position >= sections[index].end)) {
+    if (index >= 0 && fact.position < sections[index].end) {
       sections[index][key].push(fact);
     }
   }

@@ -120,3 +120,18 @@ End of Day #1    Monday, 7 June, 2027`);
 
   expect(days[0].myCall).toBeNull();
 });
+
+test('does not start a day at a note that mentions one', () => {
+  const { days } = readSchedule(
+    'Day 1 - Mon 7 Jun 2027\nInserts move to Day 2, Tue 8 Jun\nWrap 18:00\nDay 2 - Tue 8 Jun 2027',
+  );
+
+  expect(days.map(({ wrap }) => wrap)).toEqual(['18:00', null]);
+});
+
+test('reads a bare day number and a call that precedes its label', () => {
+  expect(summariseDays('1    Mon 07/06/27    Splits - 12P call\n2    Tue 08/06/27')).toEqual([
+    [1, '2027-06-07', '12:00'],
+    [2, '2027-06-08', null],
+  ]);
+});

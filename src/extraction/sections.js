@@ -3,12 +3,12 @@ import { uniqBy } from 'es-toolkit';
 import { findCallSheetSections } from './callSheetSections';
 import { readDayTables } from './dayTables';
 import { isAligned } from './neighbours';
+import { getDateKey } from './resolveDates';
 import { findScheduleSections } from './scheduleSections';
 
 const FACT_KEYS = ['headings', 'tableRows', 'values', 'crewEntries', 'scenes', 'advances', 'blocks'];
 /** An untitled document with a crew table is a call sheet unless it lists more days than this. */
 const MAX_CALL_SHEET_DAY_COUNT = 3;
-const MAX_TITLE_ROW_INDEX = 2;
 
 /** Joins the facts of all pages, in document order. The title is read up to the first page that has a day. */
 export function collectContent(pages) {
@@ -38,7 +38,7 @@ export function findSections(content) {
   const sections = findCallSheetSections(content);
   const isShootDay = ({ numberHeading, values, crewEntries }) =>
     numberHeading ||
-    crewEntries.length > 0 ||
+    crewEntries.some(({ time }) => time && !time.isLoose) ||
     values.some(({ field, reason }) => field === 'unitCall' && reason !== 'weak_label');
   return { kind: 'call_sheet', sections: content.title.isCallSheet || sections.some(isShootDay) ? sections : [] };
 }
@@ -78,12 +78,12 @@ function applyDayTables(content) {
   };
 }
 
-function isSchedule({ title, advances, crewEntries }, sections) {
+function isSchedule({ title, advances, values, crewEntries }, sections) {
   const hasCrewTable = crewEntries.some(({ isInTable }) => isInTable);
-  // "Advance schedule" as the title of a document introduces all of its days.
-  const isAdvanceTitle =
-    !title.isCallSheet && !hasCrewTable && advances[0]?.pageNumber === 1 && advances[0].rowIndex <= MAX_TITLE_ROW_INDEX;
-  const isAdvance = ({ dateHeading }) => dateHeading.isAdvance || dateHeading.position >= advances[0]?.position;
+  const advanceStart = advances[0]?.position ?? Infinity;
+  const isAdvance = ({ dateHeading }) => dateHeading.isAdvance || dateHeading.position >= advanceStart;
+  // "Advance schedule" above everything else is the document's title.
+  const isAdvanceTitle = sections.every(isAdvance) && values.every(({ position }) => position >= advanceStart);
   const days = listDistinctDays(isAdvanceTitle ? sections : sections.filter((section) => !isAdvance(section)));
   if (days.length > 1 && days.every(({ dateHeading }) => dateHeading.isTableRow || dateHeading.isClosing)) {
     return true;
@@ -102,9 +102,9 @@ function isSchedule({ title, advances, crewEntries }, sections) {
 /** Counts only the sections that form a series: numbered days, table rows, and headings aligned with one another. */
 function listDistinctDays(sections) {
   const numbered = sections.filter(({ numberHeading }) => numberHeading);
-  const getDateKey = ({ dateHeading: { date } }) => `${date.day}/${date.month}`;
+
   const model = (numbered[0] ?? sections[sections.length - 1])?.dateHeading;
   const isInSeries = ({ numberHeading, dateHeading }) =>
     numberHeading || dateHeading.isTableRow || isAligned(dateHeading, model);
-  return uniqBy(sections.filter(isInSeries), getDateKey);
+  return uniqBy(sections.filter(isInSeries), ({ dateHeading }) => getDateKey(dateHeading.date));
 }

@@ -1,6 +1,5 @@
 import { capitalize, takeWhile } from 'es-toolkit';
 
-import { isSceneRow } from './dayHeadings';
 import { createSource, getPosition } from './evidence';
 import { findCellAbove, findLeftCell } from './neighbours';
 import { countUnknownWords, endsClause, hasLabel, isText, tokenizeCell } from './tokens';
@@ -16,7 +15,7 @@ const DOCUMENT_LABELS = ['callSheet', 'sheetNumber', 'schedule', 'dayOutOfDays']
 /** Returns what the top of a page says about the document: its kind, unit and revision colour. */
 export function readTitle(rows) {
   const topRows = rows.slice(0, MAX_TITLE_ROW_COUNT);
-  const sceneIndex = topRows.findIndex(isSceneRow);
+  const sceneIndex = topRows.findIndex(({ isScene }) => isScene);
   const cells = (sceneIndex < 0 ? topRows : topRows.slice(0, sceneIndex))
     .flatMap((row) => row.cells)
     .filter(isTitleLike);
@@ -24,7 +23,7 @@ export function readTitle(rows) {
   const isCallSheet = hasLabel(tokens, 'callSheet', 'sheetNumber');
   const colours = cells
     .filter((cell) => !isCitation(rows, cell, isCallSheet))
-    .map((cell) => readColour(cell, namesDocument));
+    .map((cell) => readColour(cell, (index) => namesDocument(cell, index)));
   return {
     isCallSheet,
     isSchedule: takeWhile(cells, (cell) => !hasLabel(cell.tokens, 'unitCall', 'weakUnitCall')).some(isScheduleTitle),
@@ -39,7 +38,7 @@ export function readTitle(rows) {
 export function readFileNameColour(fileName) {
   const text = fileName.replace(/\.pdf$|(?<![a-z])v\d+/gi, '');
   const tokens = tokenizeCell({ text });
-  const isOutsideName = (_, index) => tokens[index + 1]?.type !== 'word' || endsClause(tokens, index);
+  const isOutsideName = (index) => tokens[index + 1]?.type !== 'word' || endsClause(tokens, index);
   return hasLabel(tokens, 'otherDate') ? null : readColour({ text, tokens }, isOutsideName);
 }
 
@@ -62,7 +61,7 @@ export function findBlocks(rows) {
 export function findAdvanceHeadings(rows) {
   const isAdvanceHeading = ({ tokens }) =>
     tokens[0]?.meaning.label === 'advance' && (endsClause(tokens, 0) || tokens[1].type !== 'word');
-  return rows.filter((row) => row.cells.some(isAdvanceHeading)).map((row) => createSource(row.cells));
+  return rows.filter((row) => row.hasLabel && row.cells.some(isAdvanceHeading)).map((row) => createSource(row.cells));
 }
 
 function isTitleLike({ tokens }) {
@@ -118,20 +117,21 @@ function isCitation(rows, cell, isCallSheet) {
   return [cell, ...labelCells].some(({ tokens }) => hasLabel(tokens, ...citedLabels));
 }
 
-/** "Pink Shooting Schedule", "Revision: Blue" or a colour alone. "Blue Lights" is a production. */
-function namesDocument(tokens, index) {
+/** "Pink Shooting Schedule", "Revision: Blue" or a colour alone beside the title. "Blue Lights" is a production. */
+function namesDocument({ tokens, row }, index) {
   const isDocumentWord = (token) => token && hasLabel([token], ...DOCUMENT_LABELS, 'revision', 'issueDate');
   const endsName = tokens[index + 1]?.type !== 'word' || endsClause(tokens, index);
   const previous = tokens
     .slice(0, index)
     .filter((token) => isText(token) && !token.meaning.isColourRound)
     .pop();
-  const isAlone = !previous && !tokens.slice(index + 1).some(isText);
+  const isInTitleRow = row.index <= PAGE_HEADER_ROW_COUNT || row.cells.some((cell) => cell.tokens.some(isDocumentWord));
+  const isAlone = isInTitleRow && !previous && !tokens.slice(index + 1).some(isText);
   return isDocumentWord(tokens[index + 1]) || isAlone || (endsName && isDocumentWord(previous));
 }
 
 function readColour({ text, tokens }, isOwnColour) {
-  const index = tokens.findIndex((token, tokenIndex) => token.meaning.colour && isOwnColour(tokens, tokenIndex));
+  const index = tokens.findIndex((token, tokenIndex) => token.meaning.colour && isOwnColour(tokenIndex));
   if (index < 0) {
     return null;
   }

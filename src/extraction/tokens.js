@@ -4,16 +4,50 @@ import { joinAlternatives } from './patterns';
 import { findTimes } from './times';
 import { matchPhrase, normalizeWord, TERM_TRIE, vocabulary, WORD_PATTERN } from './vocabulary';
 
+/** More unknown words than this are a sentence, not a name or a heading. */
+const MAX_HEADING_WORD_COUNT = 4;
 const NO_MEANING = Object.freeze({});
 /** Replaces text that a finder has taken, so that the next finder skips it and offsets stay the same. */
 const MASK = '\u0000';
 
 /** A cheap test for text that could hold a date, a time or contact details. */
 const VALUE_HINT_PATTERN = new RegExp(`[\\d@]|//|www|${joinAlternatives(Object.keys(vocabulary.namedTimes))}`);
-/** "12", "1, 2, 14", "2 3/8": the scene numbers, cast lists and page counts that fill a schedule. */
-const COUNT_PATTERN = /^\d{1,3}(?:, ?\d{1,3})*$|^\d+ \d\/8(?: pgs)?$/;
+/** "12", "1, 2, 14", "2 3/8", "d12": the scene numbers, cast lists, page counts and story days that fill a schedule. */
+const COUNT_PATTERN = /^\d{1,3}(?:, ?\d{1,3})*$|^\d+ \d\/8(?: pgs)?$|^[dn]\d+$/;
 /** Punctuation that ends a clause: ",", ":", "(", " - " */
 const CLAUSE_BREAK_PATTERN = /[,;:|()[\]–—•·*\0]| -+ |--|\/\//;
+
+/** Sets `tokens` on each cell, and on each row the flags that let later stages skip it. */
+export function tokenizeRows(rows) {
+  // Strips repeat the same few cells. Time tokens are not shared, because later stages keep sets of them.
+  const tokensByText = new Map();
+  for (const row of rows) {
+    for (const cell of row.cells) {
+      cell.tokens = tokensByText.get(cell.text) ?? tokenizeCell(cell);
+      cell.tokens.forEach((token) => flagRow(row, token));
+      if (!row.hasTime) {
+        tokensByText.set(cell.text, cell.tokens);
+      }
+    }
+  }
+}
+
+function flagRow(row, { type, meaning }) {
+  if (type === 'term') {
+    row.isScene ||= meaning.isSceneSetting === true;
+    row.hasLabel ||= meaning.label !== undefined && meaning.label !== 'scene';
+    row.hasCrewWord ||= Boolean(
+      meaning.departments ||
+      meaning.relatedDepartment ||
+      meaning.callStatus ||
+      meaning.column ||
+      meaning.isOutside ||
+      meaning.isOtherCrew,
+    );
+  }
+  row.hasTime ||= type === 'time';
+  row.hasDate ||= type === 'date';
+}
 
 /**
  * Splits `cell.text` into tokens `{ type, text, value, meaning, start, end, startsClause }`. The type is `date`, `time`,
@@ -94,6 +128,10 @@ export function isUpperCase(text) {
 
 export function countUnknownWords(tokens) {
   return tokens.filter((token) => token.type === 'word').length;
+}
+
+export function isSentence(tokens) {
+  return countUnknownWords(tokens) > MAX_HEADING_WORD_COUNT || tokens.some(({ meaning }) => meaning.isProse);
 }
 
 /** True when nothing but punctuation, a date or a time follows the token at `index`. */

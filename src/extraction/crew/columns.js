@@ -26,8 +26,8 @@ export function isTableColumn(column) {
 }
 
 /** A table that starts with its times is a running order, unless it lists crew by name. */
-export function isTimeline(column) {
-  return column.isLeading && column.isOutside;
+export function isCrewColumn(column) {
+  return isTableColumn(column) && !(column.isLeading && column.isOutside);
 }
 
 export function isTableEdge(column) {
@@ -63,7 +63,9 @@ export function addCall(columns, call) {
 
 /** Returns a key of the vocabulary's `crewColumns` for a piece that is a column heading. */
 export function getColumnKind({ tokens, text }) {
-  const kind = tokens[0].meaning.column;
+  // "CAST / CREW" heads a list that includes crew.
+  const [first, last] = [tokens[0], tokens[tokens.length - 1]];
+  const kind = first.meaning.column && (last.meaning.isHeadingSuffix ? 'role' : first.meaning.column);
   return kind &&
     !text.endsWith(':') &&
     tokens.every(({ type }) => type === 'term') &&
@@ -74,7 +76,7 @@ export function getColumnKind({ tokens, text }) {
 
 /** Returns the pieces of a row that head the columns of a crew or cast table. */
 export function findHeaderPieces(pieces) {
-  const headers = pieces.filter((piece, index) => getColumnKind(piece) && !pieces[index + 1]?.call);
+  const headers = pieces.filter((piece, index) => getColumnKind(piece) && !pieces[index + 1]?.isCall);
   const kinds = new Set(headers.map(getColumnKind));
   const namesPeople = ['role', 'name', 'contact', ...OUTSIDE_COLUMN_KINDS].some((kind) => kinds.has(kind));
   return namesPeople && kinds.size > 1 ? headers : [];
@@ -94,7 +96,7 @@ function crossesColumn(piece, column) {
   const centre = getCentre(column);
   const reach = isTableColumn(column) ? MIN_CROSSING_REACH * piece.height : 0;
   return (
-    !piece.call && !piece.tokens[0].meaning.isReference && piece.left < centre - reach && piece.right > centre + reach
+    !piece.isCall && !piece.tokens[0].meaning.isReference && piece.left < centre - reach && piece.right > centre + reach
   );
 }
 

@@ -36,6 +36,11 @@ Mixer         Jo Banks     8:15A    TRANSPORTATION
 
 test.each([
   ['a role without a heading', 'Focus Puller    Sam Reed    07700 900123    sam@example.com    0730'],
+  [
+    'a crew list that follows the talent without a heading',
+    'TALENT\nHost      Lee Wong    9:00 AM\n1st AC    Sam Reed    7:30 AM',
+  ],
+  ['a list of cast and crew', 'CAST / CREW    NAME        CALL\n1st AC         Sam Reed    7:30 AM'],
   ['a name before its role', 'NAME        ROLE      CALL\nSam Reed    1st AC    7:30 AM'],
   ['a counted and lettered role', '1 A Camera Operator    Sam Reed    730A\n1 Gaffer               Lee Wong    7A'],
   ['the IN column', 'TITLE     NAME        PICK UP    IN       OUT\n1st AC    Sam Reed    06:45      07:30    19:00'],
@@ -81,6 +86,9 @@ test.each([
   ['a scene', '14    INT. CAMERA SHOP    09:30'],
   ['a shot list', '1A    Steadicam    0900 - 0930\n1B    Steadicam    0930 - 1015'],
   ['an activity in a timeline', '9:00 AM    Build camera'],
+  ['an activity', 'Camera test 09:00'],
+  ['a duration', 'Steadicam    01:00'],
+  ['a lift', 'Unit car 1: DOP at 0645'],
   ['a sentence', 'Camera batteries must be charged by 06:00'],
   ['a character', 'CAST        CHARACTER    CALL\nSam Reed    Cameraman    06:00'],
   ['a vendor', 'VENDORS\nCamera      Lens House    6:00 AM\nCatering    Good Food     5:30 AM'],

@@ -42,10 +42,9 @@ export function assignHeadings(lines) {
 function continueAcrossTables(lines) {
   const linesByColumn = new Map();
   for (const line of lines.filter(({ column }) => isTableColumn(column) && !column.isOutside)) {
-    linesByColumn
-      .set(line.column, linesByColumn.get(line.column) ?? [])
-      .get(line.column)
-      .push(line);
+    const table = linesByColumn.get(line.column) ?? [];
+    table.push(line);
+    linesByColumn.set(line.column, table);
   }
   const tables = [...linesByColumn.values()].slice(0, MAX_OPEN_HEADING_COUNT);
   for (const table of tables) {
@@ -109,8 +108,8 @@ function readHeaderHeadings({ pieces, headers: allHeaders }, current) {
     return [createHeading(title)];
   }
   const isUnderHeading =
-    current?.lastPiece === current?.piece &&
     current &&
+    current.lastPiece === current.piece &&
     getVerticalDistance(current.piece, pieces[0]) <= MAX_HEADER_DISTANCE;
   return headers.length === 0 || isUnderHeading ? [] : [createHeading(headers[0])];
 }
@@ -148,18 +147,20 @@ function isUnknownHeading(piece, current) {
 function createHeading(piece, call = null) {
   const meanings = piece.tokens.map(({ meaning }) => meaning);
   const departments = listDepartments(piece.tokens);
+  const namesOtherGroup = ({ isOtherCrew, relatedDepartment }) =>
+    isOtherCrew || (relatedDepartment && !departments.includes(relatedDepartment));
+  // "CAST & CREW" and "TALENT GLAM" list crew. "CAMERA RENTALS" does not.
+  const includesCrew =
+    piece.tokens.some(({ text }) => text === 'crew') ||
+    (departments.length > 0 && meanings.some(({ column }) => column === 'cast'));
+  const isOutside = meanings.some((meaning) => meaning.isOutside) && !includesCrew;
   return {
     piece,
     lastPiece: piece,
     call,
     departments,
-    isUntitled: meanings.every(({ column }) => column) && !meanings.some(({ isOutside }) => isOutside),
-    isShared:
-      departments.length > 1 ||
-      meanings.some(
-        (meaning) =>
-          meaning.isOtherCrew || (meaning.relatedDepartment && !departments.includes(meaning.relatedDepartment)),
-      ),
-    isOutside: meanings.some((meaning) => meaning.isOutside) && !meanings.some((meaning) => meaning.column === 'role'),
+    isOutside,
+    isShared: departments.length > 1 || meanings.some(namesOtherGroup),
+    isUntitled: !isOutside && meanings.every(({ column }) => column),
   };
 }

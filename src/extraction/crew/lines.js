@@ -4,14 +4,16 @@ import {
   addCall,
   findColumn,
   findHeaderPieces,
+  isCrewColumn,
   isTableColumn,
   isTableEdge,
-  isTimeline,
   updateColumns,
 } from './columns';
 import { isTimeSlot, splitIntoPieces } from './pieces';
 import { findRolePiece, isCrewTerm } from './roles';
-import { findRoleBelowName } from './stackedLines';
+import { findRoleBelowName, hasInterleavedRole } from './stackedLines';
+
+const MAX_HEADING_ROW_CELL_COUNT = 3;
 
 /**
  * Splits each row into `lines`. A line is a row of one table, or one item of a list. It has the text `pieces`, the
@@ -19,26 +21,35 @@ import { findRoleBelowName } from './stackedLines';
  * `tableTimes` holds the call tokens that stand in crew and cast tables.
  */
 export function splitIntoLines(rows) {
-  const hasTime = rows.some(({ cells }) => cells.some(({ tokens }) => tokens.some(isTime)));
-  const piecesByRow = hasTime ? rows.map(splitIntoPieces) : [];
+  const piecesByRow = rows.some(({ hasTime }) => hasTime)
+    ? rows.map((row) => (mayListCrew(row) ? splitIntoPieces(row) : []))
+    : [];
   const lines = [];
   const columnsByToken = new Map();
   let columns = [];
   for (const pieces of piecesByRow) {
+    if (pieces.length === 0) {
+      continue;
+    }
     const headers = findHeaderPieces(pieces);
     columns = updateColumns(columns, pieces, headers);
     const rowLines = splitRow(pieces, columns).map((line) => completeLine(line, columns, headers));
     for (const line of rowLines.filter(({ call, isInline }) => call && !isInline)) {
       takeRoleBelowName(line, piecesByRow);
-      addToColumn(line, columns);
+      addToColumn(line, columns, piecesByRow);
     }
-    for (const piece of pieces.filter(({ call }) => call)) {
-      columnsByToken.set(piece.call, findColumn(columns, piece));
+    for (const piece of pieces.filter(({ isCall }) => isCall)) {
+      columnsByToken.set(piece.token, findColumn(columns, piece));
     }
     lines.push(...rowLines);
   }
-  const tableEntries = [...columnsByToken].filter(([, column]) => isTableColumn(column) && !isTimeline(column));
+  const tableEntries = [...columnsByToken].filter(([, column]) => isCrewColumn(column));
   return { lines, tableTimes: new Set(tableEntries.map(([token]) => token)) };
+}
+
+/** A row of a few unknown words can be a heading or a name. */
+function mayListCrew({ hasTime, hasCrewWord, isScene, cells }) {
+  return hasTime || (!isScene && (hasCrewWord || cells.length <= MAX_HEADING_ROW_CELL_COUNT));
 }
 
 function completeLine({ pieces, call = null, isInline = false, isTimeFirst = false }, columns, headers) {
@@ -72,11 +83,12 @@ function takeRoleBelowName(line, piecesByRow) {
 }
 
 /** "TBC" can stand for a name, so it neither starts a column nor shows that one holds calls. */
-function addToColumn(line, columns) {
-  const isPlaceholder = line.call.call.meaning.callStatus === 'TBC';
+function addToColumn(line, columns, piecesByRow) {
+  const isPlaceholder = line.call.token.meaning.callStatus === 'TBC';
   line.column = isPlaceholder ? findColumn(columns, line.call) : addCall(columns, line.call);
   const isLabelled = line.pieces.some(({ tokens }) => hasLabel(tokens, 'unitCall', 'otherTime', 'wrap', 'scene'));
-  const isRoleLine = line.rolePiece && !isLabelled && !isPlaceholder && !isTimeSlot(line.call);
+  const hasRole = line.rolePiece || (line.pieces.length === 0 && hasInterleavedRole(line, piecesByRow));
+  const isRoleLine = hasRole && !isLabelled && !isPlaceholder && !isTimeSlot(line.call);
   if (isRoleLine && line.isTimeFirst === line.column.isLeading) {
     line.column.roleCount += 1;
   }
@@ -96,7 +108,9 @@ function isInlineList(cell, pieces, columns) {
     return false;
   }
   const cellPieces = pieces.filter((piece) => piece.cell === cell);
-  return cellPieces.length > 1 && !cellPieces.some((piece) => piece.call && isTableColumn(findColumn(columns, piece)));
+  return (
+    cellPieces.length > 1 && !cellPieces.some((piece) => piece.isCall && isTableColumn(findColumn(columns, piece)))
+  );
 }
 
 function splitAtTableEdges(pieces, columns) {
@@ -105,7 +119,7 @@ function splitAtTableEdges(pieces, columns) {
   const groups = [];
   pieces.forEach((piece, index) => {
     const previous = pieces[index - 1];
-    const isInEdge = (candidate, edge) => candidate.call && findColumn(columns, candidate) === edge;
+    const isInEdge = (candidate, edge) => candidate.isCall && findColumn(columns, candidate) === edge;
     const passesEdge = (edge) =>
       !isInEdge(piece, edge) &&
       (isInEdge(previous, edge) || (previous.left < getCentre(edge) && piece.left > getCentre(edge)));
@@ -125,21 +139,21 @@ function isListLabel({ tokens }) {
 
 /** A timeline, or a list such as "Pre-calls: 0545 HMU, 0630 Camera". "0545, Camera 0630" continues the line above. */
 function startsWithTime(group, columns) {
-  const first = group.find((piece) => piece.call || (piece.tokens.some(isText) && !isListLabel(piece)));
-  if (!first?.call || first.cell.text[first.call.end] === ',') {
+  const first = group.find((piece) => piece.isCall || (piece.tokens.some(isText) && !isListLabel(piece)));
+  if (!first?.isCall || first.cell.text[first.token.end] === ',') {
     return false;
   }
   const column = findColumn(columns, first);
-  return isTableColumn(column) ? column.isLeading : !group[group.length - 1].call;
+  return isTableColumn(column) ? column.isLeading : !group[group.length - 1].isCall;
 }
 
 function pairWithFollowingText(group) {
   const lines = [];
   for (const piece of group) {
     const line = lines[lines.length - 1];
-    if (piece.call && line?.pieces.length !== 0) {
+    if (piece.isCall && line?.pieces.length !== 0) {
       lines.push({ pieces: [], call: piece, isTimeFirst: true });
-    } else if (!piece.call) {
+    } else if (!piece.isCall) {
       line?.pieces.push(piece);
     }
   }
@@ -150,17 +164,17 @@ function pairWithFollowingText(group) {
 function pairWithPrecedingText(group, columns) {
   const getPriority = (piece) => {
     const kind = findColumn(columns, piece)?.kind;
-    return (kind === 'call' ? 2 : 0) - (kind === 'other' ? 2 : 0) + (isTime(piece.call) ? 1 : 0);
+    return (kind === 'call' ? 2 : 0) - (kind === 'other' ? 2 : 0) + (isTime(piece.token) ? 1 : 0);
   };
   const lines = [];
   let line = null;
   for (const piece of group) {
-    const isPlaceholder = line?.call && !isTime(line.call.call) && !piece.tokens.some(isCrewTerm);
-    if (!line || (line.call && !piece.call && !isPlaceholder)) {
+    const isPlaceholder = line?.call && !isTime(line.call.token) && !piece.tokens.some(isCrewTerm);
+    if (!line || (line.call && !piece.isCall && !isPlaceholder)) {
       line = { pieces: [], call: null };
       lines.push(line);
     }
-    if (!piece.call) {
+    if (!piece.isCall) {
       line.pieces.push(piece);
     } else if (!line.call || getPriority(piece) > getPriority(line.call)) {
       line.call = piece;

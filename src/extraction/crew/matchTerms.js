@@ -25,7 +25,7 @@ export function parseMatchTerms(matchTerms) {
 
 /**
  * Returns the entries that best match `terms` (from parseMatchTerms) as whole words: those that match most terms,
- * then those of `department`, then those whose whole role is a term, so that "Grip" does not select "Key Grip".
+ * then those surely of `department`, then those whose whole role is a term, so that "Grip" does not select "Key Grip".
  */
 export function findMatchingEntries(entries, terms, department) {
   const countMatches = (entry) => terms.filter((term) => ` ${entry.words} `.includes(` ${term} `)).length;
@@ -33,6 +33,7 @@ export function findMatchingEntries(entries, terms, department) {
   const bestCount = matching.reduce((count, entry) => Math.max(count, countMatches(entry)), 0);
   const preferences = [
     (entry) => countMatches(entry) === bestCount,
+    (entry) => entry.basis !== 'guess',
     (entry) => entry.departments.includes(department),
     (entry) => terms.includes(entry.roleWords),
   ];

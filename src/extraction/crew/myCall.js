@@ -15,6 +15,7 @@ const MIN_NEXT_DAY_OFFSET_MINUTES = 14 * MINUTES_PER_HOUR;
 /** The confidence of the earliest of a department's calls, unless it is one person's and far ahead of the rest. */
 const EARLIEST_CALL_CONFIDENCE = 0.7;
 const MAX_USUAL_LEAD_MINUTES = 2 * MINUTES_PER_HOUR;
+const MAX_DURATION_MINUTES = 3 * MINUTES_PER_HOUR;
 const MAX_OPTION_COUNT = 20;
 
 /**
@@ -28,7 +29,7 @@ export function findMyCall(entries, unitCall, { department, matchTerms }) {
   const rows = [matching, certainMembers, members].find((candidates) => candidates.length > 0) ?? [];
   const calls = resolveCalls(rows, unitCall);
   if (calls.length === 0) {
-    return createFallback(unitCall, rows === members ? null : rows[0]);
+    return createFallback(unitCall, rows === members ? null : rows.find(({ status }) => status));
   }
   const earliest = minBy(calls, ({ offset }) => offset);
   const candidates = rows === matching ? calls : resolveCalls(members, unitCall);
@@ -52,6 +53,12 @@ function resolveCalls(entries, unitCall) {
     const offset = minutes - (unitCall?.minutes ?? TYPICAL_CALL_MINUTES);
     return offset < -MIN_NEXT_DAY_OFFSET_MINUTES ? offset + MINUTES_PER_DAY : offset;
   };
+  // "Lighting 01:00" on a strip is an estimated duration, unless the unit is called at about that hour.
+  const isDuration = ({ time, isInTable, offset }) =>
+    !isInTable &&
+    !time.hasMeridiem &&
+    time.minutes < MAX_DURATION_MINUTES &&
+    (!unitCall || Math.abs(offset) > MAX_USUAL_LEAD_MINUTES);
   return entries
     .filter(({ time }) => time)
     .map((entry) => {
@@ -60,7 +67,8 @@ function resolveCalls(entries, unitCall) {
         isMeridiemMissing && Math.abs(getOffset(printed)) > MINUTES_PER_HALF_DAY / 2 && printed < MINUTES_PER_HALF_DAY;
       const minutes = isSwapped ? swapMeridiem(printed) : printed;
       return { ...entry, minutes, isSwapped, offset: getOffset(minutes) };
-    });
+    })
+    .filter((call) => !isDuration(call));
 }
 
 function createFallback(unitCall, untimedRow) {

@@ -2,6 +2,9 @@ import { isWorkingDay } from '../times';
 import { isTime } from '../tokens';
 import { isCrewTerm } from './roles';
 
+/** Far above any real row. It bounds the cost of splitting a row into lines. */
+const MAX_ROW_PIECE_COUNT = 60;
+
 /** "1015 Mill Road" is an address, and "4A" among other words is a scene. */
 function isCallToken(tokens, index) {
   const token = tokens[index];
@@ -14,7 +17,7 @@ function isCallToken(tokens, index) {
 
 /**
  * Splits a row's cells at their calls (a time, "O/C", "N/C" or "TBC"), because the cells of a narrow table run together.
- * A piece has a cell's geometry, estimated from character offsets, and `call` is its call token or null.
+ * A piece has a cell's geometry, estimated from character offsets, and `token` is its call token or null.
  */
 export function splitIntoPieces(row) {
   const pieces = [];
@@ -33,12 +36,12 @@ export function splitIntoPieces(row) {
       pieces.push(createPiece(cell, start, cell.tokens.length, null));
     }
   }
-  return pieces;
+  return pieces.slice(0, MAX_ROW_PIECE_COUNT);
 }
 
 /** A short range, such as "1400 - 1415", is a slot in a running order. */
-export function isTimeSlot({ call }) {
-  return isTime(call) && call.value.rangeEnd !== null && !isWorkingDay(call.value);
+export function isTimeSlot({ token }) {
+  return isTime(token) && token.value.rangeEnd !== null && !isWorkingDay(token.value);
 }
 
 /** The words after a call either qualify it ("7:00 @ base") or name the crew of a timeline or of the next table. */
@@ -51,17 +54,18 @@ function isRemark({ text, tokens }, start) {
   );
 }
 
-function createPiece(cell, startIndex, endIndex, call) {
+function createPiece(cell, startIndex, endIndex, token) {
   const isWholeCell = endIndex - startIndex === cell.tokens.length;
   const start = startIndex === 0 ? 0 : cell.tokens[startIndex].start;
   const end = cell.tokens[endIndex]?.start ?? cell.text.length;
   const characterWidth = (cell.right - cell.left) / cell.text.length;
   return {
     cell,
-    call,
+    token,
+    isCall: token !== null,
     row: cell.row,
     tokens: isWholeCell ? cell.tokens : cell.tokens.slice(startIndex, endIndex),
-    text: isWholeCell ? cell.text : cell.text.slice(start, call ? call.end : end).trim(),
+    text: isWholeCell ? cell.text : cell.text.slice(start, token ? token.end : end).trim(),
     left: cell.left + start * characterWidth,
     right: cell.left + end * characterWidth,
     middle: cell.middle,

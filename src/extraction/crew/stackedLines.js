@@ -44,12 +44,22 @@ function belongsTo({ pieces, rolePiece, leftEdge }, owner) {
   const isInTable =
     Math.abs(owner.leftEdge - leftEdge) <= MAX_EDGE_OFFSET * piece.height || owner.leftEdge === leftEdge;
   const hasOwnText = (owner.isTimeFirst && owner.pieces.length > 0) || (rolePiece && owner.rolePiece?.row === call.row);
+  return isInTable && !hasOwnText && pieces[pieces.length - 1].left < call.left && isInterleaved(call, piece);
+}
+
+/** True when a job is printed half a line above or below the call of `line`, in the same table. */
+export function hasInterleavedRole({ call, leftEdge }, piecesByRow) {
+  const isBeside = (piece) => piece.left > leftEdge && piece.left < call.left && isInterleaved(call, piece);
+  return piecesByRow
+    .slice(Math.max(0, call.row.index - NEXT_LINE_ROW_REACH), call.row.index + NEXT_LINE_ROW_REACH + 1)
+    .some((pieces) =>
+      pieces.some((piece) => piece.row !== call.row && isBeside(piece) && isOnlyCrewWords(piece.tokens)),
+    );
+}
+
+function isInterleaved(call, piece) {
   return (
-    isInTable &&
-    !hasOwnText &&
-    pieces[pieces.length - 1].left < call.left &&
-    call.height <= piece.height * MAX_CALL_SIZE_RATIO &&
-    getVerticalDistance(call, piece) <= MAX_INTERLEAVED_DISTANCE
+    call.height <= piece.height * MAX_CALL_SIZE_RATIO && getVerticalDistance(call, piece) <= MAX_INTERLEAVED_DISTANCE
   );
 }
 

@@ -1,0 +1,42 @@
+import { findCellAbove, findLeftCell, getHorizontalGap, getVerticalDistance } from './neighbours';
+import { joinAlternatives } from './patterns';
+import { vocabulary } from './vocabulary';
+
+/** In ems. */
+const MAX_PART_DISTANCE = 3;
+
+const SPLIT_VALUES = [
+  // "7:00" and "PM"
+  { startPattern: /(?:^|\s)\d{1,2}(?:[:.]\d\d)?$/, endPattern: /^[ap]\.?m\.?$/i },
+  // "Monday 7th" and "June 2027"
+  {
+    startPattern: new RegExp(
+      `(?:^|(?:${joinAlternatives(vocabulary.weekdays.flat())}),? )\\d{1,2}(?:${joinAlternatives(vocabulary.ordinalSuffixes)})?$`,
+      'i',
+    ),
+    endPattern: new RegExp(`^(?:${joinAlternatives(vocabulary.months.flat())}),? 20\\d\\d$`, 'i'),
+  },
+];
+
+/** Joins a time or a date whose end is a cell of its own, in smaller type, in the next column or on the next line. */
+export function joinSplitValues(rows) {
+  for (const row of rows) {
+    for (const cell of row.cells) {
+      const value = SPLIT_VALUES.find(({ endPattern }) => endPattern.test(cell.text));
+      const start = value && findStart(rows, cell, value.startPattern);
+      if (start) {
+        start.text += ` ${cell.text}`;
+        row.cells = row.cells.filter((other) => other !== cell);
+      }
+    }
+  }
+}
+
+function findStart(rows, cell, startPattern) {
+  return [findLeftCell(rows, cell), findCellAbove(rows, cell)].find(
+    (other) =>
+      other &&
+      startPattern.test(other.text) &&
+      Math.max(getHorizontalGap(cell, other), getVerticalDistance(cell, other)) <= MAX_PART_DISTANCE,
+  );
+}
