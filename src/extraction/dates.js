@@ -5,7 +5,7 @@ const CENTURY = 2000;
 const MAX_DAY_OF_MONTH = 31;
 export const MONTHS_PER_YEAR = 12;
 /** Characters before a month or a date that can hold its day or its weekday. */
-const PREFIX_LENGTH = 18;
+const PREFIX_LENGTH = 32;
 
 const MONTH_INDEXES = indexNames(vocabulary.months);
 const WEEKDAY_INDEXES = indexNames(vocabulary.weekdays);
