@@ -1,7 +1,11 @@
 import { readFileSync } from 'node:fs';
+import http from 'node:http';
 import { basename, resolve } from 'node:path';
 import { importPdfs } from './importPdfs';
 import { USAGE, parseOptions } from './parseOptions';
+
+// Loading pdf.js can block for longer than the server keeps an idle connection, so no connection is reused.
+http.globalAgent = new http.Agent({ keepAlive: false });
 
 /** npm runs scripts in the project root, and gives the caller's directory in INIT_CWD. */
 function readSourceFile(path) {
