@@ -57,7 +57,12 @@ def find_dates(text: str) -> list[PrintedDate]:
             for match in pattern.finditer(text)
             if all(match.end() <= date.start or date.end <= match.start() for date in dates)
         ]
-        dates += map(_create_date, matches)
+        # Scene "14" beside "June faces the press" is no date, so across cells one needs its year or weekday.
+        dates += [
+            date
+            for date in map(_create_date, matches)
+            if date.year or date.weekday is not None or "\t" not in text[date.start : date.end]
+        ]
     return sorted(dates, key=lambda date: date.start)
 
 

@@ -4,7 +4,7 @@ import re
 from dataclasses import dataclass
 from itertools import islice
 
-from app.extraction.dates import PrintedDate
+from app.extraction.dates import WEEKDAYS_BY_NAME, PrintedDate
 from app.extraction.rows import Row
 from app.extraction.vocabulary import VOCABULARY, create_alternation
 
@@ -17,6 +17,12 @@ DAY_NUMBER_PATTERN = re.compile(
     rf"(?P<separator>[\s:#.]*)(?:(?P<digits>\d{{1,3}})|(?P<word>{create_alternation(VOCABULARY['numberWords'])}))"
     r"(?:(?P<total>\s?of\s?\d)|\b(?![:.,]\d|/8| \d/8))",
     re.IGNORECASE | re.ASCII,
+)
+# " notice" in "Advance notice", but not " shooting notes", " for" or " Tuesday"
+SENTENCE_CONTINUATION_PATTERN = re.compile(
+    rf" (?!shoot|(?:for|{create_alternation([*WEEKDAYS_BY_NAME, *VOCABULARY['labels']['scene']])})\b)[a-z]", re.IGNORECASE
+)
+    rf" (?!(?:for|{create_alternation(WEEKDAYS_BY_NAME)})\b)[a-z]", re.IGNORECASE
 )
 # "2027"
 YEAR_PATTERN = re.compile(r"20\d\d")
@@ -39,11 +45,10 @@ class Heading:
 
     @property
     def is_advance(self) -> bool:
-        """The label heads its row, and is not part of a sentence."""
-        first_text = self.row.cells[0].text
-        is_title = first_text.isupper() or first_text.istitle() or bool(self.date or self.day_number)
+        """The label starts its row, and is not the first word of a sentence."""
         return any(
-            _is_row_start(self.row, label.start) and (is_title or label.end >= len(first_text) - 1)
+            _is_row_start(self.row, label.start)
+            and (self.date or self.day_number or not SENTENCE_CONTINUATION_PATTERN.match(self.row.text, label.end))
             for label in self.row.find_labels("advance", "weakAdvance")
         )
 

@@ -10,8 +10,7 @@ from app.extraction.my_call import find_my_call
 from app.extraction.notes import find_notes
 from app.extraction.resolve_dates import ResolvedDate
 from app.extraction.rows import Row
-from app.extraction.scenes.anchors import SceneAnchor
-from app.extraction.scenes.details import read_scenes
+from app.extraction.scenes.details import SceneLayout, read_scenes
 from app.extraction.schemas import Evidence, EvidenceField, ExtractedDay, Scene
 from app.extraction.sections import Section
 from app.extraction.titles import find_block, find_unit
@@ -25,13 +24,13 @@ class DocumentContext(NamedTuple):
     """What is read once for the whole document."""
 
     title_rows: list[Row]
-    table_anchors: dict[Row, SceneAnchor]
+    scene_layout: SceneLayout
     user_matcher: PhraseMatcher
 
 
 def build_day(section: Section, date: ResolvedDate, context: DocumentContext) -> tuple[ExtractedDay, list[Scene]]:
     day_id = uuid4()
-    scenes = read_scenes(section.rows, context.table_anchors, day_id)
+    scenes = read_scenes(section.rows, context.scene_layout, day_id)
     rows = section.rows[:ADVANCE_HEADER_ROW_COUNT] if section.is_advance else section.rows
     unit_call, own_call = find_unit_call(rows), find_my_call(rows, context.user_matcher)
     fields: dict[EvidenceField, FieldValue | None] = {

@@ -50,21 +50,25 @@ def _find_labelled_times(rows: list[Row], kind: str, reason: str | None = None) 
 
 
 def _find_label_time(row: Row, label: PhraseMatch) -> tuple[PrintedTime, Cell] | None:
-    """A time is right of its label, left of it in a timeline, or below it."""
+    """A time is below its label in a box, else right of it, else left of it in a timeline."""
+    label_cell = row.get_cell(label.start)
+    is_label_alone = bool(SEPARATOR_PATTERN.fullmatch(row.text[label.end :].partition("\t")[0]))
+    # Under "Call" or "Wrap" in a table of people is one person's time.
+    if is_label_alone and not is_call_table_heading(row):
+        for _, cell in islice(row.find_cells_below(label_cell), 1):
+            if time := _read_leading_time(cell):
+                return time, cell
     if time := read_time(row.text, label.end):
         return time, row.get_cell(time.start)
-    label_cell = row.get_cell(label.start)
-    if not SEPARATOR_PATTERN.fullmatch(row.text[label.end :].partition("\t")[0]):
-        return None
-    timeline_cells = row.cells[:1] if row.cells[1:2] == [label_cell] else []
-    # Under "Call" or "Wrap" in a table of people is one person's time.
-    cells_below = (
-        [] if is_call_table_heading(row) else [cell for _, cell in islice(row.find_cells_below(label_cell), 1)]
-    )
-    for cell in [*timeline_cells, *cells_below]:
-        if (time := read_time(cell.text)) and time.end >= len(cell.text.rstrip(".*")):
-            return time, cell
+    if is_label_alone and row.cells[1:2] == [label_cell] and (time := _read_leading_time(row.cells[0])):
+        return time, row.cells[0]
     return None
+
+
+def _read_leading_time(cell: Cell) -> PrintedTime | None:
+    """Read a cell that holds only a time, or a time and a place, as in "7:00 AM @ Stage 2"."""
+    time = read_time(cell.text)
+    return time if time and time.end >= len(cell.text.partition("@")[0].rstrip(" .*")) else None
 
 
 def _find_hours(rows: list[Row]) -> Iterator[tuple[FieldValue, FieldValue]]:

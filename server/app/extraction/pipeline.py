@@ -15,7 +15,7 @@ from app.extraction.pdf_text import open_document, read_text_pages
 from app.extraction.resolve_dates import ResolvedDate, is_us_paper, resolve_dates
 from app.extraction.rows import build_rows
 from app.extraction.scans.detection import find_scan_page_numbers
-from app.extraction.scenes.tables import find_table_anchors
+from app.extraction.scenes.details import read_scene_layout
 from app.extraction.schemas import ExtractionOptions, ExtractionResult, ScanPage, TextItem
 from app.extraction.sections import TITLE_ROW_COUNT, Section, split_sections
 from app.extraction.titles import find_colour, find_issue_date
@@ -50,7 +50,7 @@ def extract_from_pages(pages: list[Page], options: ExtractionOptions) -> Extract
     kind, sections = ("schedule", grid_sections) if grid_sections else split_sections(rows)
     prefers_month_first = is_us_paper(pages[0])
     user_matcher = create_user_matcher(options.department, options.match_terms)
-    context = DocumentContext(title_rows, find_table_anchors(rows), user_matcher)
+    context = DocumentContext(title_rows, read_scene_layout(rows), user_matcher)
     days_with_scenes = [
         build_day(section, date, context)
         for section, date in _resolve_section_dates(sections, options.today, prefers_month_first)

@@ -12,6 +12,10 @@ def test_reads_a_time_right_of_left_of_or_below_its_label(body):
     assert read_day(body).unit_call == "07:00"
 
 
+def test_prefers_the_time_below_a_label_to_that_of_the_box_beside_it():
+    assert read_day("            TALENT CALL\nCREW CALL   8:00 AM\n7:00 AM").unit_call == "07:00"
+
+
 def test_reads_a_range_as_the_call_and_the_wrap():
     day = read_day("HOURS: 0900 - 2100")
 

@@ -1,5 +1,6 @@
 import pytest
 
+from app.extraction.dates import find_dates
 from tests.extraction.helpers import extract_call_sheet
 
 TABLE = """
@@ -73,6 +74,15 @@ def test_reads_a_cast_list_that_wraps_above_the_number():
     scene = extract_call_sheet("SCENE   SET    CAST\n               1, 2,\n14      Hall   3, 4").scenes[0]
 
     assert scene.cast_numbers == ["1", "2", "3", "4"]
+
+
+def test_a_character_named_after_a_month_makes_no_date():
+    assert find_dates("14\tJune faces the press") == []
+
+
+@pytest.mark.parametrize("synopsis", ["Total darkness", "TOMORROW NEVER COMES"])
+def test_an_ordinary_word_does_not_end_a_table(synopsis):
+    assert read_numbers(f"SCENE   SET\n14      Hall\n        {synopsis}\n15      Yard") == ["14", "15"]
 
 
 def test_ends_a_scene_table_at_the_cast_table():

@@ -1,6 +1,7 @@
 """Decides which pages need OCR, and refuses those that would cost too much. Imports neither NumPy nor OpenCV."""
 
 import math
+from contextlib import closing
 
 import pypdfium2 as pdfium
 import pypdfium2.raw as pdfium_c
@@ -31,7 +32,12 @@ def find_scan_page_numbers(document: pdfium.PdfDocument, pages: list[Page], max_
 
 
 def _is_scan(document: pdfium.PdfDocument, page: Page) -> bool:
-    page_objects = list(document[page.number - 1].get_objects())
+    # An open page would be closed by the garbage collector, perhaps while an OCR thread is using PDFium.
+    with closing(document[page.number - 1]) as pdf_page:
+        return _has_scan_content(list(pdf_page.get_objects()), page)
+
+
+def _has_scan_content(page_objects: list[pdfium.PdfObject], page: Page) -> bool:
     images = [item for item in page_objects if item.type == pdfium_c.FPDF_PAGEOBJ_IMAGE]
     pixel_count = sum(math.prod(image.get_px_size()) for image in images)
     validate_count("page_pixel_count", pixel_count, MAX_PAGE_PIXEL_COUNT)

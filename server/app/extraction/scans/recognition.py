@@ -22,6 +22,8 @@ PAGE_AREA = 595 * 842
 FINE_DPI = 300
 FAST_DPI = 200
 MAX_FINE_PAGES_PER_PROCESS = 3
+# Block mode is about a quarter faster than sparse mode, and misreads more scene numbers.
+MAX_SPARSE_PAGES_PER_PROCESS = 10
 # Sideways or upside-down text is read as noise of low confidence.
 MIN_LEGIBLE_CONFIDENCE = 0.8
 MIN_LEGIBLE_WORD_LENGTH = 3
@@ -32,9 +34,14 @@ EDGE_THRESHOLDS = (100, 200)
 
 def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], process_count: int) -> list[Page]:
     cv2.setNumThreads(1)
-    dpi = FINE_DPI if len(page_numbers) <= MAX_FINE_PAGES_PER_PROCESS * process_count else FAST_DPI
+    pages_per_process = len(page_numbers) / process_count
+    dpi = FINE_DPI if pages_per_process <= MAX_FINE_PAGES_PER_PROCESS else FAST_DPI
+    is_short = pages_per_process <= MAX_SPARSE_PAGES_PER_PROCESS
+    recogniser = PageRecogniser(
+        document, dpi, SegmentationMode.SPARSE_TEXT if is_short else SegmentationMode.SINGLE_BLOCK
+    )
     with ThreadPoolExecutor(process_count) as executor:
-        return list(executor.map(PageRecogniser(document, dpi).recognise_page, page_numbers))
+        return list(executor.map(recogniser.recognise_page, page_numbers))
 
 
 class PageSettings(NamedTuple):
@@ -43,12 +50,12 @@ class PageSettings(NamedTuple):
 
 
 class PageRecogniser:
-    def __init__(self, document: pdfium.PdfDocument, dpi: int) -> None:
+    def __init__(self, document: pdfium.PdfDocument, dpi: int, mode: SegmentationMode) -> None:
         self._document = document
         self._pdfium_lock = threading.Lock()  # PDFium is not thread-safe.
         self._pixels_per_point = dpi / POINTS_PER_INCH
         # The pages of one scan are usually alike, so the last settings that worked are tried first.
-        self._settings = PageSettings(quarter_turn_count=0, mode=SegmentationMode.SPARSE_TEXT)
+        self._settings = PageSettings(quarter_turn_count=0, mode=mode)
 
     def recognise_page(self, page_number: int) -> Page:
         image = self._render_page(page_number)

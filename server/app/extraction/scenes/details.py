@@ -1,26 +1,24 @@
 """Reads the description, the cast numbers and the page count that are printed around each scene number."""
 
 import math
-import re
 from collections.abc import Iterator
 from itertools import groupby, pairwise
 from textwrap import shorten
+from typing import NamedTuple
 from uuid import UUID
 
 from app.extraction.contact_details import remove_contact_details
-from app.extraction.layout import TextBox
 from app.extraction.rows import MAX_LINE_GAP, Cell, Row, create_cell
 from app.extraction.scenes.anchors import SceneAnchor, find_labelled_anchors, get_nearby_rows, remove_page_counts
+from app.extraction.scenes.columns import find_column, is_text, read_cast_numbers, read_page_count
 from app.extraction.scenes.patterns import (
     CAST_LIST_PATTERN,
-    CAST_NUMBER_PATTERN,
     PAGE_COUNT_PATTERN,
     SETTING_PATTERN,
 )
 from app.extraction.scenes.strips import find_strip_anchors
-from app.extraction.scenes.tables import is_total_row
+from app.extraction.scenes.tables import find_table_anchors, is_total_row
 from app.extraction.schemas import Scene
-from app.extraction.vocabulary import VOCABULARY, normalise_phrase
 
 # Distances are multiples of the font size, measured between baselines.
 MAX_SET_NAME_RISE = 2.3
@@ -31,19 +29,27 @@ MAX_ALIGNMENT_OFFSET = 1
 MAX_STRIP_ROW_COUNT = 6
 MAX_DESCRIPTION_LENGTH = 200
 
-STRIP_LABEL_WORDS = {*VOCABULARY["timesOfDay"], *VOCABULARY["labels"]["scene"], "scn", "cast"}
 
-# "QUAY" in "EXT. QUAY 2"
-LONG_WORD_PATTERN = re.compile(r"[^\W\d_]{3,}")
+class SceneLayout(NamedTuple):
+    """What the days of a document share."""
+
+    table_anchors: dict[Row, SceneAnchor]
+    cast_column: Cell | None
+    pages_column: Cell | None
 
 
-def read_scenes(rows: list[Row], table_anchors: dict[Row, SceneAnchor], shoot_day_id: UUID) -> list[Scene]:
+def read_scene_layout(rows: list[Row]) -> SceneLayout:
+    return SceneLayout(
+        find_table_anchors(rows),
+        find_column(rows, "cast", CAST_LIST_PATTERN),
+        find_column(rows, "pages", PAGE_COUNT_PATTERN),
+    )
+
+
+def read_scenes(rows: list[Row], layout: SceneLayout, shoot_day_id: UUID) -> list[Scene]:
     """Return the scenes of one day in printed order. A scene that is listed twice keeps its first entry."""
-    anchors = _find_anchors(rows, table_anchors)
+    anchors = _find_anchors(rows, layout.table_anchors)
     strips = list(_split_strips(rows, anchors))
-    value_cells = [cell for strip in strips for cell in strip if not _is_text(cell)]
-    cast_column = _find_column(rows, value_cells, "cast", CAST_LIST_PATTERN)
-    pages_column = _find_column(rows, value_cells, "pages", PAGE_COUNT_PATTERN)
     scenes: dict[str, Scene] = {}
     for anchor, strip in zip(anchors, strips, strict=True):
         for number in (number for number in anchor.numbers if number not in scenes):
@@ -51,8 +57,8 @@ def read_scenes(rows: list[Row], table_anchors: dict[Row, SceneAnchor], shoot_da
                 shoot_day_id=shoot_day_id,
                 number=number,
                 description=_read_description(strip, anchor),
-                cast_numbers=_read_cast_numbers(strip, cast_column),
-                pages=_read_page_count(strip, pages_column),
+                cast_numbers=read_cast_numbers(strip, layout.cast_column),
+                pages=read_page_count(strip, layout.pages_column),
             )
     return list(scenes.values())
 
@@ -64,31 +70,21 @@ def _find_anchors(rows: list[Row], table_anchors: dict[Row, SceneAnchor]) -> lis
     return remove_page_counts(anchors) or list(find_labelled_anchors(rows))
 
 
-def _is_text(cell: Cell) -> bool:
-    return any(word.lower() not in STRIP_LABEL_WORDS for word in LONG_WORD_PATTERN.findall(cell.text))
-
-
 def _split_strips(rows: list[Row], anchors: list[SceneAnchor]) -> Iterator[list[Cell]]:
     """Yield the cells of each scene, from its first line to the first line of the next scene on the page."""
     indexes_by_row = {row: index for index, row in enumerate(rows)}
     for _, group in groupby(anchors, key=lambda anchor: anchor.row.page_number):
-        areas = [
-            (
-                anchor.cell,
-                list(_list_cells(get_nearby_rows(rows, indexes_by_row[anchor.row], MAX_STRIP_ROW_COUNT), anchor)),
-            )
-            for anchor in group
-        ]
+        areas = [(anchor.cell, list(_list_cells(rows, indexes_by_row[anchor.row], anchor))) for anchor in group]
         tops = [_find_strip_top(cells, number_cell) for number_cell, cells in areas]
         for (number_cell, cells), (top, next_top) in zip(areas, pairwise([*tops, math.inf]), strict=True):
             bottom = min(next_top, number_cell.bottom + MAX_STRIP_DEPTH * number_cell.height)
             yield [cell for cell in cells if top <= cell.bottom < bottom]
 
 
-def _list_cells(nearby_rows: list[Row], anchor: SceneAnchor) -> Iterator[Cell]:
+def _list_cells(rows: list[Row], row_index: int, anchor: SceneAnchor) -> Iterator[Cell]:
     """Yield the cells around `anchor` without the number itself, down to the next day banner or total."""
     last_word = anchor.cell.words[-1]
-    for row in nearby_rows:
+    for row in get_nearby_rows(rows, row_index, MAX_STRIP_ROW_COUNT):
         if row.cells[0].top > anchor.cell.bottom and (row.dates or is_total_row(row)):
             return
         for cell in row.cells:
@@ -106,7 +102,7 @@ def _find_strip_top(cells: list[Cell], number_cell: Cell) -> float:
         for cell in cells
         if cell.left > number_cell.left
         and -tolerance <= number_cell.bottom - cell.bottom <= MAX_SET_NAME_RISE * cell.height
-        and _is_text(cell)
+        and is_text(cell)
     ]
     set_names = [
         cell for cell in _select_first_column(text_cells) if cell.text.isupper() or SETTING_PATTERN.match(cell.text)
@@ -114,7 +110,7 @@ def _find_strip_top(cells: list[Cell], number_cell: Cell) -> float:
     top = min(cell.bottom for cell in [number_cell, *set_names[-1:]])
     # A long cast list wraps after a comma, and can start higher still.
     for cell in reversed(cells):
-        if 0 < top - cell.bottom <= MAX_LINE_SPACING * cell.height and cell.text.endswith(",") and not _is_text(cell):
+        if 0 < top - cell.bottom <= MAX_LINE_SPACING * cell.height and cell.text.endswith(",") and not is_text(cell):
             top = cell.bottom
     return top - tolerance
 
@@ -127,7 +123,9 @@ def _select_first_column(cells: list[Cell]) -> list[Cell]:
 def _read_description(strip: list[Cell], anchor: SceneAnchor) -> str:
     """Return the setting, the set name and the synopsis, as in "INT KITCHEN - Ada burns the toast"."""
     lines: list[Cell] = []
-    for cell in _select_first_column([cell for cell in strip if cell.centre > anchor.cell.right and _is_text(cell)]):
+    text_cells = [cell for cell in strip if cell.right > anchor.cell.left and is_text(cell)]
+    # The description is beside the number or, in a running order, under it.
+    for cell in _select_first_column([cell for cell in text_cells if cell.centre > anchor.cell.right] or text_cells):
         if lines and not _is_continuation(cell, lines[-1]):
             break
         lines.append(cell)
@@ -147,37 +145,3 @@ def _is_continuation(cell: Cell, previous_cell: Cell) -> bool:
     )
     is_adjacent = cell.top - previous_cell.bottom <= MAX_LINE_GAP * previous_cell.height
     return is_aligned and is_adjacent and (previous_cell.text.isupper() or not cell.text.isupper())
-
-
-def _find_column(rows: list[Row], value_cells: list[Cell], kind: str, pattern: re.Pattern[str]) -> TextBox | None:
-    """A lone "2" can be cast or pages. Its column is known from an unmistakable value, or else from the heading."""
-    headings = (
-        cell for row in rows for cell in row.cells if normalise_phrase(cell.text) in VOCABULARY["sceneColumns"][kind]
-    )
-    values = [cell for cell in value_cells if pattern.match(cell.text)]
-    return max(values, key=lambda cell: cell.right - cell.left, default=None) or next(headings, None)
-
-
-def _find_lone_numbers(cells: list[Cell], column: TextBox | None) -> list[str]:
-    return [
-        word.text
-        for cell in cells
-        if column and cell.measure_overlap(column) > 0 and not _is_text(cell)
-        for word in cell.words
-        if CAST_NUMBER_PATTERN.fullmatch(word.text) and word.measure_overlap(column) > -word.height / 2
-    ]
-
-
-def _read_cast_numbers(strip: list[Cell], column: TextBox | None) -> list[str]:
-    lists = [
-        text
-        for cell in strip
-        if not _is_text(cell) or CAST_LIST_PATTERN.match(cell.text)
-        for text in CAST_LIST_PATTERN.findall(cell.text)
-    ]
-    return list(dict.fromkeys([*CAST_NUMBER_PATTERN.findall(" ".join(lists)), *_find_lone_numbers(strip, column)]))
-
-
-def _read_page_count(strip: list[Cell], column: TextBox | None) -> str | None:
-    counts = [match["count"].removeprefix("0 ") for cell in strip if (match := PAGE_COUNT_PATTERN.search(cell.text))]
-    return next(iter(counts or _find_lone_numbers(strip, column)), None)

@@ -3,6 +3,7 @@
 from app.extraction.people_tables import find_people_column_kinds
 from app.extraction.rows import Cell, Row
 from app.extraction.scenes.anchors import SceneAnchor, read_anchor
+from app.extraction.scenes.columns import is_text
 from app.extraction.scenes.patterns import SETTING_PATTERN
 from app.extraction.vocabulary import VOCABULARY, PhraseMatcher, normalise_phrase
 
@@ -32,12 +33,20 @@ def find_table_anchors(rows: list[Row]) -> dict[Row, SceneAnchor]:
 
 
 def is_total_row(row: Row) -> bool:
-    return any(normalise_phrase(cell.words[0].text) in VOCABULARY["totalWords"] for cell in row.cells)
+    """Match "Total" and "Total pages: 6 2/8", but not the synopsis "Total darkness"."""
+    return any(
+        normalise_phrase(cell.words[0].text) in VOCABULARY["totalWords"]
+        and (len(cell.words) == 1 or "pages" in COLUMN_MATCHER.find_kinds(cell.text))
+        for cell in row.cells
+    )
 
 
 def _find_column_kinds(cell: Cell) -> set[str]:
-    is_heading = len(cell.words) <= MAX_HEADING_WORD_COUNT and not any(map(str.isdigit, cell.text))
-    return COLUMN_MATCHER.find_kinds(cell.text) if is_heading else set()
+    """A heading is short, has no number, and starts with the name of its column."""
+    if len(cell.words) > MAX_HEADING_WORD_COUNT or any(map(str.isdigit, cell.text)):
+        return set()
+    matches = COLUMN_MATCHER.find_matches(cell.text)
+    return {kind for match in matches for kind in match.kinds} if matches and matches[0].start == 0 else set()
 
 
 def _find_number_heading(row: Row) -> Cell | None:
@@ -47,9 +56,12 @@ def _find_number_heading(row: Row) -> Cell | None:
     ):
         return None
     kinds_by_cell = {cell: _find_column_kinds(cell) for cell in row.cells}
-    cell = next((cell for cell, kinds in kinds_by_cell.items() if kinds in ({"number"}, {"number", "pages"})), None)
+    cells = [cell for cell, kinds in kinds_by_cell.items() if "number" in kinds and "description" not in kinds]
+    cell = min(cells, key=is_text, default=None)
     other_kinds = {kind for other_cell, kinds in kinds_by_cell.items() if other_cell is not cell for kind in kinds}
-    return cell if other_kinds - {"number", "cast"} else None
+    # A heading with a further word, such as "Scene / Shot", needs a further column to tell it from a sentence.
+    min_kind_count = 2 if cell and is_text(cell) else 1
+    return cell if len(other_kinds - {"number", "cast"}) >= min_kind_count else None
 
 
 def _is_other_table_heading(row: Row) -> bool:
