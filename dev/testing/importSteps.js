@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { fillField, pressControl, renderApp } from './renderApp';
+import { fillField, pressControl, renderApp, runOutsideApp } from './renderApp';
 import { createScheduleFile, queueFile } from './seedApp';
 
 /** Five numbered days from Monday 7 June 2027. Thursday is a day off. */
@@ -28,7 +28,7 @@ export async function openProduction({ files = [createScheduleFile({ days: FIVE_
 
 /** Starts an import from Production detail, and picks `file`. */
 export async function chooseFile(services, file) {
-  await queueFile(services, file);
+  await runOutsideApp(() => queueFile(services, file));
   await pressControl(/^Import (schedule|revision)$/);
   await screen.findByRole('button', { name: 'Change file' });
 }

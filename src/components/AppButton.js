@@ -15,7 +15,7 @@ export function AppButton({ label, icon, variant = 'primary', isLoading = false,
       aria-label={label}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, { backgroundColor: background }, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden size={18} color={foreground} />}

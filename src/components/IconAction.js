@@ -12,7 +12,7 @@ export function IconAction({ icon, label, color = 'text', size = 24, isLoading =
       aria-label={label}
       aria-busy={isLoading}
       isDisabled={isLoading}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={[styles.button, style]}
     >
       {isLoading ? (

@@ -5,11 +5,10 @@ import { IconTile } from './IconTile';
 import { Touchable } from './Touchable';
 
 /** A row of a card or sheet: an icon tile or `leading`, a title over a description, and `children` at the end. */
-export function ListRow({ leading, icon, tone, title, description, onPress, style, children, ...containerProps }) {
-  const Container = onPress ? Touchable : View;
-  const pressProps = onPress && { onPress: () => onPress() };
+export function ListRow({ leading, icon, tone, title, description, style, children, ...containerProps }) {
+  const Container = containerProps.onPress ? Touchable : View;
   return (
-    <Container style={[styles.row, style]} {...pressProps} {...containerProps}>
+    <Container style={[styles.row, style]} {...containerProps}>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}
       <View style={styles.text}>
         <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>

@@ -18,7 +18,7 @@ export function SummaryControl({ label, onPress, style, contentStyle, children, 
   return (
     <View style={[styles.control, style]}>
       {content}
-      <Touchable aria-label={label} onPress={() => onPress()} style={styles.touchable} {...controlProps} />
+      <Touchable aria-label={label} onPress={onPress} style={styles.touchable} {...controlProps} />
     </View>
   );
 }

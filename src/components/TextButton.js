@@ -10,12 +10,7 @@ export function TextButton({ label, accessibilityLabel = label, icon, color = 'p
   const { colors } = useTheme();
   const labelColor = isDisabled ? 'secondaryText' : color;
   return (
-    <Touchable
-      aria-label={accessibilityLabel}
-      isDisabled={isDisabled}
-      onPress={() => onPress()}
-      style={[styles.button, style]}
-    >
+    <Touchable aria-label={accessibilityLabel} isDisabled={isDisabled} onPress={onPress} style={[styles.button, style]}>
       {icon && <AppIcon name={icon} size={18} color={colors[labelColor]} />}
       <AppText variant="bodyStrong" color={labelColor} style={styles.label}>
         {label}
@@ -35,6 +30,7 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginHorizontal: -SPACING.sm,
     paddingHorizontal: SPACING.sm,
+    paddingVertical: 10,
     borderRadius: RADII.tile,
   },
   label: { flexShrink: 1 },

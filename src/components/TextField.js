@@ -18,6 +18,7 @@ export function TextField({ control, name, rules, label, helperText, style, ...i
       <TextInput
         ref={inputRef}
         mode="outlined"
+        maxFontSizeMultiplier={2}
         aria-label={label}
         value={value}
         onChangeText={onChange}

@@ -1,9 +1,16 @@
 import { TouchableRipple } from 'react-native-paper';
 
-/** A pressable area whose ripple is clipped to its rounded corners. Takes any number of children. */
-export function Touchable({ role = 'button', isDisabled = false, children, ...rippleProps }) {
+/** A pressable area whose ripple is clipped to its rounded corners. `onPress` is called without the event. */
+export function Touchable({ role = 'button', isDisabled = false, onPress, children, ...rippleProps }) {
   return (
-    <TouchableRipple borderless role={role} disabled={isDisabled} aria-disabled={isDisabled} {...rippleProps}>
+    <TouchableRipple
+      borderless
+      role={role}
+      disabled={isDisabled}
+      aria-disabled={isDisabled}
+      onPress={() => onPress()}
+      {...rippleProps}
+    >
       <>{children}</>
     </TouchableRipple>
   );

@@ -98,5 +98,5 @@ const styles = StyleSheet.create({
   outlined: { paddingVertical: 5, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.tile },
   date: { lineHeight: 20 },
   struckThrough: { textDecorationLine: 'line-through' },
-  caption: { minHeight: 15, fontSize: 11, lineHeight: 15, letterSpacing: -0.2 },
+  caption: { minHeight: 15, fontSize: 11, lineHeight: 15, letterSpacing: -0.4 },
 });

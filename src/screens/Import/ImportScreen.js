@@ -3,7 +3,7 @@ import { AppButton } from '../../components/AppButton';
 import { Notice } from '../../components/Notice';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
-import { getAdvancedAccess } from '../../domain/entitlement';
+import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useActions, useAppState, useAppStore, useRetainedAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { usePaywall } from '../../hooks/usePaywall';
@@ -20,7 +20,8 @@ export function ImportScreen({ navigation, route }) {
   const store = useAppStore();
   const formats = useFormats();
   const openPaywall = usePaywall();
-  const { cancelReading, dismissImportError, pickImportFile, readImportFile, startManualImport } = useActions();
+  const { cancelReading, dismissImportError, pickImportFile, readImportFile, refreshEntitlement, startManualImport } =
+    useActions();
   const session = useRetainedAppState((state) => state.importSession) ?? OPENING_SESSION;
   const isAdvancedAvailable = useAppState((state) => getAdvancedAccess(state).status === 'available');
   const [preferredMode, setPreferredMode] = useState('basic');
@@ -36,8 +37,18 @@ export function ImportScreen({ navigation, route }) {
     if (await readImportFile(options)) {
       openPreview();
     } else if (store.getState().importSession?.error?.code === 'subscription_required') {
+      await offerSubscription(() => readFile(options));
+    }
+  }
+
+  // The Paywall closes at once for a subscriber, so a cached entitlement that the server has refused must go first.
+  async function offerSubscription(resumeAction) {
+    if (isSubscribed(store.getState())) {
+      await refreshEntitlement();
+    }
+    if (!isSubscribed(store.getState())) {
       dismissImportError();
-      openPaywall({ reason: 'advanced', productionId }, () => readFile(options));
+      openPaywall({ reason: 'advanced', productionId }, resumeAction);
     }
   }
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { createPdf } from '../../../dev/pdf/createPdf';
 import { chooseFile, FIVE_DAYS, openImport, openProduction } from '../../../dev/testing/importSteps';
 import { pressControl, runOutsideApp } from '../../../dev/testing/renderApp';
@@ -142,11 +142,20 @@ test.each([
 
 test('a 402 from the server opens the Paywall', async () => {
   const services = await openImport(createFile(), SUBSCRIBED);
-  services.fakeApi.setFailure('subscription_required');
+  services.fakeApi.revokeSubscription((await services.storage.load()).profile.installId);
 
   await readWithAdvanced();
 
   expect(await screen.findByRole('button', { name: 'Restore purchases' })).toBeOnTheScreen();
+});
+
+test('a 402 that the entitlement contradicts stops with a message, not a loop through the Paywall', async () => {
+  const services = await openImport(createFile(), SUBSCRIBED);
+  services.fakeApi.setFailure('subscription_required');
+
+  await readWithAdvanced();
+
+  expect(await screen.findByText('This needs Callslate Pro')).toBeOnTheScreen();
 });
 
 test('the chosen file survives a server error', async () => {
@@ -162,7 +171,8 @@ test('the chosen file survives a server error', async () => {
 test('Cancel stops a read that hangs', async () => {
   const services = await openImport(createFile(), SUBSCRIBED);
   services.fakeApi.setFailure('hang');
-  await readWithAdvanced();
+  await pressControl(/^Advanced/, 'radio');
+  await userEvent.press(screen.getByRole('button', { name: 'Read schedule' }));
 
   await pressControl('Cancel');
 

@@ -1,7 +1,7 @@
 import { describeError } from '../../text/errorText';
 
 const ADVANCED_ONLY_CODES = ['no_text_layer', 'needs_advanced'];
-const RETRYABLE_CODES = ['offline', 'timeout', 'server_busy', 'server_error'];
+const RETRYABLE_CODES = ['offline', 'timeout', 'server_busy', 'server_error', 'subscription_required'];
 
 /** Returns the notice's tone and the next steps for an error, best step first. */
 function getNextSteps({ error, mode, productionId }, { readFile, addDaysByHand, chooseFile }) {

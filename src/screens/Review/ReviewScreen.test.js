@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { userEvent, screen } from '@testing-library/react-native';
 import { createText } from '../../../dev/pdf/blocks';
 import { createPdf } from '../../../dev/pdf/createPdf';
 import {
@@ -156,8 +156,8 @@ test('a double tap on Sync writes each event once', async () => {
   const { createEvent } = services.calendar;
   services.calendar.createEvent = (...eventArguments) => writeGate.then(() => createEvent(...eventArguments));
 
-  await fireEvent.press(syncButton);
-  await fireEvent.press(syncButton);
+  await userEvent.press(syncButton);
+  await userEvent.press(syncButton);
   openWriteGate();
   await screen.findByRole('tab', { name: 'Days' });
 
