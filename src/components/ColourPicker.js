@@ -14,9 +14,8 @@ import { SummaryControl } from './SummaryControl';
 const COLOUR_OPTIONS = [
   ...REVISION_COLOURS.map((colour) => ({
     value: colour,
-    title: formatColourName({ colour }),
     'aria-label': formatColourName({ colour }),
-    accessory: <RevisionChip colour={colour} />,
+    leading: <RevisionChip colour={colour} />,
   })),
   { value: null, title: 'No colour' },
 ];

@@ -1,4 +1,5 @@
 import { FIELD_LABELS } from './dayText';
+import { NO_BREAK_SPACE } from './formats';
 
 const CALL_STATUS_MEANINGS = { 'O/C': 'O/C (on call)', 'N/C': 'N/C (no call)' };
 
@@ -35,7 +36,7 @@ export function explainEvidence(day, field, department) {
   return explain({
     department: department === 'Other' ? 'personal' : department,
     fieldName: field === 'myCall' ? 'call' : (FIELD_LABELS[field] ?? field).toLowerCase(),
-    pageText: pageNumber ? `on page ${pageNumber}` : 'in the PDF',
+    pageText: pageNumber ? `on page${NO_BREAK_SPACE}${pageNumber}` : 'in the PDF',
     callStatus: day.callStatus,
   });
 }

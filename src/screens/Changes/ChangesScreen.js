@@ -68,17 +68,18 @@ export function ChangesScreen({ navigation }) {
       />
     </View>
   );
-  const list = {
-    data: buildChangeRows(preview, expandedRunIds),
-    renderItem: renderRow,
-    ListFooterComponent: <ScopeControl preview={preview} />,
-  };
+  const rows = preview.isScopeQuestionOpen ? [] : buildChangeRows(preview, expandedRunIds);
+  const scopeControl = <ScopeControl preview={preview} />;
+  const list = rows.length > 0 && { data: rows, renderItem: renderRow, ListFooterComponent: scopeControl };
   return (
-    <Screen header={header} footer={footer} list={!preview.isScopeQuestionOpen && list}>
+    <Screen header={header} footer={footer} list={list}>
       {preview.isScopeQuestionOpen ? (
         <ScopeQuestion preview={preview} />
       ) : (
-        <ChangesSummary preview={preview} onAddDay={openDayForm} />
+        <>
+          <ChangesSummary preview={preview} onAddDay={openDayForm} />
+          {!list && scopeControl}
+        </>
       )}
       <ConfirmSheet {...discardSheetProps} />
     </Screen>

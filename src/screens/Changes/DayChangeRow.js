@@ -5,7 +5,7 @@ import { DayEvidence } from '../../components/DayEvidence';
 import { DayRow } from '../../components/DayRow';
 import { StatusChip } from '../../components/StatusChip';
 import { TextButton } from '../../components/TextButton';
-import { ValueChange } from '../../components/ValueChange';
+import { ValueChanges } from '../../components/ValueChanges';
 import { SPACING } from '../../constants/theme';
 import { useActions } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
@@ -20,8 +20,8 @@ const CHIP_BY_KIND = {
 };
 
 const NOTE_BY_KIND = {
-  removed: 'Not in this PDF',
-  kept: 'Not in this PDF',
+  removed: 'This date isn’t in the PDF',
+  kept: 'This date isn’t in the PDF',
   duplicate: 'This PDF has that day number on another date',
 };
 
@@ -95,12 +95,7 @@ export function DayChangeRow({ dayChange, chip = CHIP_BY_KIND[dayChange.kind], o
         badges={badges}
         details={details}
       >
-        {valueChanges.map((change) => (
-          <ValueChange key={change.label} {...change} />
-        ))}
-        {notes.map((note) => (
-          <ValueChange key={note} detail={note} />
-        ))}
+        <ValueChanges changes={[...valueChanges, ...notes.map((detail) => ({ detail }))]} />
       </DayRow>
       {children}
     </>

@@ -30,7 +30,7 @@ const SCOPE_OPTIONS = [
     value: 'append',
     icon: 'calendar-plus',
     title: 'Extra days',
-    description: 'They’re added as a new block. Your other days stay.',
+    description: 'A new block. Your other days stay.',
   },
 ];
 
@@ -47,7 +47,7 @@ function listQuestionOptions(documentKind) {
       value: documentKind === 'call_sheet' ? 'update' : 'append',
       icon: 'calendar-plus',
       title: 'Extra days',
-      description: 'Add them, and keep the days that you have.',
+      description: 'Add these, and keep your others.',
     },
   ];
 }

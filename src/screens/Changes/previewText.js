@@ -9,25 +9,38 @@ export function countChangedDays({ counts }) {
   return counts.added + counts.removed + counts.moved + counts.changed;
 }
 
+function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
+}
+
+function formatDates(dates, formats) {
+  return formats.formatDateList(dates).split(' and ').map(preventLineBreaks).join(' and ');
+}
+
 function describeGainedDates(dates, formats) {
   return dates.length > MAX_LISTED_DATES
     ? `You now work ${dates.length} new dates`
-    : `You now work ${formats.formatDateList(dates)}`;
+    : `You now work ${formatDates(dates, formats)}`;
 }
 
 function describeFreedDates(dates, formats) {
-  const subject = dates.length > MAX_LISTED_DATES ? `${dates.length} dates` : formats.formatDateList(dates);
+  const subject = dates.length > MAX_LISTED_DATES ? `${dates.length} dates` : formatDates(dates, formats);
   return `${subject} ${dates.length === 1 ? 'is' : 'are'} free`;
 }
 
 function describeEarlierCalls(calls, formats) {
   if (calls.length > 1) {
     const dates =
-      calls.length > MAX_LISTED_DATES ? `${calls.length} days` : formats.formatDateList(calls.map((call) => call.date));
+      calls.length > MAX_LISTED_DATES
+        ? `${calls.length} days`
+        : formatDates(
+            calls.map((call) => call.date),
+            formats,
+          );
     return `Your call is earlier on ${dates}`;
   }
   const [{ date, oldValue, newValue }] = calls;
-  return `Your call is ${formatCallDifference(oldValue, newValue)} on ${formats.formatDate(date)}`;
+  return `Your call is ${formatCallDifference(oldValue, newValue)} on ${formatDates([date], formats)}`;
 }
 
 /** Returns the `title` and `subtitle` that lead a preview: dates gained, calls that got earlier, dates freed. */
@@ -53,7 +66,7 @@ export function describePreview(preview, formats) {
   const sentences = [
     gainedDates.length + freedDates.length === 0 && 'Your dates are the same',
     ...otherSentences,
-    counts.unchanged > 0 && `${formatCount(counts.unchanged, 'day')} unchanged`.replaceAll(' ', NO_BREAK_SPACE),
+    counts.unchanged > 0 && preventLineBreaks(`${formatCount(counts.unchanged, 'day')} unchanged`),
   ].filter(Boolean);
   return { title, subtitle: sentences.map((sentence) => `${sentence}.`).join(' ') };
 }

@@ -5,7 +5,7 @@ import { AppText } from '../../components/AppText';
 import { DayEvidence } from '../../components/DayEvidence';
 import { IconAction } from '../../components/IconAction';
 import { IconTile } from '../../components/IconTile';
-import { Touchable } from '../../components/Touchable';
+import { SummaryControl } from '../../components/SummaryControl';
 import { SPACING } from '../../constants/theme';
 import { useServices } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
@@ -40,7 +40,12 @@ export function PickerField({ control, name, icon, day, emptyText }) {
 
   return (
     <View style={styles.row}>
-      <Touchable aria-label={`${label}: ${valueText}`} onPress={openPicker} style={styles.control}>
+      <SummaryControl
+        label={`${label}: ${valueText}${isFlagged ? ', needs a check' : ''}`}
+        onPress={openPicker}
+        style={styles.control}
+        contentStyle={styles.content}
+      >
         <IconTile icon={icon} tone={isFlagged ? 'warning' : 'primary'} />
         <View style={styles.text}>
           <AppText variant="caption" color="secondaryText">
@@ -51,7 +56,7 @@ export function PickerField({ control, name, icon, day, emptyText }) {
           </AppText>
           {isFlagged && <DayEvidence day={day} fields={[name]} />}
         </View>
-      </Touchable>
+      </SummaryControl>
       {!isDate && value && (
         <IconAction
           icon="close-circle-outline"
@@ -77,8 +82,8 @@ export function PickerField({ control, name, icon, day, emptyText }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
-  control: {
-    flex: 1,
+  control: { flex: 1 },
+  content: {
     flexDirection: 'row',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,

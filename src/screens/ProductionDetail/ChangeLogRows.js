@@ -7,7 +7,7 @@ import { IconAction } from '../../components/IconAction';
 import { IconTile } from '../../components/IconTile';
 import { SummaryControl } from '../../components/SummaryControl';
 import { TextButton } from '../../components/TextButton';
-import { ValueChange } from '../../components/ValueChange';
+import { ValueChanges } from '../../components/ValueChanges';
 import { SPACING } from '../../constants/theme';
 import { useActions, useServices } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
@@ -58,12 +58,13 @@ export function ChangeRow({ dayChanges }) {
       <View style={styles.lines}>
         <ChipRow>
           <AppText variant="bodyStrong">{title}</AppText>
-          {lines.length > 0 && dateText && <ValueChange detail={dateText} />}
+          {lines.length > 0 && dateText && (
+            <AppText variant="caption" color="secondaryText">
+              {dateText}
+            </AppText>
+          )}
         </ChipRow>
-        {lines.length === 0 && <ValueChange detail={dateText} />}
-        {lines.map((line, index) => (
-          <ValueChange key={index} {...line} />
-        ))}
+        <ValueChanges changes={lines.length > 0 ? lines : [{ detail: dateText }]} />
       </View>
     </SummaryControl>
   );

@@ -29,7 +29,7 @@ function ReviewSummary({ preview }) {
   const flaggedCount = days.filter((day) => day.lowConfidenceFields.length > 0).length;
   const isFromPdf = days.some((day) => !day.isHandAdded);
   return (
-    <View>
+    <View style={styles.summary}>
       <AppText role="heading" variant="headline">
         {`${formatCount(days.length, 'shoot day')} ${isFromPdf ? 'found' : 'added'}`}
       </AppText>
@@ -160,7 +160,8 @@ export function ReviewScreen() {
 }
 
 const styles = StyleSheet.create({
-  firstRow: { marginTop: SPACING.sm },
+  summary: { marginBottom: -SPACING.sm },
+  firstRow: { marginTop: SPACING.md },
   month: { marginTop: 0, marginBottom: SPACING.sm },
   laterMonth: { marginTop: SPACING.lg },
   listFooter: { alignItems: 'center', marginTop: SPACING.xs },
