@@ -2,11 +2,7 @@ import { expect } from '@playwright/test';
 import { addProduction, chooseSample, getPanelEvents } from './support/steps';
 import { test } from './support/test';
 
-const ONBOARDING_HEADINGS = [
-  'What’s your department?',
-  'Put your calls in your calendar',
-  'Get a reminder to prep your kit',
-];
+const ONBOARDING_HEADINGS = ['What’s your department?', 'Calls in your calendar', 'Never miss kit prep'];
 
 async function completeOnboarding(app) {
   await app.pressControl('Camera', 'radio');

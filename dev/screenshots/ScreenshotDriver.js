@@ -51,7 +51,6 @@ export class ScreenshotDriver extends AppDriver {
     const overflow = await page.evaluate(measureOverflow);
     if (overflow === 0) return;
 
-    // A taller viewport would reset the font scale, so only the app's own element grows.
     const height = Math.min(page.viewportSize().height + overflow, MAX_FULL_HEIGHT);
     const style = await page.addStyleTag({
       content: `body { overflow: visible !important } .preview { position: absolute; height: ${height}px }`,

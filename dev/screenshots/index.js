@@ -4,6 +4,7 @@ import path from 'node:path';
 import { kebabCase, pick } from 'es-toolkit';
 import { loadDevEntry } from '../../e2e/support/AppDriver';
 import { test as browserTest } from '../../e2e/support/test';
+import { suppressResizeEvents } from './pageScripts';
 import { ScreenshotDriver } from './ScreenshotDriver';
 
 const STATES_DIRECTORY = path.join(__dirname, 'states');
@@ -19,6 +20,7 @@ const test = browserTest.extend({
       const page = await context.newPage();
       const session = await context.newCDPSession(page);
       await session.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+      await page.addInitScript(suppressResizeEvents);
       await loadDevEntry(page);
       await provide(page);
     },

@@ -34,3 +34,8 @@ export function measureOverflow() {
   );
   return scrollView ? scrollView.scrollHeight - scrollView.clientHeight : 0;
 }
+
+/** A full-page capture fires a resize event, on which react-native-web would reset its font scale to 1. */
+export function suppressResizeEvents() {
+  window.visualViewport.addEventListener('resize', (event) => event.stopImmediatePropagation());
+}

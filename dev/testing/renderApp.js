@@ -1,7 +1,8 @@
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
-import { escapeRegExp } from 'es-toolkit';
+import { act, configure, fireEvent, render, screen, userEvent } from '@testing-library/react-native';
+import { delay, escapeRegExp, mapValues } from 'es-toolkit';
 import { AccessibilityInfo } from 'react-native';
 import { App } from '../../App';
+import { createPdfTextService } from '../../src/services/pdfText';
 import { loadPdfjs } from '../../src/services/pdfText/loadPdfjs';
 import { createAppStore } from '../../src/store/createAppStore';
 import { createFakeServices } from '../createFakeServices';
@@ -11,18 +12,31 @@ import { SEED_NOW, seedApp } from './seedApp';
 // With a cold cache Babel takes a long time over pdf.js. Loading it here keeps that out of every timeout.
 loadPdfjs();
 
-// Long enough to read a PDF.
+// One query over the whole app can take the default of a second on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
 /** Testing Library includes an icon's private-use glyph in the accessible name, although the icon is hidden. */
 const ICON_GLYPHS_PATTERN = '[\\p{Private_Use} ]*';
 
-/** Runs `change` on a stand-in, and lets the app react to it. */
+const pendingPdfReads = [];
+
+/** Returns the real PDF reader, with each of its reads recorded in `pendingPdfReads`. */
+function createTrackedPdfText() {
+  return mapValues(createPdfTextService(), (readPdf) => (...readArguments) => {
+    pendingPdfReads.push(readPdf(...readArguments));
+    return pendingPdfReads.at(-1);
+  });
+}
+
+/** Runs `change` on a stand-in, and waits until the app has reacted to it. */
 export function runOutsideApp(change) {
   return act(async () => {
     await change();
-    // The stand-ins resolve in microtasks, so a store action that reads no PDF ends before the next macrotask.
-    await new Promise((resolve) => setTimeout(resolve));
+    // The stand-ins resolve in microtasks, so only reading a PDF outlasts a macrotask.
+    do {
+      await Promise.allSettled(pendingPdfReads.splice(0));
+      await delay(0);
+    } while (pendingPdfReads.length > 0);
   });
 }
 
@@ -39,7 +53,12 @@ function seedServices(services, seed) {
  * is a fresh install. `beforeLaunch(services)` runs after seeding. Other options go to `createFakeServices`.
  */
 export async function renderApp({ seed, beforeLaunch, ...serviceOptions } = {}) {
-  const services = createFakeServices({ now: SEED_NOW, DateTimePicker: FakeDateTimePicker, ...serviceOptions });
+  const services = createFakeServices({
+    now: SEED_NOW,
+    DateTimePicker: FakeDateTimePicker,
+    pdfText: createTrackedPdfText(),
+    ...serviceOptions,
+  });
   const productionIds = seed ? await seedServices(services, seed) : [];
   await beforeLaunch?.(services);
   // Without transitions, no animation updates the app after a step has ended.
@@ -56,7 +75,7 @@ function createNamePattern(name) {
 
 /** Waits for the enabled control with the accessible `name` (a string or a RegExp), and presses it. */
 export async function pressControl(name, role = 'button') {
-  await fireEvent.press(await screen.findByRole(role, { name: createNamePattern(name), disabled: false }));
+  await userEvent.press(await screen.findByRole(role, { name: createNamePattern(name), disabled: false }));
   await flushPendingWork();
 }
 

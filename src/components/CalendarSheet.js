@@ -8,13 +8,12 @@ import { usePermission } from '../hooks/usePermission';
 import { useTask } from '../hooks/useTask';
 import { describeError } from '../text/errorText';
 import { CalendarAccessNotice } from './CalendarAccessNotice';
-import { IconTile } from './IconTile';
 import { ListRow } from './ListRow';
 import { Notice } from './Notice';
 import { OptionSheet } from './OptionSheet';
 
 const SHOOTS_DESCRIPTIONS = {
-  ios: 'A calendar just for work, which you can hide or share.',
+  ios: 'A separate calendar, just for work',
   android: 'Stays on this phone. Google Calendar hides it until you switch its account on there.',
 };
 
@@ -35,9 +34,12 @@ function CreateShootsRow({ onCreated }) {
   return (
     <>
       <Divider bold />
-      <ListRow title="Create “Shoots”" description={SHOOTS_DESCRIPTIONS[device.platform]} onPress={createCalendar}>
-        <IconTile icon="plus" tone="accent" size={24} isRound />
-      </ListRow>
+      <ListRow
+        icon="plus"
+        title="Create “Shoots”"
+        description={SHOOTS_DESCRIPTIONS[device.platform]}
+        onPress={createCalendar}
+      />
     </>
   );
 }
@@ -47,7 +49,7 @@ function createOption({ id, title, sourceName, colour }) {
     value: id,
     title,
     description: sourceName,
-    accessory: <View style={[styles.swatch, { backgroundColor: colour }]} />,
+    leading: <View style={[styles.swatch, { backgroundColor: colour }]} />,
   };
 }
 
@@ -84,5 +86,5 @@ export function CalendarSheet({ title = 'Calendar', isVisible, selectedId, onSel
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
-  swatch: { width: 12, height: 12, borderRadius: RADII.pill },
+  swatch: { width: 16, height: 16, marginHorizontal: SPACING.md, borderRadius: RADII.pill },
 });

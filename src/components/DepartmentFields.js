@@ -38,7 +38,7 @@ export function DepartmentFields({ control }) {
         rules={MATCH_TERMS_RULES}
         label="Also look for (optional)"
         placeholder="For example: 2nd AC, DIT"
-        helperText="Your role as it’s printed on call sheets. Separate with commas."
+        helperText="Your role as call sheets print it. Separate with commas."
         autoCorrect={false}
         returnKeyType="done"
       />

@@ -6,13 +6,13 @@ async function chooseDepartment(app) {
 async function openCalendarStep(app) {
   await chooseDepartment(app);
   await app.pressControl('Continue');
-  await app.waitForText('Put your calls in your calendar');
+  await app.waitForText('Calls in your calendar');
 }
 
 async function openNotificationStep(app) {
   await openCalendarStep(app);
   await app.pressControl('Continue');
-  await app.waitForText('Get a reminder to prep your kit');
+  await app.waitForText('Never miss kit prep');
 }
 
 export const states = {

@@ -45,6 +45,10 @@ export const states = {
     await app.services.billing.setOutcome('unavailable');
     await openPaywall(app);
   },
+  async offline(app) {
+    await openPaywall(app);
+    await app.services.network.setOnline(false);
+  },
   async restored(app) {
     await app.services.billing.setRestorablePlan('annual');
     await restoreFromBadge(app);

@@ -9,11 +9,11 @@ import { useFormats } from '../../hooks/useFormats';
 
 /** `top` and `height` position each event in its column, in points. */
 const EXAMPLE_EVENTS = [
-  { weekday: 'Mon', call: '06:30', top: 4, height: 104 },
-  { weekday: 'Tue', call: '07:00', top: 12, height: 104 },
-  { weekday: 'Wed', call: '07:00', top: 12, height: 88 },
-  { weekday: 'Thu', call: '09:30', top: 36, height: 104 },
-  { weekday: 'Fri', call: '12:00', top: 60, height: 104 },
+  { weekday: 'Mon', call: '06:30', top: 14, height: 132 },
+  { weekday: 'Tue', call: '07:00', top: 24, height: 132 },
+  { weekday: 'Wed', call: '07:00', top: 24, height: 112 },
+  { weekday: 'Thu', call: '09:30', top: 56, height: 132 },
+  { weekday: 'Fri', call: '12:00', top: 88, height: 132 },
 ];
 
 function IllustrationText(textProps) {
@@ -33,7 +33,7 @@ export function CalendarIllustration() {
               {weekday}
             </IllustrationText>
             <View style={[styles.hours, { backgroundColor: colors.heroDivider }]}>
-              <View style={[styles.event, { top, height, backgroundColor: colors.onHero }]}>
+              <View style={[styles.event, { top, height, backgroundColor: colors.onHeroSecondary }]}>
                 <IllustrationText variant="smallStrong" color="hero">
                   {formatCompactTime(call)}
                 </IllustrationText>
@@ -71,12 +71,12 @@ export function NotificationIllustration() {
 }
 
 const styles = StyleSheet.create({
-  week: { flexDirection: 'row', gap: 6 },
+  week: { flexDirection: 'row', gap: SPACING.xs, paddingHorizontal: SPACING.lg },
   column: { flex: 1, gap: SPACING.sm },
   weekday: { textAlign: 'center' },
-  hours: { height: 168, borderRadius: RADII.tile },
+  hours: { height: 236, borderRadius: RADII.tile },
   event: { alignItems: 'center', paddingTop: SPACING.sm, borderRadius: RADII.tile },
-  lockScreen: { minHeight: 228, alignItems: 'center', justifyContent: 'center' },
+  lockScreen: { minHeight: 296, alignItems: 'center', justifyContent: 'center' },
   notification: {
     alignSelf: 'stretch',
     flexDirection: 'row',

@@ -67,7 +67,7 @@ describe('when calendar access is denied', () => {
 
     await pressControl('Continue without calendar');
 
-    expect(await screen.findByText('Get a reminder to prep your kit')).toBeOnTheScreen();
+    expect(await screen.findByText('Never miss kit prep')).toBeOnTheScreen();
   });
 
   test('removes the notice once access is allowed in the phone’s settings', async () => {

@@ -41,8 +41,8 @@ export function CalendarStep(stepProps) {
     <PermissionStep
       permissionName="calendar"
       heading={{
-        title: 'Put your calls in your calendar',
-        message: 'Your phone will ask for calendar access, so that Callslate can add your days and keep them right.',
+        title: 'Calls in your calendar',
+        message: 'Callslate needs calendar access to add your shoot days and keep them right.',
       }}
       deniedNotice={<CalendarAccessNotice />}
       skipLabel="Continue without calendar"
@@ -67,8 +67,8 @@ export function NotificationStep(stepProps) {
     <PermissionStep
       permissionName="notifications"
       heading={{
-        title: 'Get a reminder to prep your kit',
-        message: 'Your phone will ask about notifications. Kit prep is the only kind that Callslate sends.',
+        title: 'Never miss kit prep',
+        message: 'Allow notifications for a reminder. Callslate sends nothing else.',
       }}
       deniedNotice={
         <Notice

@@ -15,7 +15,7 @@ import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useApp';
 import { useFreeSyncText } from '../../hooks/useFreeSyncText';
 import { formatCount } from '../../text/formats';
-import { describeReason, getSubscribeLabel, NOTICES_BY_FAILURE_CODE } from './paywallText';
+import { describeCharge, describeReason, getSubscribeLabel, NOTICES_BY_FAILURE_CODE } from './paywallText';
 import { PlanList } from './PlanList';
 import { usePlans, usePurchase } from './usePurchase';
 
@@ -45,16 +45,19 @@ export function PaywallScreen({ navigation, route }) {
   const freeSyncText = useFreeSyncText();
   const production = useAppState((state) => state.productions[productionId]);
   const { plans, reloadPlans } = usePlans();
-  const { pendingOperation, failureCode, startPurchase, startRestore } = usePurchase();
+  const { pendingOperation, failureCode, hasSucceeded, startPurchase, startRestore } = usePurchase();
   const [chosenPlan, setChosenPlan] = useState(null);
   const sortedPlans = plans && sortBy(plans, [({ plan }) => plan !== 'annual']);
-  const selectedPlan = chosenPlan ?? sortedPlans?.[0]?.plan;
+  const selectedOffer = sortedPlans?.find(({ plan }) => plan === chosenPlan) ?? sortedPlans?.[0];
 
+  // A refusal from the server can open the Paywall while the cached entitlement is still active.
+  const [hadSubscription] = useState(hasSubscription);
+  const isFinished = hasSucceeded || (hasSubscription && !hadSubscription);
   useEffect(() => {
-    if (hasSubscription && isFocused) {
+    if (isFinished && isFocused) {
       navigation.goBack();
     }
-  }, [hasSubscription, isFocused, navigation]);
+  }, [isFinished, isFocused, navigation]);
 
   function getPrimaryAction() {
     if (pendingOperation) {
@@ -66,7 +69,11 @@ export function PaywallScreen({ navigation, route }) {
     if (plans?.length === 0) {
       return { label: 'Try again', icon: 'refresh', onPress: reloadPlans };
     }
-    return { label: getSubscribeLabel(reason), isDisabled: plans === null, onPress: () => startPurchase(selectedPlan) };
+    return {
+      label: getSubscribeLabel(reason),
+      isDisabled: plans === null,
+      onPress: () => startPurchase(selectedOffer.plan),
+    };
   }
 
   const header = (
@@ -79,9 +86,20 @@ export function PaywallScreen({ navigation, route }) {
       />
     </ScreenHeader>
   );
+  // On a small phone the plans scroll out of sight, so the price is repeated beside the button.
   const footer = (
-    <View style={styles.stack}>
+    <View style={styles.footer}>
       {failureCode && <Notice {...NOTICES_BY_FAILURE_CODE[failureCode]} />}
+      {selectedOffer && failureCode !== 'unconfirmed' && (
+        <AppText
+          variant="caption"
+          color="secondaryText"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.charge}
+        >
+          {describeCharge(selectedOffer)}
+        </AppText>
+      )}
       <AppButton {...getPrimaryAction()} />
     </View>
   );
@@ -100,7 +118,7 @@ export function PaywallScreen({ navigation, route }) {
       <Benefits />
       <PlanList
         plans={sortedPlans}
-        selectedPlan={selectedPlan}
+        selectedPlan={selectedOffer?.plan}
         isDisabled={pendingOperation !== null}
         onSelect={setChosenPlan}
       />
@@ -111,5 +129,6 @@ export function PaywallScreen({ navigation, route }) {
 const styles = StyleSheet.create({
   restoreButton: { flexShrink: 1 },
   hero: { gap: SPACING.sm, paddingVertical: SPACING.xl },
-  stack: { gap: SPACING.md },
+  footer: { gap: SPACING.sm },
+  charge: { textAlign: 'center' },
 });

@@ -97,6 +97,14 @@ describe('when opened from the badge', () => {
     expect(screen.getByText('10 Advanced extractions a month')).toBeOnTheScreen();
   });
 
+  test('repeats the chosen price beside the button', async () => {
+    await openPaywall();
+
+    await pressControl(/^Monthly/, 'radio');
+
+    expect(screen.getByText('£4.99 a month until you cancel')).toBeOnTheScreen();
+  });
+
   test('buys the chosen plan', async () => {
     const { billing } = await openPaywall();
     await pressControl(/^Monthly/, 'radio');
@@ -145,6 +153,12 @@ describe('when opened from the badge', () => {
 
     expect(screen.getByText('The store isn’t available')).toBeOnTheScreen();
     expect(screen.queryByRole('radio')).not.toBeOnTheScreen();
+  });
+
+  test('asks for a connection while offline', async () => {
+    await openPaywall(({ network }) => network.setOnline(false));
+
+    expect(screen.getByText('Needs a connection')).toBeOnTheScreen();
   });
 
   test('"Try again" loads the plans once the store is back', async () => {

@@ -6,14 +6,10 @@ import { ChoiceCard, RadioIndicator } from '../../components/ChoiceCard';
 import { IconTile } from '../../components/IconTile';
 import { SPACING } from '../../constants/theme';
 import { useAppState } from '../../hooks/useApp';
-
-const PLAN_TEXTS = {
-  annual: { title: 'Annual', description: 'Renews every year' },
-  monthly: { title: 'Monthly', description: 'Renews every month' },
-};
+import { PLAN_TEXTS } from './paywallText';
 
 function PlanCard({ plan, priceText, isSelected, ...cardProps }) {
-  const { title, description } = PLAN_TEXTS[plan];
+  const { title, period } = PLAN_TEXTS[plan];
   return (
     <ChoiceCard isSelected={isSelected} {...cardProps}>
       <RadioIndicator isSelected={isSelected} />
@@ -21,7 +17,7 @@ function PlanCard({ plan, priceText, isSelected, ...cardProps }) {
         <View style={styles.planName}>
           <AppText variant="bodyStrong">{title}</AppText>
           <AppText variant="caption" color="secondaryText">
-            {description}
+            {`Renews every ${period}`}
           </AppText>
         </View>
         <AppText variant="timeStrong">{priceText}</AppText>

@@ -4,7 +4,7 @@ export const NOTICES_BY_FAILURE_CODE = {
   refused: {
     tone: 'error',
     title: 'The store refused the payment',
-    message: 'You haven’t been charged. Check your payment method, then try again.',
+    message: 'You haven’t been charged. Check your payment method.',
   },
   unavailable: {
     tone: 'warning',
@@ -22,6 +22,15 @@ export const NOTICES_BY_FAILURE_CODE = {
     message: 'Check that this phone is signed in to the store account you subscribed with.',
   },
 };
+
+export const PLAN_TEXTS = {
+  annual: { title: 'Annual', period: 'year' },
+  monthly: { title: 'Monthly', period: 'month' },
+};
+
+export function describeCharge({ plan, priceText }) {
+  return `${priceText} a ${PLAN_TEXTS[plan].period} until you cancel`;
+}
 
 const SUBSCRIBE_LABELS = {
   sync: 'Subscribe and sync',

@@ -6,7 +6,7 @@ import { useTask } from '../../hooks/useTask';
 /** Any other error comes from the server, after the store may have taken the payment. */
 const BILLING_ERROR_CODES = ['cancelled', 'refused', 'unavailable'];
 
-/** Returns the store's plans: null while they load, and none when the store is unavailable. */
+/** Returns the store's plans: null while they load, and none while offline or the store is unavailable. */
 export function usePlans() {
   const { getPlans } = useActions();
   const isOnline = useAppState((state) => state.isOnline);
@@ -22,7 +22,7 @@ export function usePlans() {
     setAttemptCount(attemptCount + 1);
   }
 
-  return { plans, reloadPlans };
+  return { plans: isOnline ? plans : [], reloadPlans };
 }
 
 /**
@@ -51,6 +51,7 @@ export function usePurchase() {
   return {
     pendingOperation: isRunning ? attempt.operation : null,
     failureCode: attempt.failureCode,
+    hasSucceeded: attempt.operation !== null && !isRunning && !attempt.failureCode,
     startPurchase: (plan) =>
       runOperation({
         operation: 'purchase',

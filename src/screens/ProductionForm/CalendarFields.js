@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { Switch } from 'react-native-paper';
 import { CalendarAccessNotice } from '../../components/CalendarAccessNotice';
 import { CalendarSheet } from '../../components/CalendarSheet';
@@ -40,11 +40,21 @@ function CalendarRow({ control, initialCalendar, hasEvents }) {
   );
 }
 
+/** The whole row takes the touch, because a switch alone is too small a target. Screen readers find the switch. */
 function KitPrepRow({ control }) {
   const { field } = useController({ control, name: 'kitPrepEnabled' });
   return (
-    <ListRow icon="briefcase-outline" title="Kit prep reminders" description="Five days before each block">
-      <Switch aria-label="Kit prep reminders" value={field.value} onValueChange={field.onChange} />
+    <ListRow
+      role="none"
+      accessible={false}
+      icon="briefcase-outline"
+      title="Kit prep reminders"
+      description="Five days before each block"
+      onPress={() => field.onChange(!field.value)}
+    >
+      <View style={styles.switch}>
+        <Switch aria-label="Kit prep reminders" value={field.value} onValueChange={field.onChange} />
+      </View>
     </ListRow>
   );
 }
@@ -72,3 +82,5 @@ export function CalendarFields({ control, initialCalendar, hasEvents }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ switch: { pointerEvents: 'none' } });

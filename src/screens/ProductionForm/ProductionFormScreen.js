@@ -103,6 +103,7 @@ export function ProductionFormScreen({ navigation, route }) {
         label="Name"
         placeholder="The production’s title"
         helperText="It starts the title of each calendar event."
+        autoFocus={!production}
         autoCapitalize="words"
         returnKeyType="done"
       />

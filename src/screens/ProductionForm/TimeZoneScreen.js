@@ -48,14 +48,14 @@ export function TimeZoneScreen({ navigation, route }) {
   return (
     <Screen
       header={<ScreenHeader title="Time zone" />}
-      list={{ data: options, renderItem: renderOption, ListEmptyComponent: emptyState }}
+      list={{ data: options, renderItem: renderOption, ListEmptyComponent: emptyState, windowSize: 3 }}
     >
       <TextField
         control={control}
         name="query"
         label="Where is it shooting?"
         placeholder="Search by city or country"
-        helperText="Calls keep the times on the schedule, read in this zone."
+        helperText="The schedule’s times are local to this place."
         autoCorrect={false}
         returnKeyType="search"
         style={styles.search}

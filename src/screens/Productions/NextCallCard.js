@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
@@ -12,13 +12,16 @@ import { getDayTimes } from '../../domain/dayTimes';
 import { getCurrentRevision } from '../../domain/revisions/history';
 import { useAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
-import { formatDayName } from '../../text/dayText';
+import { FIELD_LABELS, formatDayName } from '../../text/dayText';
 import { formatTimeZoneName, joinDetails } from '../../text/formats';
 
 const RELATIVE_DAY_NAMES = ['Today', 'Tomorrow'];
 
+/** The window width, at the default text size, from which the unit call and wrap fit beside the call. */
+const WIDE_LAYOUT_MIN_WIDTH = 390;
+
 /** Returns why the time on the card may not be the user's own call, or null. */
-function describeCallDoubt({ callStatus, isMyCallFallback, myCall, lowConfidenceFields }) {
+function describeLowConfidence({ callStatus, isMyCallFallback, myCall, lowConfidenceFields }) {
   if (callStatus) {
     return `Your call is listed as ${callStatus}`;
   }
@@ -31,64 +34,79 @@ function describeCallDoubt({ callStatus, isMyCallFallback, myCall, lowConfidence
   return isMyCallFallback ? 'This is the unit call; yours isn’t listed' : 'Check this call';
 }
 
-function DetailLine({ icon, children }) {
+const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
+
+function DetailLine({ icon, text }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  if (!text) {
+    return null;
+  }
   return (
     <View style={styles.detailLine}>
-      <AppIcon name={icon} size={16} color={colors.onHeroSecondary} />
+      <AppIcon name={icon} size={17 * fontScale} color={colors.onHeroSecondary} />
       <AppText variant="caption" color="onHeroSecondary" numberOfLines={2} style={styles.flexibleText}>
-        {children}
+        {text}
       </AppText>
     </View>
   );
 }
 
-function SecondaryTime({ label, time }) {
-  const { formatTime } = useFormats();
-  return (
-    <AppText variant="caption" color="onHeroSecondary" style={styles.secondaryTime}>
-      {`${label} ${formatTime(time)}`}
-    </AppText>
-  );
-}
-
-export function NextCallCard({ progress, onPress }) {
-  const { production, nextDay: day, today, isShooting } = progress;
-  const { formatDate } = useFormats();
+/** Returns the text of the card. `otherTimes` are the unit call and the wrap, where known. */
+function useNextCallText({ production, nextDay: day, today, isShooting }, isWide) {
+  const { formatDate, formatTime } = useFormats();
   const deviceTimeZone = useAppState((state) => state.deviceTimeZone);
   const startTime = getDayTimes(day)?.startTime;
   const dateText = RELATIVE_DAY_NAMES[countDaysBetween(today, day.date)] ?? formatDate(day.date);
-  const callDoubt = describeCallDoubt(day);
+  const callLabel = isShooting ? 'Shooting now' : joinDetails(isWide ? 'Your next call' : 'Next call', dateText);
+  return {
+    label: startTime ? callLabel : 'Your next shoot day',
+    startTime,
+    dateText,
+    otherTimes: ['unitCall', 'wrap']
+      .filter((field) => day[field])
+      .map((field) => `${FIELD_LABELS[field]} ${formatTime(day[field])}`),
+    timeZoneText:
+      startTime && production.timeZone !== deviceTimeZone ? `${formatTimeZoneName(production.timeZone)} time` : null,
+  };
+}
+
+export function NextCallCard({ progress, onPress }) {
+  const { production, nextDay: day } = progress;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_LAYOUT_MIN_WIDTH;
+  const { label, startTime, dateText, otherTimes, timeZoneText } = useNextCallText(progress, isWide);
   return (
     <Touchable accessibilityHint="Opens this day" onPress={onPress} style={styles.touchable}>
       <HeroCard style={styles.card}>
-        <View style={styles.labelRow}>
+        <View style={styles.row}>
           <AppText variant="overline" color="onHeroSecondary" style={styles.flexibleText}>
-            {isShooting ? joinDetails('Your call', 'Shooting now') : joinDetails('Your next call', dateText)}
+            {label}
           </AppText>
           <RevisionChip {...getCurrentRevision(production)} />
         </View>
-        <View style={styles.timeRow}>
+        <View style={styles.row}>
           {startTime ? (
             <LargeTime time={startTime} />
           ) : (
             <AppText variant="title" color="onHero" style={styles.title}>
-              No call yet
+              {dateText}
             </AppText>
           )}
-          <View>
-            {day.unitCall && <SecondaryTime label="Unit call" time={day.unitCall} />}
-            {day.wrap && <SecondaryTime label="Wrap" time={day.wrap} />}
-          </View>
+          {isWide && (
+            <AppText variant="caption" color="onHeroSecondary" style={styles.otherTimes}>
+              {otherTimes.join('\n')}
+            </AppText>
+          )}
         </View>
         <AppText variant="bodyStrong" color="onHero">
-          {joinDetails(production.name, formatDayName(day))}
+          {joinDetails(production.name, preventLineBreaks(formatDayName(day)))}
         </AppText>
-        {Boolean(day.unitBase) && <DetailLine icon="map-marker-outline">{day.unitBase}</DetailLine>}
-        {startTime && production.timeZone && production.timeZone !== deviceTimeZone && (
-          <DetailLine icon="earth">{`${formatTimeZoneName(production.timeZone)} time`}</DetailLine>
-        )}
-        {callDoubt && <DetailLine icon="help-circle-outline">{callDoubt}</DetailLine>}
+        {!startTime && <DetailLine icon="clock-outline" text="No call yet" />}
+        {!isWide && <DetailLine icon="clock-outline" text={joinDetails(...otherTimes.map(preventLineBreaks))} />}
+        <DetailLine icon="map-marker-outline" text={day.unitBase} />
+        <DetailLine icon="earth" text={timeZoneText} />
+        <DetailLine icon="help-circle-outline" text={describeLowConfidence(day)} />
       </HeroCard>
     </Touchable>
   );
@@ -111,16 +129,9 @@ export function NoCallsCard() {
 const styles = StyleSheet.create({
   touchable: { borderRadius: RADII.hero },
   card: { gap: 2 },
-  labelRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  timeRow: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: SPACING.sm,
-  },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   title: { marginVertical: SPACING.xs },
-  secondaryTime: { textAlign: 'right' },
+  otherTimes: { flex: 1, textAlign: 'right' },
   detailLine: { flexDirection: 'row', gap: 6, marginTop: 2 },
   flexibleText: { flex: 1 },
 });

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconAction } from '../../components/IconAction';
 import { StatusChip } from '../../components/StatusChip';
@@ -7,6 +7,9 @@ import { Touchable } from '../../components/Touchable';
 import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useApp';
+
+/** In a narrower window the title is set smaller, so that the badge fits beside it. */
+const LARGE_TITLE_MIN_WIDTH = 360;
 
 function selectBadgeLabel(state) {
   if (isSubscribed(state)) {
@@ -19,10 +22,16 @@ export function ProductionsHeader() {
   const navigation = useNavigation();
   const badgeLabel = useAppState(selectBadgeLabel);
   const hasSubscription = useAppState(isSubscribed);
+  const titleVariant = useWindowDimensions().width >= LARGE_TITLE_MIN_WIDTH ? 'title' : 'headline';
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE} style={styles.title}>
+        <AppText
+          role="heading"
+          variant={titleVariant}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          style={styles.title}
+        >
           Productions
         </AppText>
         <Touchable
@@ -41,6 +50,6 @@ export function ProductionsHeader() {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: SPACING.xs, padding: 6, paddingLeft: SPACING.lg },
   titleRow: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  title: { paddingVertical: 5 },
+  title: { paddingVertical: SPACING.xs },
   badge: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center', borderRadius: RADII.hero },
 });

@@ -65,7 +65,7 @@ export function DeleteAllDataRow() {
       <ConfirmSheet
         isVisible={isSheetVisible}
         title="Delete all data?"
-        message={hasEvents ? `${DELETION_MESSAGE}\n\nShould its events leave your calendar too?` : DELETION_MESSAGE}
+        message={hasEvents ? `${DELETION_MESSAGE}\n\nRemove Callslate’s calendar events too?` : DELETION_MESSAGE}
         actions={
           hasEvents
             ? [createAction('Delete and remove events', true), createAction('Delete but keep events', false)]

@@ -1,9 +1,11 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { CalendarSheet } from '../../components/CalendarSheet';
 import { IconAction } from '../../components/IconAction';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/ToastProvider';
+import { SPACING } from '../../constants/theme';
 import { useActions, useAppState, useServices } from '../../hooks/useApp';
 import { useDefaultCalendar } from '../../hooks/useCalendars';
 import { usePermission } from '../../hooks/usePermission';
@@ -58,7 +60,16 @@ export function InstallIdRow() {
   });
   return (
     <ListRow icon="lifebuoy" title="Install ID, for support" description={installId}>
-      <IconAction icon="content-copy" label="Copy install ID" color="primary" size={20} onPress={copyInstallId} />
+      <IconAction
+        icon="content-copy"
+        label="Copy install ID"
+        color="primary"
+        size={20}
+        onPress={copyInstallId}
+        style={styles.copyButton}
+      />
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ copyButton: { marginRight: -SPACING.md } });

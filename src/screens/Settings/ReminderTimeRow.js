@@ -40,7 +40,7 @@ export function ReminderTimeRow() {
       <Sheet
         isVisible={isSheetVisible}
         title="Reminder time"
-        message="Every upcoming kit prep reminder moves to this time."
+        message="Upcoming reminders move with it."
         onDismiss={() => setIsSheetVisible(false)}
       >
         <View role="radiogroup" aria-label="Hour" style={styles.hours}>
