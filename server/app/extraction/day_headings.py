@@ -18,12 +18,9 @@ DAY_NUMBER_PATTERN = re.compile(
     r"(?:(?P<total>\s?of\s?\d)|\b(?![:.,]\d|/8| \d/8))",
     re.IGNORECASE | re.ASCII,
 )
+_ADVANCE_TITLE_WORD = create_alternation(["for", *WEEKDAYS_BY_NAME, *VOCABULARY["labels"]["scene"]])
 # " notice" in "Advance notice", but not " shooting notes", " for" or " Tuesday"
-SENTENCE_CONTINUATION_PATTERN = re.compile(
-    rf" (?!shoot|(?:for|{create_alternation([*WEEKDAYS_BY_NAME, *VOCABULARY['labels']['scene']])})\b)[a-z]", re.IGNORECASE
-)
-    rf" (?!(?:for|{create_alternation(WEEKDAYS_BY_NAME)})\b)[a-z]", re.IGNORECASE
-)
+SENTENCE_CONTINUATION_PATTERN = re.compile(rf" (?!shoot|(?:{_ADVANCE_TITLE_WORD})\b)[a-z]", re.IGNORECASE)
 # "2027"
 YEAR_PATTERN = re.compile(r"20\d\d")
 
