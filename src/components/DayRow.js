@@ -1,20 +1,18 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { formatDayName } from '../text/dayText';
 import { AppText } from './AppText';
 import { ChipRow } from './ChipRow';
 import { DATE_TILE_SIZE, DateTile } from './DateTile';
 import { SummaryControl } from './SummaryControl';
 
-/** Below this width, measured in unscaled text, `details` take the whole row instead of lining up with the name. */
-const MIN_INDENTED_WIDTH = 360;
-
 /**
  * A day in a list: its date tile, its name with `badges`, `children` under the name, and `trailing` at the end. That
  * part is one control, read as `accessibilityLabel`. `details` sit below it and can hold controls of their own.
  */
 export function DayRow({ day, accessibilityLabel, badges, trailing, details, children, ...controlProps }) {
-  const { width, fontScale } = useWindowDimensions();
+  const isCompact = useCompactLayout();
   return (
     <View>
       <SummaryControl label={accessibilityLabel} contentStyle={styles.summary} {...controlProps}>
@@ -30,9 +28,7 @@ export function DayRow({ day, accessibilityLabel, badges, trailing, details, chi
         </View>
         {trailing}
       </SummaryControl>
-      {details && (
-        <View style={[styles.details, width / fontScale >= MIN_INDENTED_WIDTH && styles.indented]}>{details}</View>
-      )}
+      {details && <View style={[styles.details, !isCompact && styles.indented]}>{details}</View>}
     </View>
   );
 }

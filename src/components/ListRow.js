@@ -1,11 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { useCompactLayout } from '../hooks/useCompactLayout';
 import { AppText } from './AppText';
 import { IconTile } from './IconTile';
+import { TextButton } from './TextButton';
 import { Touchable } from './Touchable';
 
-/** A row of a card or sheet: an icon tile or `leading`, a title over a description, and `children` at the end. */
-export function ListRow({ leading, icon, tone, title, description, style, children, ...containerProps }) {
+/**
+ * A row of a card or sheet: an icon tile or `leading`, a title over a description, then `children` or an `action`
+ * (the props of a `TextButton`).
+ */
+export function ListRow({ leading, icon, tone, title, description, action, style, children, ...containerProps }) {
+  const isCompact = useCompactLayout();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container style={[styles.row, style]} {...containerProps}>
@@ -19,7 +25,9 @@ export function ListRow({ leading, icon, tone, title, description, style, childr
             {description}
           </AppText>
         )}
+        {action && isCompact && <TextButton {...action} style={styles.stackedAction} />}
       </View>
+      {action && !isCompact && <TextButton {...action} />}
       {children}
     </Container>
   );
@@ -35,4 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   text: { flex: 1 },
+  stackedAction: { alignSelf: 'flex-start', marginTop: -SPACING.xs, marginBottom: -SPACING.sm },
 });

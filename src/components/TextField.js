@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   input: { fontSize: 15 },
   outline: { borderRadius: RADII.control },
   singleLine: { minWidth: 0 },
-  multiline: { minHeight: 96, paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
+  multiline: { minHeight: 76, paddingTop: SPACING.lg, paddingBottom: SPACING.lg },
 });

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../constants/theme';
+import { preventLineBreaks } from '../text/formats';
 import { AppText } from './AppText';
 
 /** "Wrap ~~18:30~~ → **17:30** · 1 h earlier". Every part is optional. */
@@ -15,8 +16,7 @@ function ValueChange({ label, oldText, newText, detail }) {
       )}
       {oldText && ' → '}
       {hasValues && <AppText variant="captionStrong">{newText ?? 'none'}</AppText>}
-      {hasValues && detail && ' · '}
-      {detail}
+      {hasValues && detail ? ` ${preventLineBreaks(`· ${detail}`)}` : detail}
     </AppText>
   );
 }

@@ -1,14 +1,16 @@
 import { format } from 'date-fns/format';
 import { isMonthFirstLocale, isSameMonth, MINUTES_PER_HOUR, parseIsoDate } from '../domain/dates';
+import { formatCompactTime, formatDate, formatTime } from '../domain/dateTimeText';
 
 export const NO_BREAK_SPACE = '\u00A0';
-
-const DAY_FIRST_PATTERNS = { short: 'd MMM', medium: 'EEE d MMM', long: 'EEEE d MMMM', withYear: 'd MMM yyyy' };
-const MONTH_FIRST_PATTERNS = { short: 'MMM d', medium: 'EEE MMM d', long: 'EEEE, MMMM d', withYear: 'MMM d, yyyy' };
 
 /** "1 day", "3 days". */
 export function formatCount(count, singular, plural = `${singular}s`) {
   return `${count} ${count === 1 ? singular : plural}`;
+}
+
+export function preventLineBreaks(text) {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 /** "A", "A and B", "A, B and C". */
@@ -36,55 +38,44 @@ export function formatTimeZoneName(timeZone) {
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
 }
 
-function splitTwelveHourTime(time) {
-  const [hours, minutes] = time.split(':');
-  return { hour: Number(hours) % 12 || 12, minutes, isMorning: Number(hours) < 12 };
-}
-
 /** Creates formatters for stored dates (`yyyy-MM-dd`) and times (`HH:mm`) that follow the phone's settings. */
-export function createFormats({ locale, uses24HourClock }) {
-  const isMonthFirst = isMonthFirstLocale(locale);
-  const patterns = isMonthFirst ? MONTH_FIRST_PATTERNS : DAY_FIRST_PATTERNS;
+export function createFormats(settings) {
+  const isMonthFirst = isMonthFirstLocale(settings.locale);
   const applyPattern = (date, pattern) => format(parseIsoDate(date), pattern);
+  const applyStyle = (date, style) => formatDate(date, style, settings);
 
   return {
     /** "06:30" or "6:30 AM". */
-    formatTime(time) {
-      const { hour, minutes, isMorning } = splitTwelveHourTime(time);
-      return uses24HourClock ? time : `${hour}:${minutes}${NO_BREAK_SPACE}${isMorning ? 'AM' : 'PM'}`;
-    },
+    formatTime: (time) => formatTime(time, settings).replace(' ', NO_BREAK_SPACE),
     /** "06:30" or "6:30a", for a grid cell. */
-    formatCompactTime(time) {
-      const { hour, minutes, isMorning } = splitTwelveHourTime(time);
-      return uses24HourClock ? time : `${hour}${minutes === '00' ? '' : `:${minutes}`}${isMorning ? 'a' : 'p'}`;
-    },
+    formatCompactTime: (time) => formatCompactTime(time, settings),
     /** "Sat". */
     formatWeekday: (date) => applyPattern(date, 'EEE'),
     /** "March 2027". */
     formatMonth: (date) => applyPattern(date, 'MMMM yyyy'),
     /** "13 Mar". */
-    formatShortDate: (date) => applyPattern(date, patterns.short),
+    formatShortDate: (date) => applyStyle(date, 'short'),
     /** "Sat 13 Mar". */
-    formatDate: (date) => applyPattern(date, patterns.medium),
+    formatDate: (date) => applyStyle(date, 'medium'),
     /** "Saturday 13 March". */
-    formatLongDate: (date) => applyPattern(date, patterns.long),
+    formatLongDate: (date) => applyStyle(date, 'long'),
     /** "13 Mar 2027". */
-    formatDateWithYear: (date) => applyPattern(date, patterns.withYear),
+    formatDateWithYear: (date) => applyStyle(date, 'withYear'),
     /** "5 May", "5 – 6 May", "1 Mar – 23 Apr". */
     formatDateRange(startDate, endDate) {
       if (startDate === endDate) {
-        return applyPattern(startDate, patterns.short);
+        return applyStyle(startDate, 'short');
       }
-      const startPattern = isSameMonth(startDate, endDate) && !isMonthFirst ? 'd' : patterns.short;
-      const endPattern = isSameMonth(startDate, endDate) && isMonthFirst ? 'd' : patterns.short;
-      return `${applyPattern(startDate, startPattern)} – ${applyPattern(endDate, endPattern)}`;
+      const formatPart = (date, canOmitMonth) =>
+        canOmitMonth && isSameMonth(startDate, endDate) ? applyPattern(date, 'd') : applyStyle(date, 'short');
+      return `${formatPart(startDate, !isMonthFirst)} – ${formatPart(endDate, isMonthFirst)}`;
     },
     /** "Wed 10 and Fri 19 Mar". */
     formatDateList(dates) {
       const canOmitMonth = (index) =>
         !isMonthFirst && index < dates.length - 1 && isSameMonth(dates[index], dates[index + 1]);
       return formatList(
-        dates.map((date, index) => applyPattern(date, canOmitMonth(index) ? 'EEE d' : patterns.medium)),
+        dates.map((date, index) => (canOmitMonth(index) ? applyPattern(date, 'EEE d') : applyStyle(date, 'medium'))),
       );
     },
   };

@@ -81,6 +81,6 @@ export const states = {
   'incoming-matched': (app) => receiveSample(app, 'harbour-call-sheet'),
   async 'incoming-choice'(app) {
     await receiveSample(app, 'spring-trainers');
-    await app.pressControl('Choose production');
+    await app.pressControl(/^(Change|Choose) production$/);
   },
 };

@@ -1,5 +1,5 @@
 import { formatCallDifference } from '../../text/changeText';
-import { formatCount, formatList, NO_BREAK_SPACE } from '../../text/formats';
+import { formatCount, formatList, preventLineBreaks } from '../../text/formats';
 
 const MAX_LISTED_DATES = 2;
 const DAYS_PER_WEEK = 7;
@@ -7,10 +7,6 @@ const NUMBER_WORDS = ['zero', 'one', 'two', 'three', 'four', 'five', 'six', 'sev
 
 export function countChangedDays({ counts }) {
   return counts.added + counts.removed + counts.moved + counts.changed;
-}
-
-function preventLineBreaks(text) {
-  return text.replaceAll(' ', NO_BREAK_SPACE);
 }
 
 function formatDates(dates, formats) {

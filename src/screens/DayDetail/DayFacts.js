@@ -1,6 +1,5 @@
 import { CardGroup } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
-import { TextButton } from '../../components/TextButton';
 import { getKitPreps } from '../../domain/kitPrep';
 import { getLocalTime } from '../../domain/time';
 import { useAppState, useServices } from '../../hooks/useApp';
@@ -22,9 +21,12 @@ export function DayFacts({ production, day }) {
 
   return (
     <CardGroup>
-      <ListRow icon="map-marker-outline" title="Unit base" description={day.unitBase ?? 'Not known yet'}>
-        {day.unitBase && <TextButton label="Directions" onPress={openDirections} />}
-      </ListRow>
+      <ListRow
+        icon="map-marker-outline"
+        title="Unit base"
+        description={day.unitBase ?? 'Not known yet'}
+        action={day.unitBase && { label: 'Directions', onPress: openDirections }}
+      />
       {day.notes && <ListRow icon="text" title="Notes" description={day.notes} />}
       {day.castNumbers.length > 0 && day.scenes.length === 0 && (
         <ListRow icon="account-multiple-outline" title="Cast" description={day.castNumbers.join(', ')} />

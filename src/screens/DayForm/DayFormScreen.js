@@ -91,6 +91,8 @@ export function DayFormScreen({ navigation, route }) {
         label="Unit base"
         placeholder="Name or address"
         maxLength={MAX_TEXT_LENGTHS.unitBase}
+        multiline
+        submitBehavior="blurAndSubmit"
       />
       <TextField
         control={control}

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { PapersIllustration } from '../../components/PapersIllustration';
-import { TextButton } from '../../components/TextButton';
 import { MAX_FILE_MEGABYTES, MAX_PAGE_COUNT } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { formatCount, joinDetails } from '../../text/formats';
@@ -28,9 +27,8 @@ export function FileCard({ file, hasIllustration, onChange }) {
           icon={icon}
           title={file.name}
           description={joinDetails(file.pageCount && formatCount(file.pageCount, 'page'), formatFileSize(file.size))}
-        >
-          {onChange && <TextButton label="Change" accessibilityLabel="Change file" onPress={onChange} />}
-        </ListRow>
+          action={onChange && { label: 'Change', accessibilityLabel: 'Change file', onPress: onChange }}
+        />
       ) : (
         <ListRow
           icon={icon}

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useActions, useAppState, useAppStore, useRetainedAppState } from '../../hooks/useApp';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormats } from '../../hooks/useFormats';
 import { usePaywall } from '../../hooks/usePaywall';
 import { describeImportError } from './describeImportError';
@@ -19,6 +20,7 @@ const OPENING_SESSION = { productionId: null, file: null, status: 'picking', err
 export function ImportScreen({ navigation, route }) {
   const store = useAppStore();
   const formats = useFormats();
+  const isCompact = useCompactLayout();
   const openPaywall = usePaywall();
   const { cancelReading, dismissImportError, pickImportFile, readImportFile, refreshEntitlement, startManualImport } =
     useActions();
@@ -87,7 +89,7 @@ export function ImportScreen({ navigation, route }) {
       {errorView && <Notice {...errorView.notice} />}
       <FileCard
         file={file}
-        hasIllustration={!errorView && !route.params?.incomingUrl}
+        hasIllustration={!isCompact && !errorView && !route.params?.incomingUrl}
         onChange={status === 'idle' ? pickImportFile : undefined}
       />
       {status === 'reading' ? (

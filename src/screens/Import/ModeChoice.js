@@ -58,9 +58,7 @@ export function ModeChoice({ mode, onSelect, onUnlock }) {
           title="Advanced"
           chip={chipByStatus[status]}
           description={
-            status === 'used_up'
-              ? `You’ve used this month’s. Resets on ${formatDate(resetDate)}.`
-              : ADVANCED_DESCRIPTION
+            status === 'used_up' ? `Resets on ${formatDate(resetDate)}. Basic has no limit.` : ADVANCED_DESCRIPTION
           }
           isSelected={mode === 'advanced'}
           isDisabled={status === 'offline' || status === 'used_up'}

@@ -5,7 +5,6 @@ import { Card } from '../../components/Card';
 import { ListRow } from '../../components/ListRow';
 import { OptionSheet } from '../../components/OptionSheet';
 import { SectionLabel } from '../../components/SectionLabel';
-import { TextButton } from '../../components/TextButton';
 import { getShootDays } from '../../domain/shootDays';
 import { useActions, useAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
@@ -22,9 +21,15 @@ export function ProductionChoice({ productionId }) {
   const options = orderBy(Object.values(productions), ['createdAt'], ['desc']).map((production) => {
     const days = getShootDays(production);
     const dateRange = days.length > 0 ? formatDateRange(days[0].date, days.at(-1).date) : 'No days yet';
-    return { value: production.id, title: production.name, description: joinDetails(production.type, dateRange) };
+    return {
+      value: production.id,
+      icon: 'movie-open-outline',
+      title: production.name,
+      description: joinDetails(production.type, dateRange),
+    };
   });
   const selectedOption = options.find((option) => option.value === productionId);
+  const actionLabel = selectedOption ? 'Change' : 'Choose';
 
   function openProductionForm() {
     setIsOpen(false);
@@ -44,13 +49,12 @@ export function ProductionChoice({ productionId }) {
             tone={selectedOption ? 'primary' : 'warning'}
             title={selectedOption?.title ?? 'No production chosen'}
             description={selectedOption?.description ?? 'Pick one, or start a new one.'}
-          >
-            <TextButton
-              label={selectedOption ? 'Change' : 'Choose'}
-              accessibilityLabel="Choose production"
-              onPress={() => setIsOpen(true)}
-            />
-          </ListRow>
+            action={{
+              label: actionLabel,
+              accessibilityLabel: `${actionLabel} production`,
+              onPress: () => setIsOpen(true),
+            }}
+          />
         )}
       </Card>
       <OptionSheet

@@ -104,7 +104,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
-  text: { flex: 1 },
+  text: { flex: 1, paddingVertical: SPACING.sm },
   lines: { flex: 1, gap: 2 },
   action: { justifyContent: 'flex-start', marginHorizontal: 0, paddingHorizontal: SPACING.lg, borderRadius: 0 },
 });

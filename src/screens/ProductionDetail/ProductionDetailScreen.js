@@ -23,6 +23,8 @@ import { useChangeLogList } from './useChangeLogList';
 import { useDayList } from './useDayList';
 import { useRevisionList } from './useRevisionList';
 
+const MAX_LARGE_TITLE_LENGTH = 36;
+
 export function ProductionDetailScreen({ navigation, route }) {
   const { productionId } = route.params;
   const { pickImportFile, resyncProduction, startImport } = useActions();
@@ -76,7 +78,7 @@ export function ProductionDetailScreen({ navigation, route }) {
       floatingAction={{ label: importLabel, icon: 'file-import-outline', onPress: requestImport }}
     >
       <View style={styles.title}>
-        <AppText role="heading" variant="title">
+        <AppText role="heading" variant={production.name.length > MAX_LARGE_TITLE_LENGTH ? 'headline' : 'title'}>
           {production.name}
         </AppText>
         <ChipRow>

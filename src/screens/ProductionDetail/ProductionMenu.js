@@ -47,7 +47,7 @@ function DeleteSheet({ production, isVisible, onDismiss }) {
           ],
         };
   return (
-    <ConfirmSheet isVisible={isVisible} title={`Delete ${production.name}?`} onDismiss={onDismiss} {...question}>
+    <ConfirmSheet isVisible={isVisible} title="Delete this production?" onDismiss={onDismiss} {...question}>
       {failure && (
         <Notice
           tone="error"

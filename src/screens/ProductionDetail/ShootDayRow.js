@@ -4,9 +4,10 @@ import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { DayRow } from '../../components/DayRow';
 import { StatusChip } from '../../components/StatusChip';
-import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { countDaysBetween } from '../../domain/dates';
 import { getDayTimes } from '../../domain/dayTimes';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormats } from '../../hooks/useFormats';
 import { CHANGE_KINDS } from '../../text/changeText';
 import { describeDay } from '../../text/dayText';
@@ -14,23 +15,21 @@ import { joinDetails } from '../../text/formats';
 
 const LABEL_BY_DAY_OFFSET = ['Today', 'Tomorrow'];
 
-function DayHours({ day, times }) {
+function DayHours({ day, times, style }) {
   const { colors } = useTheme();
   const { formatTime, formatWeekday } = useFormats();
-  const textProps = { variant: 'caption', color: 'secondaryText', maxFontSizeMultiplier: COMPACT_MAX_FONT_SCALE };
+  const textProps = { variant: 'caption', color: 'secondaryText' };
   if (!times) {
     return <AppText {...textProps}>No call yet</AppText>;
   }
   const endText = `${times.isEndEstimated ? 'est.' : 'to'} ${formatTime(times.endTime)}`;
   return (
-    <View style={styles.hours}>
+    <View style={style}>
       <View style={styles.call}>
         {day.lowConfidenceFields.includes('myCall') && (
           <AppIcon name="help-circle-outline" size={15} color={colors.warning} />
         )}
-        <AppText variant="timeStrong" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
-          {formatTime(times.startTime)}
-        </AppText>
+        <AppText variant="timeStrong">{formatTime(times.startTime)}</AppText>
       </View>
       <AppText {...textProps}>{times.isOvernight ? `${endText} ${formatWeekday(times.endDate)}` : endText}</AppText>
     </View>
@@ -40,6 +39,7 @@ function DayHours({ day, times }) {
 export function ShootDayRow({ day, today, changeKind, onPress }) {
   const { colors } = useTheme();
   const formats = useFormats();
+  const isCompact = useCompactLayout();
   const times = getDayTimes(day);
   const relativeLabel = LABEL_BY_DAY_OFFSET[countDaysBetween(today, day.date)];
   const change = CHANGE_KINDS[changeKind];
@@ -62,8 +62,9 @@ export function ShootDayRow({ day, today, changeKind, onPress }) {
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
       badges={badges}
-      trailing={<DayHours day={day} times={times} />}
+      trailing={!isCompact && <DayHours day={day} times={times} style={styles.trailingHours} />}
     >
+      {isCompact && <DayHours day={day} times={times} style={styles.inlineHours} />}
       {subtitle !== '' && (
         <AppText variant="caption" color="secondaryText" numberOfLines={1}>
           {subtitle}
@@ -74,6 +75,7 @@ export function ShootDayRow({ day, today, changeKind, onPress }) {
 }
 
 const styles = StyleSheet.create({
-  hours: { alignItems: 'flex-end' },
+  trailingHours: { alignItems: 'flex-end' },
+  inlineHours: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   call: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -19,10 +19,13 @@ function TimeCell({ day, field }) {
   const callStatus = field === 'myCall' && day.callStatus;
   return (
     <View style={[styles.timeCell, isFlagged && { backgroundColor: colors.warningContainer }]}>
-      <AppText variant="small" color={isFlagged ? 'warning' : 'secondaryText'}>
-        {FIELD_LABELS[field]}
-      </AppText>
-      <View style={styles.timeValue}>
+      <View style={styles.timeLine}>
+        <AppText variant="small" color={isFlagged ? 'warning' : 'secondaryText'}>
+          {FIELD_LABELS[field]}
+        </AppText>
+        {isFlagged && <AppIcon name="help-circle-outline" size={14} color={colors.warning} />}
+      </View>
+      <View style={styles.timeLine}>
         <AppText
           variant={field === 'myCall' && day.myCall ? 'timeStrong' : 'time'}
           color={isFlagged ? 'warning' : 'text'}
@@ -35,7 +38,6 @@ function TimeCell({ day, field }) {
             {callStatus}
           </AppText>
         )}
-        {isFlagged && !callStatus && <AppIcon name="help-circle-outline" size={15} color={colors.warning} />}
       </View>
     </View>
   );
@@ -113,8 +115,8 @@ export function SelectableDayRow({ day, isSelected, onToggle }) {
 }
 
 const styles = StyleSheet.create({
-  times: { flexDirection: 'row', flexWrap: 'wrap', marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
-  timeCell: { minWidth: '33%', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.tile },
-  timeValue: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  times: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
+  timeCell: { minWidth: '32%', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.tile },
+  timeLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   time: { fontSize: 15 },
 });

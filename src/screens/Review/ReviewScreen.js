@@ -19,7 +19,7 @@ import { isSameMonth } from '../../domain/dates';
 import { useActions } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { useImportPreview } from '../../hooks/useImportPreview';
-import { formatCount } from '../../text/formats';
+import { formatCount, joinDetails } from '../../text/formats';
 import { ReviewDayRow, SelectableDayRow } from './ReviewDayRow';
 
 function ReviewSummary({ preview }) {
@@ -39,7 +39,7 @@ function ReviewSummary({ preview }) {
           <StatusChip tone="warning" icon="help-circle-outline" label={`${flaggedCount} to check`} />
         )}
         <AppText variant="caption" color="secondaryText">
-          {`${formatDateRange(days[0].date, lastDate)} ${lastDate.slice(0, 4)}`}
+          {joinDetails(formatDateRange(days[0].date, lastDate), lastDate.slice(0, 4))}
         </AppText>
       </ChipRow>
     </View>

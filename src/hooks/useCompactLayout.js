@@ -1,0 +1,9 @@
+import { useWindowDimensions } from 'react-native';
+
+const MIN_REGULAR_WIDTH = 360;
+
+/** Returns whether a narrow phone or large text leaves too little room to set a row's parts side by side. */
+export function useCompactLayout() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
