@@ -34,7 +34,7 @@ export function createCalendarDatabase({ permissionStatus = 'granted' } = {}) {
   }
 
   function addEvent(fields) {
-    const event = { id: createId('event'), location: null, notes: null, allDay: false, ...fields };
+    const event = { id: createId('event'), location: null, notes: null, allDay: false, alarms: [], ...fields };
     setState(({ events }) => ({ events: [...events, event] }));
     return event.id;
   }

@@ -18,7 +18,7 @@ function hasValidRange({ allDay, start, end }) {
 
 /** Returns `fields` as a phone reads them back: instants in UTC, and empty text as null. */
 function normalizeFields(fields) {
-  const { title, location, notes, allDay, start, end, timeZone, hasAlarm } = fields;
+  const { title, location, notes, allDay, start, end, timeZone, alarms } = fields;
   if (!hasValidRange(fields)) {
     throw new AppError('calendar_write_failed', `Invalid range: allDay=${allDay} start=${start} end=${end}`);
   }
@@ -30,7 +30,7 @@ function normalizeFields(fields) {
     start: allDay ? start : new Date(start).toISOString(),
     end: allDay ? end : new Date(end).toISOString(),
     timeZone,
-    ...(hasAlarm !== undefined && { hasAlarm }),
+    ...(alarms && { alarms }),
   };
 }
 
@@ -48,8 +48,9 @@ export function createFakeCalendar(options) {
 
   function requireCalendar(calendarId) {
     requirePermission();
-    if (!database.findCalendar(calendarId))
+    if (!database.findCalendar(calendarId)) {
       throw new AppError('calendar_missing', `calendarId=${calendarId} not found`);
+    }
   }
 
   async function listCalendars() {
@@ -79,9 +80,13 @@ export function createFakeCalendar(options) {
       const event = database.findEvent(eventId);
       return event ? pick(event, EVENT_KEYS) : null;
     },
+    async listAlarms({ id }) {
+      requirePermission();
+      return database.findEvent(id)?.alarms ?? [];
+    },
     async createEvent(calendarId, fields) {
       requireCalendar(calendarId);
-      const event = { calendarId, hasAlarm: false, ...normalizeFields(fields) };
+      const event = { calendarId, ...normalizeFields(fields) };
       return database.runWrite('create', () => controls.addEvent(event), createWriteError);
     },
     async updateEvent({ id }, fields) {
@@ -95,7 +100,7 @@ export function createFakeCalendar(options) {
     },
 
     ...controls,
-    /** Returns the events of every calendar by start, with `timeZone` and `hasAlarm`, whatever the permission. */
+    /** Returns the events of every calendar by start, with `timeZone` and `alarms`, whatever the permission. */
     getEvents: () => sortBy(getState().events, ['start']),
   };
 }

@@ -8,6 +8,8 @@ export const TIMED_FIELDS = {
   timeZone: 'Europe/London',
 };
 
+export const USER_ALARM = { offsetMinutes: -90, method: 'alert' };
+
 export function createAllDayFields(date) {
   return { ...TIMED_FIELDS, allDay: true, start: date, end: date };
 }

@@ -7,7 +7,7 @@ import { convertToInstant, getLocalDate } from '../../src/domain/time';
 import { createCalendarDatabase } from '../calendarDatabase';
 import { createFakePermission } from '../fakePermission';
 
-const EVENT_KEYS = ['id', 'calendarId', 'title', 'location', 'notes', 'allDay', 'startDate', 'endDate'];
+const EVENT_KEYS = ['id', 'calendarId', 'title', 'location', 'notes', 'allDay', 'startDate', 'endDate', 'alarms'];
 const IOS_NULLABLE_KEYS = ['location', 'notes', 'alarms', 'timeZone'];
 const IOS_MAX_RANGE_YEARS = 4;
 const IOS_SOURCES = [
@@ -93,7 +93,7 @@ class NativeCalendar {
     const endDate = isIos() && requestedEndDate > maxEndDate ? maxEndDate : requestedEndDate;
     return sortBy(phone.database.getState().events, ['startDate'])
       .filter((event) => event.calendarId === this.id && event.startDate <= endDate && event.endDate >= startDate)
-      .map((event) => new NativeEvent(event));
+      .map((event) => new NativeEvent(isIos() ? event : { ...event, alarms: [] }));
   }
 
   async createEvent(details) {
@@ -184,7 +184,7 @@ export function resetNativeCalendar(device) {
   return {
     ...database.controls,
     ...pick(phone.permission, ['setPermission', 'setPromptAnswer']),
-    getEvents: () => database.getState().events.map((event) => ({ ...event, hasAlarm: event.alarms?.length > 0 })),
+    getEvents: () => database.getState().events,
     /** Makes iOS sources 'refuse' a new calendar, or accept and then 'hide' it. */
     setSourceOutcomes: (outcomesBySourceId) => Object.assign(phone.outcomesBySourceId, outcomesBySourceId),
   };

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { addDaysToIsoDate } from '../../src/domain/dates';
+import { EMPTY_SCHEDULE } from '../../src/domain/revisions/pdfDays';
 
 export const STANDARD_TIMES = { unitCall: '07:00', myCall: '06:30', wrap: '18:00', unitBase: 'Mill Road' };
 
@@ -41,18 +42,7 @@ export function createScenes(...sceneNumbers) {
 }
 
 export function createSchedule(days, properties) {
-  return {
-    kind: 'schedule',
-    colour: null,
-    colourName: null,
-    issueDate: null,
-    dateOrder: 'day_first',
-    isDateOrderAmbiguous: false,
-    hasText: true,
-    isDayOutOfDays: false,
-    days,
-    ...properties,
-  };
+  return { ...EMPTY_SCHEDULE, hasText: true, isDayOutOfDays: false, days, ...properties };
 }
 
 export function createCallSheet(mainDay, ...advanceDays) {

@@ -1,10 +1,10 @@
-import { format } from 'date-fns/format';
 import { isWeekend } from 'date-fns/isWeekend';
 import { previousFriday } from 'date-fns/previousFriday';
 import { subDays } from 'date-fns/subDays';
 import { memoize } from 'es-toolkit';
 
 import { countDaysBetween, formatIsoDate, formatMinutes, MINUTES_PER_HOUR, parseIsoDate } from './dates';
+import { formatDate } from './dateTimeText';
 import { getShootDays } from './shootDays';
 import { convertToInstant } from './time';
 
@@ -61,7 +61,7 @@ function listReminders(production, reminderHour) {
     firstShootDayId,
     fireAt,
     title: `Kit prep – ${production.name}`,
-    body: `Shooting starts on ${format(parseIsoDate(firstShootDate), 'EEEE d MMMM')}.`,
+    body: `Shooting starts on ${formatDate(firstShootDate, 'long', production.formatSettings)}.`,
   }));
 }
 

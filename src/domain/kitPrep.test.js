@@ -1,5 +1,5 @@
 import { getKitPreps } from './kitPrep';
-import { createManualDay } from './shootDays';
+import { createManualDay } from './storedDay';
 
 const createDays = (dates) => dates.map((date) => createManualDay({ id: date, date }));
 

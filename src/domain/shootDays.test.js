@@ -6,7 +6,8 @@ import {
   createScenes,
   createSchedule,
 } from '../../dev/testing/schedules';
-import { createManualDay, getDeletedDays, getShootDays } from './shootDays';
+import { getDeletedDays, getShootDays } from './shootDays';
+import { createManualDay } from './storedDay';
 
 const createOneDayProduction = (values) =>
   createProductionFrom(createSchedule([createExtractedDay(1, '2027-06-07', values)]));
@@ -88,10 +89,15 @@ test('sorts by date, then by day number', () => {
   expect(describeDays(getShootDays({ days }))).toEqual(['11 06-07', '9 06-08', '10 06-08']);
 });
 
-test('lists deleted days apart', () => {
+test('omits deleted days', () => {
   const production = deleteDays(createProductionFrom(createSchedule(createExtractedDays(1, 2, '2027-06-07'))), [2]);
 
   expect(describeDays(getShootDays(production))).toEqual(['1 06-07']);
+});
+
+test('lists deleted days separately', () => {
+  const production = deleteDays(createProductionFrom(createSchedule(createExtractedDays(1, 2, '2027-06-07'))), [2]);
+
   expect(describeDays(getDeletedDays(production))).toEqual(['2 06-08']);
 });
 

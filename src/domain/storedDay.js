@@ -69,7 +69,7 @@ export function findSource(day, field, sources = SOURCES) {
 }
 
 /** A schedule's wrap belongs to the schedule's unit call, so it does not apply beside a different one. */
-function hasRetimingCallSheet({ callSheet, schedule }) {
+export function hasRetimingCallSheet({ callSheet, schedule }) {
   return Boolean(callSheet.unitCall && schedule.unitCall) && callSheet.unitCall !== schedule.unitCall;
 }
 

@@ -1,13 +1,28 @@
 import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { memoize } from 'es-toolkit';
 
 import { convertToMinutes } from './dates';
 
+/** On Hermes each `tzOffset` call formats a date through a polyfill, and every sync converts every day's times. */
+const getMidnightOffsetLookup = memoize((timeZone) =>
+  memoize((dayIndex) => tzOffset(timeZone, new Date(dayIndex * millisecondsInDay))),
+);
+
+/** Returns the offset of `timeZone` in minutes, or NaN. Only a UTC day with a clock change needs its own lookup. */
+function getZoneOffset(timestamp, timeZone) {
+  const getMidnightOffset = getMidnightOffsetLookup(timeZone);
+  const dayIndex = Math.floor(timestamp / millisecondsInDay);
+  const startOffset = getMidnightOffset(dayIndex);
+  return startOffset === getMidnightOffset(dayIndex + 1) ? startOffset : tzOffset(timeZone, new Date(timestamp));
+}
+
 /** Returns the UTC offset at `timestamp` in milliseconds; the device's when the engine does not know `timeZone`. */
 function getUtcOffset(timestamp, timeZone) {
-  const instant = new Date(timestamp);
-  const offsetMinutes = timeZone ? tzOffset(timeZone, instant) : NaN;
-  return (Number.isNaN(offsetMinutes) ? -instant.getTimezoneOffset() : offsetMinutes) * millisecondsInMinute;
+  const offsetMinutes = timeZone ? getZoneOffset(timestamp, timeZone) : NaN;
+  return (
+    (Number.isNaN(offsetMinutes) ? -new Date(timestamp).getTimezoneOffset() : offsetMinutes) * millisecondsInMinute
+  );
 }
 
 /**

@@ -40,6 +40,11 @@ afterEach(() => jest.restoreAllMocks());
 describe('the picker', () => {
   test('returns the cached copy with its original name and measured size', async () => {
     expect(await pickFile()).toEqual({ uri: PICKED_URI, name: 'Blue.pdf', size: 8 });
+  });
+
+  test('asks for a cached copy of a PDF', async () => {
+    await pickFile();
+
     expect(getDocumentAsync).toHaveBeenCalledWith({ type: 'application/pdf', copyToCacheDirectory: true });
   });
 

@@ -73,7 +73,7 @@ test('creates the Android channel before the prompt, which needs it', async () =
   expect(await notifications.requestPermission()).toEqual({ isGranted: true, canAskAgain: true });
 });
 
-test('schedules with a typed date trigger on a channel that exists', async () => {
+test('schedules with a typed date trigger', async () => {
   await notifications.schedule(REMINDER);
 
   expect(requestsById.get('kit-prep-1').trigger).toEqual({
@@ -81,6 +81,11 @@ test('schedules with a typed date trigger on a channel that exists', async () =>
     date: new Date('2027-06-04T08:00:00Z'),
     channelId: 'kit-prep',
   });
+});
+
+test('creates the Android channel when scheduling', async () => {
+  await notifications.schedule(REMINDER);
+
   expect(ExpoNotifications.setNotificationChannelAsync).toHaveBeenCalledWith('kit-prep', expect.anything());
 });
 

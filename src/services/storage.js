@@ -1,6 +1,7 @@
-import { isPlainObject } from 'es-toolkit';
+import { difference, isPlainObject, noop } from 'es-toolkit';
 
 import { AppError } from '../domain/AppError';
+import { paginateChangeLog } from './changeLogPages';
 
 const FORMAT_VERSION = 1;
 
@@ -12,9 +13,12 @@ const PROFILE_KEY = `${KEY_PREFIX}profile`;
 const FREE_SYNC_KEY = `${KEY_PREFIX}freeSync`;
 const ENTITLEMENT_KEY = `${KEY_PREFIX}entitlement`;
 const PRODUCTION_KEY_PREFIX = `${KEY_PREFIX}production/`;
+const PAGE_KEY_PREFIX = `${KEY_PREFIX}changeLog/`;
 
 const getProductionKey = (productionId) => `${PRODUCTION_KEY_PREFIX}${productionId}`;
+const getPageKeyPrefix = (productionId) => `${PAGE_KEY_PREFIX}${productionId}/`;
 const getJournalKeyPrefix = (productionId) => `${KEY_PREFIX}journal/${productionId}/`;
+const filterByPrefix = (keys, prefix) => [...keys].filter((key) => key.startsWith(prefix));
 
 function serializeValue(key, data) {
   const value = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
@@ -36,6 +40,12 @@ function parseValue(key, value) {
   return data;
 }
 
+/** A page that the system has lost must not lock the user out of the production's days. */
+function joinChangeLog({ changeLogPageKeys, ...production }, records) {
+  const pagedEntries = changeLogPageKeys.flatMap((key) => records.get(key)?.entries ?? []);
+  return { ...production, changeLog: [...pagedEntries, ...production.changeLog] };
+}
+
 async function runWithErrorCode(code, operation) {
   try {
     return await operation();
@@ -50,9 +60,10 @@ async function runWithErrorCode(code, operation) {
  */
 export function createStorageService(asyncStorage) {
   let hasLoaded = false;
+  let storedPageKeys = [];
 
   async function listKeys(prefix) {
-    return (await asyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+    return filterByPrefix(await asyncStorage.getAllKeys(), prefix);
   }
 
   function readRecords(prefix) {
@@ -78,28 +89,65 @@ export function createStorageService(asyncStorage) {
     });
   }
 
+  /** Removes the stored pages under `prefix` other than `usedKeys`. After a failure, the next `load` removes them. */
+  async function removeUnusedPages(prefix, usedKeys) {
+    const unusedKeys = difference(filterByPrefix(storedPageKeys, prefix), usedKeys);
+    if (unusedKeys.length === 0) return;
+    storedPageKeys = difference(storedPageKeys, unusedKeys);
+    await asyncStorage.multiRemove(unusedKeys).catch(noop);
+  }
+
+  /** Resolves to `{ profile, freeSync, entitlement, productions }`; a record that was never saved is null. */
+  async function load() {
+    hasLoaded = false;
+    const records = await readRecords(KEY_PREFIX);
+    const productionRecords = filterByPrefix(records.keys(), PRODUCTION_KEY_PREFIX).map((key) => records.get(key));
+    const productions = productionRecords.map((record) => joinChangeLog(record, records));
+    hasLoaded = true;
+
+    storedPageKeys = filterByPrefix(records.keys(), PAGE_KEY_PREFIX);
+    const usedPageKeys = productionRecords.flatMap((record) => record.changeLogPageKeys);
+    await removeUnusedPages(PAGE_KEY_PREFIX, usedPageKeys);
+    return {
+      profile: records.get(PROFILE_KEY) ?? null,
+      freeSync: records.get(FREE_SYNC_KEY) ?? null,
+      entitlement: records.get(ENTITLEMENT_KEY) ?? null,
+      productions,
+    };
+  }
+
+  /**
+   * A change log has no size limit, so each full page of it is written once, under its own key. A page counts only when
+   * the production's record lists it, which makes the write of that record the one that commits everything.
+   */
+  async function saveProduction(production) {
+    const { pages, latestEntries } = paginateChangeLog(production.changeLog);
+    const pageKeyPrefix = getPageKeyPrefix(production.id);
+    const getPageKey = (page) => `${pageKeyPrefix}${page.id}`;
+    for (const page of pages.filter((candidate) => !storedPageKeys.includes(getPageKey(candidate)))) {
+      await writeRecord(getPageKey(page), { entries: page.entries });
+      storedPageKeys.push(getPageKey(page));
+    }
+
+    const changeLogPageKeys = pages.map(getPageKey);
+    await writeRecord(getProductionKey(production.id), { ...production, changeLog: latestEntries, changeLogPageKeys });
+    await removeUnusedPages(pageKeyPrefix, changeLogPageKeys);
+  }
+
+  async function removeProduction(productionId) {
+    await clearJournal(productionId);
+    await removeRecord(getProductionKey(productionId));
+    await removeUnusedPages(getPageKeyPrefix(productionId), []);
+  }
+
   return {
-    /** Resolves to `{ profile, freeSync, entitlement, productions }`; a record that was never saved is null. */
-    async load() {
-      hasLoaded = false;
-      const records = await readRecords(KEY_PREFIX);
-      hasLoaded = true;
-      return {
-        profile: records.get(PROFILE_KEY) ?? null,
-        freeSync: records.get(FREE_SYNC_KEY) ?? null,
-        entitlement: records.get(ENTITLEMENT_KEY) ?? null,
-        productions: [...records].filter(([key]) => key.startsWith(PRODUCTION_KEY_PREFIX)).map(([, data]) => data),
-      };
-    },
+    load,
     saveProfile: (profile) => writeRecord(PROFILE_KEY, profile),
     saveFreeSync: (freeSync) => writeRecord(FREE_SYNC_KEY, freeSync),
     saveEntitlement: (entitlement) => writeRecord(ENTITLEMENT_KEY, entitlement),
     removeEntitlement: () => removeRecord(ENTITLEMENT_KEY),
-    saveProduction: (production) => writeRecord(getProductionKey(production.id), production),
-    async removeProduction(productionId) {
-      await clearJournal(productionId);
-      await removeRecord(getProductionKey(productionId));
-    },
+    saveProduction,
+    removeProduction,
 
     /** Records one event link of a sync in progress, at a cost that does not depend on the size of the production. */
     appendToJournal: (productionId, link) =>

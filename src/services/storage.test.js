@@ -3,6 +3,7 @@ import { noop } from 'es-toolkit';
 import { createFakeAsyncStorage } from '../../dev/fakeAsyncStorage';
 import { createStorageService } from './storage';
 
+const PRODUCTION = { id: 'p1', changeLog: [] };
 const LINK = { itemKey: 'day:d1', eventId: 'event-1' };
 
 function createStorage(entries) {
@@ -28,13 +29,13 @@ describe('load', () => {
     await storage.saveProfile({ installId: 'i1' });
     await storage.saveFreeSync({ productionId: 'p1' });
     await storage.saveEntitlement({ active: true });
-    await storage.saveProduction({ id: 'p1', name: '"Été"\n🎬' });
+    await storage.saveProduction({ ...PRODUCTION, name: '"Été"\n🎬' });
 
     expect(await storage.load()).toEqual({
       profile: { installId: 'i1' },
       freeSync: { productionId: 'p1' },
       entitlement: { active: true },
-      productions: [{ id: 'p1', name: '"Été"\n🎬' }],
+      productions: [{ ...PRODUCTION, name: '"Été"\n🎬' }],
     });
   });
 
@@ -58,9 +59,11 @@ describe('writes', () => {
   test('store a production under one key, with the format version', async () => {
     const { asyncStorage, storage } = await createLoadedStorage();
 
-    await storage.saveProduction({ id: 'p1' });
+    await storage.saveProduction(PRODUCTION);
 
-    expect(asyncStorage.getEntries()).toEqual({ 'callslate/production/p1': '{"formatVersion":1,"data":{"id":"p1"}}' });
+    expect(asyncStorage.getEntries()).toEqual({
+      'callslate/production/p1': '{"formatVersion":1,"data":{"id":"p1","changeLog":[],"changeLogPageKeys":[]}}',
+    });
   });
 
   test('are refused before a load', async () => {
@@ -80,7 +83,7 @@ describe('writes', () => {
   test('are refused above 1 MB of UTF-8', async () => {
     const { storage } = await createLoadedStorage();
 
-    await expect(storage.saveProduction({ id: 'p1', name: '€'.repeat(350_000) })).rejects.toMatchObject({
+    await expect(storage.saveProduction({ ...PRODUCTION, name: '€'.repeat(350_000) })).rejects.toMatchObject({
       code: 'storage_value_too_large',
     });
   });
@@ -89,7 +92,7 @@ describe('writes', () => {
     const { asyncStorage, storage } = await createLoadedStorage();
     asyncStorage.setCapacity(10);
 
-    await expect(storage.saveProduction({ id: 'p1' })).rejects.toMatchObject({ code: 'storage_write_failed' });
+    await expect(storage.saveProduction(PRODUCTION)).rejects.toMatchObject({ code: 'storage_write_failed' });
   });
 });
 
@@ -106,7 +109,7 @@ describe('journal', () => {
 
   test('is removed with its production', async () => {
     const { asyncStorage, storage } = await createLoadedStorage();
-    await storage.saveProduction({ id: 'p1' });
+    await storage.saveProduction(PRODUCTION);
     await storage.appendToJournal('p1', LINK);
 
     await storage.removeProduction('p1');

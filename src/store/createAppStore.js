@@ -2,42 +2,29 @@ import { Mutex } from 'async-mutex';
 import { mapValues } from 'es-toolkit';
 import { createStore } from 'zustand/vanilla';
 
-import {
-  createShootsCalendar,
-  listCalendars,
-  loadApp,
-  refreshClock,
-  refreshDeviceState,
-  requestCalendarPermission,
-  requestNotificationPermission,
-  setOnline,
-} from './deviceActions';
-import { getPlans, purchasePlan, refreshEntitlement, restorePurchases } from './entitlementActions';
-import { createProduction, deleteAllData, deleteProduction, editProduction } from './productionActions';
-import { createProfile, updateProfile } from './profileActions';
-import { revisionActions } from './revisionActions';
+import { createProfile } from '../domain/profile';
+import * as dayActions from './dayActions';
+import * as deviceActions from './deviceActions';
+import * as entitlementActions from './entitlementActions';
+import { confirmImport } from './import/confirmImport';
+import * as fileActions from './import/fileActions';
+import * as previewActions from './import/previewActions';
+import * as readingActions from './import/readingActions';
+import * as productionActions from './productionActions';
+import { updateProfile } from './profileActions';
 import { resyncProduction } from './syncProduction';
 
 const ACTIONS = {
-  loadApp,
-  refreshDeviceState,
-  refreshClock,
-  setOnline,
-  requestCalendarPermission,
-  requestNotificationPermission,
-  listCalendars,
-  createShootsCalendar,
-  updateProfile,
-  createProduction,
-  editProduction,
-  deleteProduction,
-  deleteAllData,
+  ...deviceActions,
+  ...entitlementActions,
+  ...productionActions,
+  ...dayActions,
+  ...fileActions,
+  ...readingActions,
+  ...previewActions,
+  confirmImport,
   resyncProduction,
-  refreshEntitlement,
-  getPlans,
-  purchasePlan,
-  restorePurchases,
-  ...revisionActions,
+  updateProfile,
 };
 
 const UNDETERMINED_PERMISSION = { isGranted: false, canAskAgain: true };

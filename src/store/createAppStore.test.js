@@ -39,6 +39,10 @@ describe('stored data in format version 1', () => {
     expect(getDeletedDays(production)).toMatchObject([{ date: '2027-06-12' }]);
   });
 
+  test('gives the change log from its page and from the production', () => {
+    expect(production.changeLog.map(({ changes }) => changes[0].field)).toEqual(['myCall', 'date']);
+  });
+
   test('lets the latest revision be undone', async () => {
     await app.actions.undoRevision(production.id);
 
@@ -48,7 +52,11 @@ describe('stored data in format version 1', () => {
   test('finds its events by their markers', async () => {
     app.calendar.changeEventIds();
 
-    expect(await app.actions.resyncProduction(production.id)).toMatchObject({ error: null, createdCount: 0 });
+    expect(await app.actions.resyncProduction(production.id)).toMatchObject({
+      error: null,
+      createdCount: 0,
+      updatedCount: 0,
+    });
   });
 
   test('resumes the interrupted sync of the second production', () => {

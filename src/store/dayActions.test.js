@@ -17,12 +17,19 @@ async function createImportedApp() {
 
 const listEventStarts = (app) => app.getDayEvents().map(({ start }) => start);
 
-test('updates the event of an edited day', async () => {
+test('reports the one write of an edit', async () => {
   const { app, productionId, dayId } = await createImportedApp();
 
   const result = await app.actions.editDay(productionId, dayId, { unitBase: 'Gate "4" 🎬' });
 
   expect(result).toEqual({ error: null, createdCount: 0, updatedCount: 1, deletedCount: 0 });
+});
+
+test('updates the event of an edited day', async () => {
+  const { app, productionId, dayId } = await createImportedApp();
+
+  await app.actions.editDay(productionId, dayId, { unitBase: 'Gate "4" 🎬' });
+
   expect(app.getDayEvents()[0].location).toBe('Gate "4" 🎬');
 });
 
@@ -42,10 +49,16 @@ test('stores nothing for an invalid edit', async () => {
   expect(app.getDays(productionId)[0].date).toBe('2027-06-07');
 });
 
-test('removes the event of a deleted day and recreates it on restoring', async () => {
+test('removes the event of a deleted day', async () => {
   const { app, productionId, dayId } = await createImportedApp();
 
   expect(await app.actions.setDaysDeleted(productionId, [dayId], true)).toMatchObject({ deletedCount: 1 });
+});
+
+test('recreates the event of a restored day', async () => {
+  const { app, productionId, dayId } = await createImportedApp();
+  await app.actions.setDaysDeleted(productionId, [dayId], true);
+
   expect(await app.actions.setDaysDeleted(productionId, [dayId], false)).toMatchObject({ createdCount: 1 });
 });
 

@@ -1,9 +1,9 @@
 import { keyBy, sortBy } from 'es-toolkit';
 
+import { createProfile } from '../domain/profile';
 import { refreshEntitlement } from './entitlementActions';
 import { checkPermission } from './permissions';
 import { persistChange } from './persistence';
-import { createProfile } from './profileActions';
 import { syncWaitingProductions } from './syncProduction';
 
 function loadStoredData(context) {

@@ -1,8 +1,10 @@
-import { omit } from 'es-toolkit';
+import { isEqual, omit } from 'es-toolkit';
 
 import { trackSyncInputs } from '../domain/calendar/syncState';
 
 // Every change is stored first and reaches the state only if that succeeded. Changes run one at a time.
+
+export const getProduction = (context, productionId) => context.getState().productions[productionId];
 
 /** Runs `saveChange(state, storage)`, which resolves to the part of the state that it stored. */
 export function persistChange(context, saveChange) {
@@ -32,6 +34,14 @@ export function updateProduction(context, productionId, getNextProduction) {
     if (nextProduction === production) return null;
     const deviceTimeZone = context.services.device.getTimeZone();
     return saveProduction(state, storage, trackSyncInputs(production, nextProduction, deviceTimeZone));
+  });
+}
+
+/** As `updateProduction`, but without a write when the result is deeply equal to the stored production. */
+export function updateProductionIfChanged(context, productionId, getNextProduction) {
+  return updateProduction(context, productionId, (production) => {
+    const nextProduction = getNextProduction(production);
+    return isEqual(nextProduction, production) ? production : nextProduction;
   });
 }
 

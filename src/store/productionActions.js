@@ -1,16 +1,18 @@
 import { isUndefined, omitBy } from 'es-toolkit';
 
 import { getCalendarFields } from '../domain/calendar/targetCalendar';
+import { createProfile } from '../domain/profile';
 import { refreshEntitlement } from './entitlementActions';
-import { insertProduction, persistChange, removeProduction, updateProduction } from './persistence';
-import { createProfile } from './profileActions';
+import { readFormatSettings } from './formatSettings';
+import { discardImport } from './import/fileActions';
+import { getProduction, insertProduction, persistChange, removeProduction, updateProduction } from './persistence';
 import { removeEvents } from './sync/removeEvents';
 import { syncNotifications } from './sync/syncNotifications';
 import { runExclusiveSync, syncProduction, syncWaitingProductions } from './syncProduction';
 
 /** Resolves to the ID of a new draft production. `calendar` is null without calendar access. */
 export async function createProduction(context, { name, type, calendar, kitPrepEnabled }) {
-  const { clock, crypto } = context.services;
+  const { clock, crypto, device } = context.services;
   const id = crypto.createId();
   await insertProduction(context, {
     id,
@@ -19,6 +21,7 @@ export async function createProduction(context, { name, type, calendar, kitPrepE
     ...getCalendarFields(calendar),
     kitPrepEnabled,
     timeZone: null,
+    formatSettings: readFormatSettings(device),
     status: 'draft',
     syncError: null,
     usedFreeSync: false,
@@ -49,7 +52,7 @@ function deleteProductions(context, productionIds, { shouldRemoveEvents }) {
   return runExclusiveSync(context, async () => {
     try {
       for (const productionId of productionIds) {
-        const production = context.getState().productions[productionId];
+        const production = getProduction(context, productionId);
         if (production && shouldRemoveEvents) await removeEvents(context, production);
         await removeProduction(context, productionId);
       }
@@ -68,9 +71,8 @@ export async function deleteProduction(context, productionId, { shouldRemoveEven
 
 /** Keeps only the install ID and the fact that the free sync has been used. */
 export async function deleteAllData(context, { shouldRemoveEvents }) {
-  const { actions, productions } = context.getState();
-  await deleteProductions(context, Object.keys(productions), { shouldRemoveEvents });
-  await actions.discardImport();
+  await deleteProductions(context, Object.keys(context.getState().productions), { shouldRemoveEvents });
+  await discardImport(context);
 
   await persistChange(context, async (state, storage) => {
     const profile = createProfile(state.profile.installId);

@@ -1,9 +1,9 @@
-import { isEqual, pick } from 'es-toolkit';
+import { isEqual, noop, pick } from 'es-toolkit';
 
 import { createSyncResult, listRepairChanges } from '../domain/calendar/syncReport';
 import { canSyncProduction } from '../domain/entitlement';
-import { appendLogEntry } from '../domain/revisions/compaction';
-import { updateProduction } from './persistence';
+import { readFormatSettings } from './formatSettings';
+import { getProduction, updateProduction, updateProductionIfChanged } from './persistence';
 import { syncCalendar } from './sync/syncCalendar';
 import { areNotificationsStale, getScheduledReminders, syncNotifications } from './sync/syncNotifications';
 
@@ -47,7 +47,7 @@ async function syncWithNotifications(context, productionId) {
 /** Brings one production's events and reminders up to date after a change. Resolves to a SyncResult; never rejects. */
 export function syncProduction(context, productionId) {
   return runExclusiveSync(context, async () => {
-    const production = context.getState().productions[productionId];
+    const production = getProduction(context, productionId);
     if (!production || production.status === 'draft') return createSyncResult();
 
     const outcome = areNotificationsStale(context, production)
@@ -64,8 +64,15 @@ function logRepairs(context, productionId, operations) {
     if (changes.length === 0) return production;
     const createdAt = clock.getNow().toISOString();
     const entry = { id: crypto.createId(), productionId, revisionId: null, source: 'resync', createdAt, changes };
-    return { ...production, changeLog: appendLogEntry(production.changeLog, entry) };
+    return { ...production, changeLog: [...production.changeLog, entry] };
   });
+}
+
+/** When the write fails the previous settings stay, and the sync reports any storage failure of its own. */
+function refreshFormatSettings(context, productionId) {
+  const formatSettings = readFormatSettings(context.services.device);
+  const setFormatSettings = (production) => ({ ...production, formatSettings });
+  return updateProductionIfChanged(context, productionId, setFormatSettings).catch(noop);
 }
 
 /** The user's own "Re-sync calendar": it needs an entitlement, and records what it repaired in the change log. */
@@ -76,6 +83,7 @@ export function resyncProduction(context, productionId) {
     if (!production || production.status === 'draft') return createSyncResult();
     if (!canSyncProduction(state, productionId)) return createSyncResult({ error: 'subscription_required' });
 
+    await refreshFormatSettings(context, productionId);
     const { operations, error } = await syncWithNotifications(context, productionId);
     try {
       await logRepairs(context, productionId, operations);

@@ -1,5 +1,6 @@
 import { omit } from 'es-toolkit';
 
+import { USER_ALARM } from '../../dev/testing/calendarEvents';
 import { addProduction, createSyncedApp, createTestApp, interceptCall } from '../../dev/testing/createTestApp';
 
 const copyEvent = (app, event, changes) => app.calendar.addEvent({ ...omit(event, ['id']), ...changes });
@@ -25,7 +26,7 @@ test('asks for calendar access when the user has not been asked yet', async () =
 describe('a synced production', () => {
   let app, productionId, days, events;
   const editDay = (index, values) => app.actions.editDay(productionId, days[index].id, values);
-  const resync = () => app.actions.resyncProduction(productionId);
+  const resyncProduction = () => app.actions.resyncProduction(productionId);
 
   beforeEach(async () => {
     ({ app, productionId } = await createSyncedApp());
@@ -52,6 +53,12 @@ describe('a synced production', () => {
       expect(app.calendar.getWriteLog()).toEqual([{ type: 'update', eventId: events[1].id }]);
     });
 
+    test('writes only the changed event when the phone has switched to a 12-hour clock', async () => {
+      app.device.updateSettings({ uses24HourClock: false });
+
+      expect(await editDay(1, { wrap: '20:00' })).toMatchObject({ updatedCount: 1 });
+    });
+
     test('deletes the event of a deleted day', async () => {
       await app.actions.setDaysDeleted(productionId, [days[2].id], true);
 
@@ -70,11 +77,11 @@ describe('a synced production', () => {
     });
 
     test('keeps an alarm that the user added', async () => {
-      app.calendar.editEvent(events[1].id, { hasAlarm: true });
+      app.calendar.editEvent(events[1].id, { alarms: [USER_ALARM] });
 
       await editDay(1, { wrap: '20:00' });
 
-      expect(findEvent(app, events[1].id).hasAlarm).toBe(true);
+      expect(findEvent(app, events[1].id).alarms).toEqual([USER_ALARM]);
     });
 
     test('keeps notes that the user added', async () => {
@@ -123,7 +130,7 @@ describe('a synced production', () => {
 
   describe('a manual re-sync', () => {
     test('writes no event when nothing has changed', async () => {
-      await resync();
+      await resyncProduction();
 
       expect(app.calendar.getWriteLog()).toEqual([]);
     });
@@ -131,7 +138,7 @@ describe('a synced production', () => {
     test('stores nothing when nothing has changed', async () => {
       const writtenKeys = app.asyncStorage.getWrittenKeys();
 
-      await resync();
+      await resyncProduction();
 
       expect(app.asyncStorage.getWrittenKeys()).toEqual(writtenKeys);
     });
@@ -139,23 +146,23 @@ describe('a synced production', () => {
     test('writes nothing when only event IDs have changed', async () => {
       app.calendar.changeEventIds();
 
-      await resync();
+      await resyncProduction();
 
       expect(app.calendar.getWriteLog()).toEqual([]);
     });
 
-    test('writes nothing when the provider has changed line breaks', async () => {
-      app.calendar.editEvent(events[0].id, { notes: events[0].notes.replaceAll('\n', '\r\n') });
+    test('applies the phone’s current clock setting', async () => {
+      app.device.updateSettings({ uses24HourClock: false });
 
-      await resync();
+      await resyncProduction();
 
-      expect(app.calendar.getWriteLog()).toEqual([]);
+      expect(app.getDayEvents()[0].notes).toContain('Wrap: 6:00 PM');
     });
 
     test('recreates an event that was deleted outside the app', async () => {
       app.calendar.removeEvent(events[1].id);
 
-      await resync();
+      await resyncProduction();
 
       expect(app.getDayEvents()[1]).toEqual({ ...events[1], id: expect.any(String) });
     });
@@ -167,7 +174,7 @@ describe('a synced production', () => {
     ])('repairs an event that was given %s', async (description, changes) => {
       app.calendar.editEvent(events[1].id, changes);
 
-      await resync();
+      await resyncProduction();
 
       expect(app.getDayEvents()).toEqual(events);
     });
@@ -176,13 +183,13 @@ describe('a synced production', () => {
       app.calendar.editEvent(events[1].id, { title: 'Work' });
       app.calendar.changeEventIds();
 
-      expect(await resync()).toMatchObject({ createdCount: 0, updatedCount: 1 });
+      expect(await resyncProduction()).toMatchObject({ createdCount: 0, updatedCount: 1 });
     });
 
     test('keeps the stored event among duplicates', async () => {
       const duplicateId = copyEvent(app, events[1], { start: '2027-06-10T05:00:00.000Z' });
 
-      await resync();
+      await resyncProduction();
 
       expect(app.calendar.getWriteLog()).toEqual([{ type: 'delete', eventId: duplicateId }]);
     });
@@ -190,7 +197,7 @@ describe('a synced production', () => {
     test('leaves alone an event into which the user pasted our notes', async () => {
       copyEvent(app, events[1], { title: 'Collect the van' });
 
-      await resync();
+      await resyncProduction();
 
       expect(app.calendar.getWriteLog()).toEqual([]);
     });
@@ -198,7 +205,7 @@ describe('a synced production', () => {
     test('leaves alone an unrelated event that has taken a stored ID', async () => {
       app.calendar.reuseEventId(events[1].id);
 
-      await resync();
+      await resyncProduction();
 
       expect(findEvent(app, events[1].id)).toMatchObject({ title: 'Dentist', notes: null });
     });
@@ -211,11 +218,11 @@ describe('a synced production', () => {
       });
 
       test('reports what it did', async () => {
-        expect(await resync()).toEqual({ error: null, createdCount: 1, updatedCount: 1, deletedCount: 1 });
+        expect(await resyncProduction()).toEqual({ error: null, createdCount: 1, updatedCount: 1, deletedCount: 1 });
       });
 
       test('logs the repairs', async () => {
-        await resync();
+        await resyncProduction();
 
         expect(app.getProduction(productionId).changeLog).toMatchObject([
           {
@@ -231,7 +238,7 @@ describe('a synced production', () => {
       });
 
       test('repairs once after a double tap', async () => {
-        await Promise.all([resync(), resync()]);
+        await Promise.all([resyncProduction(), resyncProduction()]);
 
         expect(app.calendar.getWriteLog().map((write) => write.type)).toEqual(['create', 'update', 'delete']);
       });
@@ -255,5 +262,43 @@ describe.each(['"Bob\'s" 🎬 \\d+ $&', 'Two\nlines', '[Callslate] x [callslate:
     await app.actions.resyncProduction(productionId);
 
     expect(app.calendar.getWriteLog()).toEqual([]);
+  });
+});
+
+describe.each([
+  ['changes line endings', ({ notes }) => ({ notes: `${notes.replaceAll('\n', '\r\n')}\r\n` })],
+  ['trims lines and drops empty ones', ({ notes }) => ({ notes: notes.replace(/\s*\n\s*/g, '\n') })],
+  ['collapses spaces in the title', () => ({ title: 'Night Shift' })],
+  ['puts the location on one line', () => ({ location: 'Mill Road Truro' })],
+  ['cuts off the end of the notes', ({ notes }) => ({ notes: notes.slice(0, 60) })],
+])('when the calendar account %s', (description, getChanges) => {
+  const day = {
+    date: '2027-06-09',
+    unitCall: '07:00',
+    wrap: '18:00',
+    unitBase: 'Mill Road\nTruro',
+    notes: 'Rain cover \n\n Tide at noon',
+  };
+  let app, productionId;
+
+  beforeEach(async () => {
+    ({ app, productionId } = await createSyncedApp({ name: 'Night  Shift', days: [day], kitPrepEnabled: false }));
+    const [event] = app.getDayEvents();
+    app.calendar.editEvent(event.id, getChanges(event));
+    app.calendar.changeEventIds();
+  });
+
+  test('a re-sync writes nothing', async () => {
+    await app.actions.resyncProduction(productionId);
+
+    expect(app.calendar.getWriteLog()).toEqual([]);
+  });
+
+  test('an edit leaves no outdated call in the calendar', async () => {
+    await app.actions.editDay(productionId, app.getDays(productionId)[0].id, { unitCall: '06:00' });
+
+    expect(app.calendar.getEvents().flatMap(({ notes }) => notes.match(/Unit call: .*/g))).toEqual([
+      'Unit call: 06:00',
+    ]);
   });
 });

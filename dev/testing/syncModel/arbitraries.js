@@ -11,17 +11,17 @@ const date = fc.oneof(
 const call = fc.constantFrom('06:00', '07:00', '08:00', '18:00');
 const wrap = fc.constantFrom('05:00', '18:00', '19:00');
 const unitBase = fc.constantFrom('Mill Road', 'Quay Street');
-const orNull = (arbitrary) => fc.option(arbitrary, { freq: 3 });
+const createNullable = (arbitrary) => fc.option(arbitrary, { freq: 3 });
 
 /** Selects an element of a list whose length is known only when the step runs. */
 const index = fc.nat(20);
 
 const scheduleDay = fc.record({
   daysToNext: fc.constantFrom(1, 1, 2, 4),
-  unitCall: orNull(call),
-  myCall: orNull(call),
-  wrap: orNull(wrap),
-  unitBase: orNull(unitBase),
+  unitCall: createNullable(call),
+  myCall: createNullable(call),
+  wrap: createNullable(wrap),
+  unitBase: createNullable(unitBase),
 });
 
 const importFields = {
@@ -36,7 +36,7 @@ const importFields = {
 };
 
 const editedValues = fc.record(
-  { date, unitCall: call, myCall: call, wrap: orNull(wrap), unitBase: fc.constantFrom('Typed base', null) },
+  { date, unitCall: call, myCall: call, wrap: createNullable(wrap), unitBase: fc.constantFrom('Typed base', null) },
   { requiredKeys: [] },
 );
 
@@ -60,14 +60,18 @@ const step = fc.oneof(
   { weight: 4, arbitrary: createStep('undoRevision', { fault }) },
   { weight: 2, arbitrary: createStep('toggleDayDeleted', { index, fault }) },
   { weight: 2, arbitrary: createStep('changeEventIds') },
+  { weight: 2, arbitrary: createStep('annotateEvents') },
+  { weight: 2, arbitrary: createStep('changeCalendar', { index, fault }) },
   createStep('addDay', { values: fc.record({ date, unitCall: call }), fault }),
   createStep('resyncProduction', { fault }),
   createStep('renameProduction', { name: fc.constantFrom('Night Shift', 'Day Shift'), fault }),
-  createStep('changeCalendar', { index, fault }),
+  createStep('setNotificationPermission', { status: fc.constantFrom('granted', 'denied'), fault }),
   createStep('advanceClock', { dayCount: fc.integer({ min: 1, max: 12 }), fault }),
   createStep('changeCalendarId', { index }),
   createStep('deleteEvent', { index }),
   createStep('reuseEventId', { index }),
+  createStep('duplicateEvent', { index }),
+  createStep('pasteNotes', { index }),
 );
 
 /** A first import, then random steps by the user and by the phone. */

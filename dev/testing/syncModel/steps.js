@@ -1,15 +1,17 @@
 import { addDays } from 'date-fns/addDays';
-import { omit } from 'es-toolkit';
+import { omit, without } from 'es-toolkit';
 
 import { addDaysToIsoDate } from '../../../src/domain/dates';
 import { canUndoRevision } from '../../../src/domain/revisions/history';
 import { getDeletedDays } from '../../../src/domain/shootDays';
+import { USER_ALARM } from '../calendarEvents';
 import { createExtractedDay } from '../schedules';
+import { getItemKey, listCurrentEvents, listOwnEvents } from './calendarState';
 
 const selectElement = (elements, index) => elements[index % elements.length];
 const selectCalendar = ({ app }, index) => selectElement(app.calendar.stateStore.getState().calendars, index);
 
-export const listOwnEvents = ({ app }) => app.calendar.getEvents().filter((event) => !event.isForeign);
+export const USER_NOTE = 'Bring boots';
 
 /** Returns every stored day by ID, deleted ones included. */
 export function getDaysById({ app, productionId }) {
@@ -82,6 +84,17 @@ function recordManualEdit(model, dayId, values) {
   model.manualEdits = { ...model.manualEdits, [dayId]: { ...model.manualEdits[dayId], ...values } };
 }
 
+/** Returns a step that runs `damageEvent(calendar, event)` on one of our events, which only a sync can repair. */
+function createDamageStep(damageEvent) {
+  return (model, { index }) => {
+    const event = selectElement(listOwnEvents(model), index);
+    if (!event) return;
+    damageEvent(model.app.calendar, event);
+    model.needsRepair = true;
+    model.annotatedItemKeys = without(model.annotatedItemKeys, getItemKey(event));
+  };
+}
+
 /** Each runs one step on `model.app`. An action rejects if its change was not stored, before the model records it. */
 export const STEP_RUNNERS = {
   importSchedule,
@@ -105,9 +118,12 @@ export const STEP_RUNNERS = {
     if (!canUndoRevision(model.app.getProduction(model.productionId))) return;
     await model.app.actions.undoRevision(model.productionId);
     model.manualEdits = model.beforeImport.manualEdits;
-    model.undoResults.push({ actualDays: getDaysById(model), expectedDays: model.beforeImport.days });
+    model.observations.undoneDays.push({ actual: getDaysById(model), expected: model.beforeImport.days });
   },
-  resyncProduction: ({ app, productionId }) => app.actions.resyncProduction(productionId),
+  async resyncProduction(model) {
+    const { error } = await model.app.actions.resyncProduction(model.productionId);
+    if (!error) model.needsRepair = false;
+  },
   renameProduction: ({ app, productionId }, { name }) => app.actions.editProduction(productionId, { name }),
   changeCalendar: (model, { index }) =>
     model.app.actions.editProduction(model.productionId, { calendar: selectCalendar(model, index) }),
@@ -117,10 +133,25 @@ export const STEP_RUNNERS = {
   },
   changeEventIds: ({ app }) => app.calendar.changeEventIds(),
   changeCalendarId: (model, { index }) => model.app.calendar.changeCalendarId(selectCalendar(model, index).id),
-  deleteEvent: (model, { index }) => model.app.calendar.removeEvent(selectElement(listOwnEvents(model), index)?.id),
-  reuseEventId(model, { index }) {
-    const eventId = selectElement(listOwnEvents(model), index)?.id;
-    model.app.calendar.reuseEventId(eventId);
-    model.app.calendar.editEvent(eventId, { isForeign: true });
+  setNotificationPermission({ app }, { status }) {
+    app.notifications.setPermission(status);
+    return app.actions.refreshDeviceState();
   },
+  annotateEvents(model) {
+    const events = listCurrentEvents(model);
+    for (const { id, notes, alarms } of events) {
+      model.app.calendar.editEvent(id, { notes: `${notes}\n${USER_NOTE}`, alarms: [...alarms, USER_ALARM] });
+    }
+    model.annotatedItemKeys = events.map(getItemKey);
+  },
+  pasteNotes(model, { index }) {
+    const { calendarId, notes } = selectElement(listOwnEvents(model), index) ?? {};
+    const range = { start: '2027-06-08T12:34:00.000Z', end: '2027-06-08T13:00:00.000Z' };
+    if (notes) model.app.calendar.addEvent({ calendarId, notes, ...range, title: 'Collect the van', isForeign: true });
+  },
+  deleteEvent: createDamageStep((calendar, { id }) => calendar.removeEvent(id)),
+  duplicateEvent: createDamageStep((calendar, event) => calendar.addEvent(omit(event, ['id']))),
+  reuseEventId: createDamageStep((calendar, { id }) =>
+    calendar.editEvent(calendar.reuseEventId(id), { isForeign: true }),
+  ),
 };

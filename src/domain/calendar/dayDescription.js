@@ -1,21 +1,18 @@
-import { format } from 'date-fns/format';
-
-import { convertToMinutes } from '../dates';
+import { formatTime } from '../dateTimeText';
 import { getDayTimes } from '../dayTimes';
 
-function formatTime(time, uses24HourClock) {
-  return uses24HourClock ? time : format(new Date(2000, 0, 1, 0, convertToMinutes(time)), 'h:mm a');
-}
+/** Matches each line that `describeTimes` writes, such as "Unit call: 07:00". */
+export const TIMES_LINE_PATTERN = /^(My call: |Unit call: |Wrap: |No (call|wrap) time yet)/;
 
-function describeTimes(day, uses24HourClock) {
+function describeTimes(day, formatSettings) {
   const { myCall, callStatus, unitCall, wrap } = day;
   const times = getDayTimes(day);
-  const myCallText = myCall && myCall !== unitCall ? formatTime(myCall, uses24HourClock) : callStatus;
+  const myCallText = myCall && myCall !== unitCall ? formatTime(myCall, formatSettings) : callStatus;
   return [
     myCallText && `My call: ${myCallText}`,
-    unitCall && `Unit call: ${formatTime(unitCall, uses24HourClock)}`,
+    unitCall && `Unit call: ${formatTime(unitCall, formatSettings)}`,
     !times && 'No call time yet',
-    wrap && `Wrap: ${formatTime(wrap, uses24HourClock)}${times?.isOvernight ? ' (next day)' : ''}`,
+    wrap && `Wrap: ${formatTime(wrap, formatSettings)}${times?.isOvernight ? ' (next day)' : ''}`,
     times?.isEndEstimated && 'No wrap time yet, so the end is estimated',
   ];
 }
@@ -27,9 +24,9 @@ function describeScene({ number, description, castNumbers }) {
 }
 
 /** Returns the text that crew read in a shoot day's event: times, notes, cast numbers and scenes. */
-export function describeShootDay(day, uses24HourClock) {
+export function describeShootDay(day, formatSettings) {
   const paragraphs = [
-    describeTimes(day, uses24HourClock),
+    describeTimes(day, formatSettings),
     [day.notes],
     [day.castNumbers.length > 0 && `Cast: ${day.castNumbers.join(', ')}`, ...day.scenes.map(describeScene)],
   ];

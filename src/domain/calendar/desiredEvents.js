@@ -25,10 +25,10 @@ function getDayRange(day, timeZone) {
   return { allDay: false, start: start.toISOString(), end: end.toISOString() };
 }
 
-function buildDayEvent(production, day, uses24HourClock) {
+function buildDayEvent(production, day) {
   const itemKey = getDayItemKey(day.id);
   const title = formatDayTitle(production.name, day);
-  const body = describeShootDay(day, uses24HourClock);
+  const body = describeShootDay(day, production.formatSettings);
   return {
     itemKey,
     hasAlarm: false,
@@ -60,9 +60,9 @@ function buildKitEvent(production, { firstShootDayId, fireAt, title, body, notif
 }
 
 /** Returns `{ itemKey, fields, hasAlarm }` for each event that the calendar should hold for `production`. */
-export function buildDesiredEvents(production, { reminders, uses24HourClock }) {
+export function buildDesiredEvents(production, reminders) {
   return [
-    ...getShootDays(production).map((day) => buildDayEvent(production, day, uses24HourClock)),
+    ...getShootDays(production).map((day) => buildDayEvent(production, day)),
     ...reminders.map((reminder) => buildKitEvent(production, reminder)),
   ];
 }

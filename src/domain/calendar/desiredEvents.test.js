@@ -3,8 +3,8 @@ import { buildDesiredEvents } from './desiredEvents';
 
 function buildFields(values, { unit = null, timeZone = 'Europe/London', uses24HourClock = true } = {}) {
   const day = createStoredDay({ id: 'd1', unit, schedule: { date: '2027-06-09', dayNumber: 3, ...values } });
-  const production = { id: 'p1', name: 'Night Shift', timeZone, days: [day] };
-  return buildDesiredEvents(production, { reminders: [], uses24HourClock })[0].fields;
+  const production = { id: 'p1', name: 'Night Shift', timeZone, formatSettings: { uses24HourClock }, days: [day] };
+  return buildDesiredEvents(production, [])[0].fields;
 }
 
 describe('title', () => {

@@ -1,3 +1,8 @@
+import { takeWhile } from 'es-toolkit';
+
+import { TIMES_LINE_PATTERN } from './dayDescription';
+import { collapseWhitespace, listTextLines, normalizeLineBreaks } from './whitespace';
+
 /*
  * Our part of an event's notes is one section. Text before and after it belongs to the user.
  *
@@ -8,15 +13,12 @@
 const HEADER_PREFIX = '[Callslate] ';
 const MARKER_PATTERN = /\[callslate:([^:\]\n]+):((?:day|kit):[^\]\n]+)\]/g; // [callslate:4f0c…:day:91be…]
 const DELIMITER_START_PATTERN = /\[(?=callslate)/gi; // the bracket of "[Callslate]" or "[callslate:…]"
-const CARRIAGE_RETURN_PATTERN = /\r\n?/g; // Exchange returns "\r\n" for "\n"
 
 /** Calendar providers truncate long notes, which would cut off the marker. */
 const MAX_BODY_LENGTH = 3500;
 
-export const normalizeLineBreaks = (text) => (text ?? '').replace(CARRIAGE_RETURN_PATTERN, '\n');
-
 const escapeDelimiters = (text) => normalizeLineBreaks(text).replace(DELIMITER_START_PATTERN, '[ ');
-const formatHeader = (title) => `${HEADER_PREFIX}${escapeDelimiters(title)}\n`;
+const formatHeader = (title) => `${HEADER_PREFIX}${escapeDelimiters(collapseWhitespace(title))}`;
 
 function truncateBody(body) {
   if (body.length <= MAX_BODY_LENGTH) return body;
@@ -24,7 +26,7 @@ function truncateBody(body) {
 }
 
 export function formatSection({ productionId, itemKey, title, body }) {
-  return `${formatHeader(title)}${truncateBody(escapeDelimiters(body))}\n[callslate:${productionId}:${itemKey}]`;
+  return `${formatHeader(title)}\n${truncateBody(escapeDelimiters(body))}\n[callslate:${productionId}:${itemKey}]`;
 }
 
 /** Returns every section in `notes`. A section whose header the user removed is its marker alone. */
@@ -44,19 +46,51 @@ export function parseSections(notes) {
 
 /** Returns whether we wrote `section` for an event titled `title`, as opposed to the user pasting it into another. */
 export function isSectionForTitle(section, title) {
-  return section.text.startsWith(formatHeader(title));
+  return listTextLines(section.text)[0] === formatHeader(title);
 }
 
-/** Returns `currentNotes` with `sectionText` in place of the section that has the same marker, or else appended. */
-export function mergeNotes(currentNotes, sectionText) {
+/** Returns whether `notes` has the header that we write for an event titled `title`. */
+export function hasHeaderForTitle(notes, title) {
+  return listTextLines(notes).includes(formatHeader(title));
+}
+
+/** Returns whether `notes` ends with the start of `sectionText`, as it does when the account shortens notes. */
+export function endsWithSectionPrefix(notes, sectionText) {
+  const text = collapseWhitespace(notes);
+  const startIndex = text.lastIndexOf(HEADER_PREFIX);
+  return startIndex !== -1 && collapseWhitespace(sectionText).startsWith(text.slice(startIndex));
+}
+
+/**
+ * Returns the range in `text` of a section whose marker was cut off, or null. Nothing marks its end, so it covers only
+ * the lines after the header that state times or that `sectionText` repeats.
+ */
+function findUnterminatedSection(text, sectionText) {
+  const startIndex = text.lastIndexOf(HEADER_PREFIX);
+  if (startIndex === -1 || parseSections(text.slice(startIndex)).length > 0) return null;
+
+  const sectionLines = listTextLines(sectionText);
+  const isOwnLine = (line) =>
+    TIMES_LINE_PATTERN.test(line) ||
+    sectionLines.some((sectionLine) => sectionLine.startsWith(collapseWhitespace(line)));
+  const [header, ...followingLines] = text.slice(startIndex).split('\n');
+  const body = takeWhile(followingLines, isOwnLine).join('\n').trimEnd();
+  return body ? { startIndex, endIndex: startIndex + `${header}\n${body}`.length } : null;
+}
+
+/**
+ * Returns `currentNotes` with `sectionText` in place of the section that has the same marker, or else appended.
+ * `formerItemKey` names the section to replace in an event that passes from one item to another.
+ */
+export function mergeNotes(currentNotes, sectionText, formerItemKey) {
   const text = normalizeLineBreaks(currentNotes);
   if (text.includes(sectionText)) return text;
 
   const [{ productionId, itemKey }] = parseSections(sectionText);
   const matches = parseSections(text).filter(
-    (match) => match.productionId === productionId && match.itemKey === itemKey,
+    (match) => match.productionId === productionId && match.itemKey === (formerItemKey ?? itemKey),
   );
-  const section = matches.find((match) => match.hasHeader) ?? matches[0];
+  const section = matches.find((match) => match.hasHeader) ?? matches[0] ?? findUnterminatedSection(text, sectionText);
   if (!section) return [text, sectionText].filter(Boolean).join('\n\n');
   return `${text.slice(0, section.startIndex)}${sectionText}${text.slice(section.endIndex)}`;
 }

@@ -18,6 +18,22 @@ describe('mergeNotes', () => {
     expect(mergeNotes(`Gate 4\n${MARKER}`, NEW_SECTION)).toBe(`Gate 4\n${NEW_SECTION}`);
   });
 
+  test('replaces outdated times when the marker has been cut off', () => {
+    expect(mergeNotes('Gate 4\n[Callslate] Day 1\nUnit call: 07:00\n[callsl', NEW_SECTION)).toBe(
+      `Gate 4\n${NEW_SECTION}`,
+    );
+  });
+
+  test('keeps the text after a section whose marker the user has removed', () => {
+    expect(mergeNotes(OLD_SECTION.replace(MARKER, '\nBring boots'), NEW_SECTION)).toBe(`${NEW_SECTION}\n\nBring boots`);
+  });
+
+  test('keeps a line that only resembles our header when our section is gone', () => {
+    expect(mergeNotes('[Callslate] says 7\nJo says 6', NEW_SECTION)).toBe(
+      `[Callslate] says 7\nJo says 6\n\n${NEW_SECTION}`,
+    );
+  });
+
   test.each([
     ['our header', '[Callslate] says 7, Jo says 6\n'],
     ['our marker', `${MARKER}\n`],

@@ -1,6 +1,6 @@
 import { groupBy, partition, uniqBy } from 'es-toolkit';
 
-import { isSectionForTitle, parseSections } from './eventNotes';
+import { hasHeaderForTitle, isSectionForTitle, parseSections } from './eventNotes';
 
 /** A stale event ID can name any other event, so it counts only beside our marker or the title that we last wrote. */
 function matchByEventId(event, sections, productionId, linksByEventId) {
@@ -19,6 +19,13 @@ function matchByMarker(event, sections, productionId) {
   return section && { itemKey: section.itemKey, event, link: null, isCertain: section === titledSection };
 }
 
+/** An account that shortens notes cuts off the marker, which leaves our header and what we last wrote. */
+function matchByHeader(event, sections, links) {
+  if (sections.length > 0 || !hasHeaderForTitle(event.notes, event.title)) return null;
+  const link = links.find(({ title, start }) => title === event.title && start === event.start);
+  return link && { itemKey: link.itemKey, event, link: null, isCertain: false };
+}
+
 /**
  * Returns `{ itemKey, event, link }` for each of `events` that belongs to the production; `link` is null when the
  * event's ID is not a stored one.
@@ -34,15 +41,16 @@ export function matchEvents({ productionId, events, links }) {
     return (
       matchByEventId(event, sections, productionId, linksByEventId) ??
       matchByMarker(event, sections, productionId) ??
+      matchByHeader(event, sections, links) ??
       []
     );
   });
 
   const [certainMatches, uncertainMatches] = partition(matches, (match) => match.isCertain);
   const matchedItemKeys = new Set(certainMatches.map((match) => match.itemKey));
-  const renamedMatches = uncertainMatches.filter(
+  const acceptedMatches = uncertainMatches.filter(
     ({ itemKey, event }) =>
       !matchedItemKeys.has(itemKey) && linksByItemKey[itemKey]?.some((link) => link.start === event.start),
   );
-  return [...certainMatches, ...uniqBy(renamedMatches, (match) => match.itemKey)];
+  return [...certainMatches, ...uniqBy(acceptedMatches, (match) => match.itemKey)];
 }

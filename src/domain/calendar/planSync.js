@@ -1,25 +1,27 @@
 import { groupBy, partition, sortBy } from 'es-toolkit';
 
-import { mergeNotes, normalizeLineBreaks } from './eventNotes';
-import { isDayItemKey } from './itemKeys';
+import { endsWithSectionPrefix, mergeNotes, parseSections } from './eventNotes';
+import { isPastKitEvent, reassignKitEvents } from './kitEvents';
 import { matchEvents } from './matchEvents';
+import { collapseWhitespace, hasSameLines } from './whitespace';
 
-// Alarms and time zones are not compared: phones do not read them back reliably.
-const TEXT_FIELDS = ['title', 'location', 'notes'];
 const RANGE_FIELDS = ['allDay', 'start', 'end'];
+const SINGLE_LINE_FIELDS = ['title', 'location'];
 
+/** Alarms and time zones are not compared: phones do not read them back reliably. */
 function hasFields(event, fields) {
   return (
     RANGE_FIELDS.every((field) => event[field] === fields[field]) &&
-    TEXT_FIELDS.every((field) => normalizeLineBreaks(event[field]) === normalizeLineBreaks(fields[field]))
+    SINGLE_LINE_FIELDS.every((field) => collapseWhitespace(event[field]) === collapseWhitespace(fields[field]))
   );
 }
 
-/** A passed kit prep that the user postponed in the calendar is past too, although its event is not. */
-function isPastKitEvent({ itemKey, event, link }, desiredItemKeys, now) {
-  if (isDayItemKey(itemKey)) return false;
-  const isPostponed = link !== null && new Date(link.start) <= now && !desiredItemKeys.has(itemKey);
-  return isPostponed || new Date(event.start) <= now;
+/** Writing the same section again would only have it shortened again. */
+function isSectionTruncated(event, sectionText, knownLink) {
+  const hasMarker = parseSections(event.notes).length > 0;
+  return (
+    !hasMarker && knownLink?.sectionLength === sectionText.length && endsWithSectionPrefix(event.notes, sectionText)
+  );
 }
 
 /** An event that the user moved to another calendar stays there; one left by a change of calendar does not. */
@@ -27,37 +29,40 @@ function isInFormerCalendar({ event, link }, calendarId) {
   return event.calendarId !== calendarId && link?.calendarId !== calendarId;
 }
 
-function planWrite({ desiredEvent, match, knownLink, calendarId }) {
-  const { itemKey, hasAlarm } = desiredEvent;
-  const fields = { ...desiredEvent.fields, notes: mergeNotes(match?.event.notes, desiredEvent.fields.notes) };
-  const link = { itemKey, eventId: match?.event.id, calendarId, title: fields.title, start: fields.start, hasAlarm };
-
-  if (!match || isInFormerCalendar(match, calendarId)) {
-    const repair = !match && knownLink ? 'recreated' : null;
-    return { type: 'create', itemKey, fields: { ...fields, ...(hasAlarm && { hasAlarm }) }, link, repair };
-  }
-  // `hasAlarm` replaces the user's own alarms, so it is sent only when our alarm is added or removed.
-  const isAlarmChanged = hasAlarm !== ((match.link ?? knownLink)?.hasAlarm ?? false);
-  if (!isAlarmChanged && hasFields(match.event, fields)) return { type: 'keep', itemKey, link };
-  return {
-    type: 'update',
-    itemKey,
-    event: match.event,
-    fields: { ...fields, ...(isAlarmChanged && { hasAlarm }) },
-    link,
-    repair: 'repaired',
-  };
+function createLink({ itemKey, hasAlarm, fields }, eventId, calendarId) {
+  const { title, start, notes } = fields;
+  return { itemKey, eventId, calendarId, title, start, hasAlarm, sectionLength: notes.length };
 }
 
-function planDeletion({ itemKey, event }, repair = null) {
+function planWrite({ desiredEvent, match, knownLink, calendarId }) {
+  const { itemKey, hasAlarm } = desiredEvent;
+  const { event, formerItemKey } = match ?? {};
+  const sectionText = desiredEvent.fields.notes;
+  const fields = { ...desiredEvent.fields, notes: mergeNotes(event?.notes, sectionText, formerItemKey) };
+  const link = createLink(desiredEvent, event?.id, calendarId);
+  const hadAlarm = (match?.link ?? knownLink)?.hasAlarm ?? false;
+  const alarmChange = { hadAlarm, hasAlarm };
+  const write = { itemKey, event, fields, link };
+
+  if (!match) return { ...write, type: 'create', ...(hasAlarm && { alarmChange }), repair: knownLink && 'recreated' };
+  if (isInFormerCalendar(match, calendarId)) return { ...write, type: 'create', alarmChange };
+  if (hadAlarm !== hasAlarm) return { ...write, type: 'update', alarmChange };
+
+  const hasNotes = hasSameLines(event.notes, fields.notes) || isSectionTruncated(event, sectionText, knownLink);
+  if (hasNotes && hasFields(event, fields)) return { type: 'keep', itemKey, link };
+  return { ...write, type: 'update', repair: 'repaired' };
+}
+
+function planDeletion({ itemKey, event }, repair) {
   return { type: 'delete', itemKey, event, repair };
 }
 
-function planItem({ desiredEvent, matches, knownLink, calendarId }) {
+function planItem({ desiredEvent, matches, linksByItemKey, calendarId }) {
   const [match, ...duplicates] = sortBy(matches, [
     (candidate) => Number(isInFormerCalendar(candidate, calendarId)),
     (candidate) => Number(candidate.link === null),
   ]);
+  const knownLink = linksByItemKey[match?.formerItemKey ?? desiredEvent.itemKey]?.[0];
   const write = planWrite({ desiredEvent, match, knownLink, calendarId });
   return [
     write,
@@ -72,15 +77,20 @@ function planKeptKitEvent({ itemKey, event, link }) {
 }
 
 /**
- * Returns the operations that turn `actualEvents` into `desiredEvents`, deletions last. Each is
- * `{ type: 'keep' | 'create' | 'update' | 'delete', itemKey, event?, fields?, link?, repair? }`, where `link` is what to
- * store once it has run and `repair` is how a manual re-sync logs it. `links` are ordered most recent first.
+ * Returns the operations that turn `actualEvents` into `desiredEvents`, deletions last. `links` are ordered most recent
+ * first. Each operation has a `type` (`keep`, `create`, `update` or `delete`), an `itemKey` and, where they apply:
+ * - `event`: the event to update or delete, or the one in a former calendar that a new event replaces.
+ * - `fields`, and the `alarmChange` for `mergeAlarms`: what to write. Without the latter, alarms are not written.
+ * - `link`: what to store once it has run.
+ * - `repair`: how a manual re-sync logs it.
  */
 export function planSync({ productionId, calendarId, desiredEvents, actualEvents, links, now }) {
   const desiredItemKeys = new Set(desiredEvents.map((desiredEvent) => desiredEvent.itemKey));
-  const [pastKitMatches, matches] = partition(matchEvents({ productionId, events: actualEvents, links }), (match) =>
-    isPastKitEvent(match, desiredItemKeys, now),
+  const [pastKitMatches, otherMatches] = partition(
+    matchEvents({ productionId, events: actualEvents, links }),
+    (match) => isPastKitEvent(match, desiredItemKeys, now),
   );
+  const matches = reassignKitEvents(otherMatches, desiredEvents, desiredItemKeys);
   const matchesByItemKey = groupBy(matches, (match) => match.itemKey);
   const linksByItemKey = groupBy(links, (link) => link.itemKey);
 
@@ -89,7 +99,7 @@ export function planSync({ productionId, calendarId, desiredEvents, actualEvents
       planItem({
         desiredEvent,
         matches: matchesByItemKey[desiredEvent.itemKey] ?? [],
-        knownLink: linksByItemKey[desiredEvent.itemKey]?.[0],
+        linksByItemKey,
         calendarId,
       }),
     ),

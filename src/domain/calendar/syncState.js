@@ -3,7 +3,7 @@ import { isEqual, pick, uniqWith } from 'es-toolkit';
 import { getShootDays } from '../shootDays';
 
 /** The fields of a production that its events are built from. */
-const SYNC_INPUT_FIELDS = ['name', 'calendarId', 'kitPrepEnabled', 'timeZone', 'days'];
+const SYNC_INPUT_FIELDS = ['name', 'calendarId', 'kitPrepEnabled', 'timeZone', 'formatSettings', 'days'];
 
 function hasSameSyncInputs(production, otherProduction) {
   return SYNC_INPUT_FIELDS.every((field) => production[field] === otherProduction[field]);
@@ -47,6 +47,7 @@ export function markSynced(production, { syncedProduction, eventLinks, kitRemind
   return {
     ...linkedProduction,
     status: 'synced',
-    searchScope: createSearchScope(production, dates),
+    // A former calendar can still hold past kit prep events.
+    searchScope: createSearchScope(production, dates, production.searchScope?.targets),
   };
 }

@@ -1,6 +1,7 @@
 import { memoize } from 'es-toolkit';
 import { createStoredDay } from '../storedDay';
-import { findNearestByDate, getNextGroupNumber, joinBlock } from './blocks';
+import { getNextGroupNumber, joinBlock } from './blocks';
+import { findNearestByDate } from './dateDistance';
 
 /** Returns `createAddedDay(pdfDay, candidates)`, which gives the empty StoredDay for an unmatched day of the PDF. */
 export function createAddedDayFactory(storedDays, scope) {

@@ -1,5 +1,4 @@
 import { pick } from 'es-toolkit';
-import { appendLogEntry } from './compaction';
 import { selectCurrentRevisionId } from './history';
 import { createUndoSnapshot } from './undo';
 
@@ -32,7 +31,7 @@ export function applyRevision(production, preview, importRecord) {
   };
   return {
     ...nextProduction,
-    changeLog: appendLogEntry(production.changeLog, entry),
+    changeLog: [...production.changeLog, entry],
     undoSnapshot: createUndoSnapshot(revision.id, production.days, nextProduction.days),
   };
 }

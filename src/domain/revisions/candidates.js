@@ -1,6 +1,7 @@
 import { groupBy, memoize, orderBy, sortBy, uniq } from 'es-toolkit';
 import { getDate, getDayNumber } from '../storedDay';
-import { countDaysApart, findNearestByDate, getBlockKey, normaliseLabel } from './blocks';
+import { getBlockKey, normalizeLabel } from './blocks';
+import { countDaysApart, findNearestByDate } from './dateDistance';
 import { listDayNumbers } from './pdfDays';
 
 /**
@@ -10,7 +11,7 @@ import { listDayNumbers } from './pdfDays';
 export function createSections(storedDays, pdfDays) {
   const storedCandidates = createCandidates(storedDays);
   const index = {
-    byUnit: groupBy(storedCandidates, ({ day }) => normaliseLabel(day.unit)),
+    byUnit: groupBy(storedCandidates, ({ day }) => normalizeLabel(day.unit)),
     byLabel: groupBy(storedCandidates, ({ day }) => getLabelKey(day)),
     byDate: groupBy(storedCandidates, ({ date }) => date),
   };
@@ -20,7 +21,7 @@ export function createSections(storedDays, pdfDays) {
   });
 }
 
-/** Returns `storedDays` as matching sees them, ascending by date. */
+/** Returns a candidate for each of `storedDays`, ascending by date. */
 export function createCandidates(storedDays) {
   return sortCandidates(storedDays.map(createCandidate));
 }
@@ -54,7 +55,7 @@ export function getExactKey({ date, dayNumber }) {
   return `${date}|${dayNumber}`;
 }
 
-/** A day answers to its edited and to its imported date and number. */
+/** A day matches by both its edited and its imported date and number. */
 function createCandidate(day) {
   const date = getDate(day);
   const dayNumber = getDayNumber(day);
@@ -67,12 +68,12 @@ function createCandidate(day) {
 }
 
 function getLabelKey({ unit, block }) {
-  return `${normaliseLabel(unit)}|${normaliseLabel(block)}`;
+  return `${normalizeLabel(unit)}|${normalizeLabel(block)}`;
 }
 
 function listCompatibleCandidates({ byUnit, byLabel, byDate }, sectionDays) {
   const [{ unit, block }] = sectionDays;
-  if (block === null) return byUnit[normaliseLabel(unit)] ?? [];
+  if (block === null) return byUnit[normalizeLabel(unit)] ?? [];
 
   const unlabelled = byLabel[getLabelKey({ unit, block: null })] ?? [];
   const labelled = [
@@ -83,9 +84,9 @@ function listCompatibleCandidates({ byUnit, byLabel, byDate }, sectionDays) {
   return labelled.length === 0 ? unlabelled : sortCandidates(uniq([...labelled, ...unlabelled]));
 }
 
-/** A label that was only inferred gives way to a PDF that prints another for the same day. */
+/** An inferred label is replaced when a PDF prints another for the same day. */
 function canRelabel({ day, dayNumbers }, pdfDay) {
-  const isSameUnit = normaliseLabel(day.unit) === normaliseLabel(pdfDay.unit);
+  const isSameUnit = normalizeLabel(day.unit) === normalizeLabel(pdfDay.unit);
   return day.isBlockInferred && isSameUnit && dayNumbers.some((number) => [null, pdfDay.dayNumber].includes(number));
 }
 
@@ -114,7 +115,7 @@ function selectBlock(blocks, sectionDays) {
   const sameDateCandidates = new Set(filterBySharedDate(blocks.flat(), sectionDays));
   const sortedDays = sortBy(sectionDays, ['date']);
   const [{ block: label }] = sectionDays;
-  const rankLabel = ([{ day }]) => Number(label !== null && normaliseLabel(day.block) === normaliseLabel(label));
+  const rankLabel = ([{ day }]) => Number(label !== null && normalizeLabel(day.block) === normalizeLabel(label));
   const countSharedDates = (block) => block.filter((candidate) => sameDateCandidates.has(candidate)).length;
   const getDistance = (block) =>
     Math.min(...block.map(({ date }) => countDaysApart(date, findNearestByDate(sortedDays, date).date)));

@@ -11,6 +11,7 @@ import {
   createDay2CallSheet,
   createDay2Schedule,
   createExtractedDay,
+  createScenes,
   createSchedule,
 } from '../../../dev/testing/schedules';
 import { getShootDays } from '../shootDays';
@@ -42,6 +43,20 @@ test('keeps the call sheet of a day that gets its first number', () => {
   expect(previewSchedule(unnumbered, createDay2Schedule()).days).toMatchObject([
     { dayNumber: 2, myCall: '06:30', confidence: 1 },
   ]);
+});
+
+test('keeps the scheduled scenes of a past day that is moved', () => {
+  const withScenes = createProductionFrom(
+    createDay2Schedule({ scenes: createScenes('12') }),
+    createDay2CallSheet({ scenes: createScenes('14') }),
+  );
+  const today = '2027-06-09';
+  const nextCallSheet = createCallSheet(createExtractedDay(3, '2027-06-10'));
+  const schedule = createSchedule([createExtractedDay(3, '2027-06-10'), createExtractedDay(2, '2027-06-11')]);
+
+  const preview = previewSchedule(importSchedule(withScenes, nextCallSheet, { today }), schedule, { today });
+
+  expect(preview.days[1]).toMatchObject({ dayNumber: 2, scenes: [{ number: '12' }] });
 });
 
 describe('a manual edit on a moved day', () => {

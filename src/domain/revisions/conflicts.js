@@ -1,4 +1,12 @@
-import { SOURCES, applyManualEdit, findSource, getDate, getValue, omitFields } from '../storedDay';
+import {
+  SOURCES,
+  applyManualEdit,
+  findSource,
+  getDate,
+  getValue,
+  hasRetimingCallSheet,
+  omitFields,
+} from '../storedDay';
 
 const IMPORTED_SOURCES = ['callSheet', 'schedule'];
 const CALL_FIELDS = ['myCall', 'unitCall'];
@@ -44,7 +52,9 @@ export function findConflicts({ previousDay, day, source, fields, resolutions })
 export function applyConflictChoices(day, source, conflicts) {
   const acceptedConflicts = conflicts.filter(({ choice }) => choice === 'use_new');
   const fields = acceptedConflicts.map(({ field }) => field);
-  const higherEntries = listHigherSources(source).map((name) => [name, omitFields(day[name], fields)]);
+  const hasWrapConflict = conflicts.some(({ field }) => field === 'wrap');
+  const retimedDay = fields.includes('unitCall') && !hasWrapConflict ? dropOutdatedWrap(day, source) : day;
+  const higherEntries = listHigherSources(source).map((name) => [name, omitFields(retimedDay[name], fields)]);
   const nextDay = { ...day, ...Object.fromEntries(higherEntries) };
 
   // A wrap and a fallback call depend on the unit call. Where that was kept, only an edit puts them in effect.
@@ -52,6 +62,12 @@ export function applyConflictChoices(day, source, conflicts) {
     .filter(({ field, newValue }) => getValue(nextDay, field) !== newValue)
     .map(({ field, newValue }) => [field, newValue]);
   return applyManualEdit(nextDay, Object.fromEntries(overriddenEntries));
+}
+
+/** A call sheet's wrap belongs to its unit call, so it goes when a schedule's different one is chosen. */
+function dropOutdatedWrap(day, source) {
+  const isOutdated = source === 'schedule' && hasRetimingCallSheet(day);
+  return isOutdated ? { ...day, callSheet: omitFields(day.callSheet, ['wrap']) } : day;
 }
 
 function listHigherSources(source) {

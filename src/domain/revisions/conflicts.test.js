@@ -27,7 +27,10 @@ test('preselects keeping an edit against a later call', () => {
   const preview = previewSchedule(edited, reviseSchedule({ myCall: '06:50' }));
 
   expect(preview).toMatchObject({ canConfirm: true, changes: [], days: [{ myCall: '06:45' }] });
-  expect(preview.dayChanges[0].conflicts).toMatchObject([
+});
+
+test('describes a conflict with both values and the source of the kept one', () => {
+  expect(listConflicts(edited, reviseSchedule({ myCall: '06:50' }))).toMatchObject([
     { field: 'myCall', keptSource: 'manual', keptValue: '06:45', newValue: '06:50', choice: 'keep' },
   ]);
 });
@@ -107,6 +110,14 @@ describe('between a schedule and a call sheet', () => {
     );
 
     expect(listConflicts(production, createDay2Schedule({ unitCall: '09:00' }))).toMatchObject([{ field: 'unitCall' }]);
+  });
+
+  test('drops the wrap of the call sheet when a unit call without a wrap is chosen', () => {
+    const schedule = createDay2Schedule({ unitCall: '17:00' });
+
+    const preview = previewSchedule(withCallSheet, schedule, chooseValue('unitCall', 'use_new'));
+
+    expect(preview.days).toMatchObject([{ unitCall: '17:00', wrap: null }]);
   });
 
   test('takes a chosen wrap although the unit call is kept', () => {

@@ -13,12 +13,17 @@ export function compareDays(outcomes) {
   }));
   const sceneChangesByDayId = findSceneChanges(dayPairs);
   return dayPairs
-    .filter(({ outcome, before, after }) => before || after || !outcome.storedDay)
+    .filter(({ outcome, before, after }) => before || after || isOfferedDay(outcome))
     .map((dayPair) => createDayChange(dayPair, sceneChangesByDayId.get(dayPair.dayId) ?? []));
 }
 
 export function hasValueChanges({ fieldChanges, sceneChanges }) {
   return fieldChanges.length > 0 || sceneChanges.length > 0;
+}
+
+/** A deleted day is offered when it is new, or when the user imports its call sheet and so has probably been booked. */
+function isOfferedDay({ storedDay, pdfDay }) {
+  return !storedDay || pdfDay?.source === 'callSheet';
 }
 
 function deriveVisibleDay(day) {
@@ -63,15 +68,19 @@ function findListChange(before, after) {
   return [
     {
       field: 'sceneList',
-      oldValue: formatList(listSceneNumbers(before)),
-      newValue: formatList(listSceneNumbers(after)),
+      oldValue: formatNumberList(listSceneNumbers(before)),
+      newValue: formatNumberList(listSceneNumbers(after)),
     },
-    { field: 'castNumbers', oldValue: formatList(before.castNumbers), newValue: formatList(after.castNumbers) },
+    {
+      field: 'castNumbers',
+      oldValue: formatNumberList(before.castNumbers),
+      newValue: formatNumberList(after.castNumbers),
+    },
   ].find(isDifferent);
 }
 
 /** Sorted, since a new running order is not a change. */
-function formatList(numbers) {
+function formatNumberList(numbers) {
   return sortBy(numbers, [(number) => parseInt(number, 10) || 0, String]).join(', ') || null;
 }
 

@@ -18,10 +18,15 @@ describe('two days with one number', () => {
   const production = createProductionFrom(createSchedule(createExtractedDays(1, 3, '2027-06-07')));
   const renumberingCallSheet = createCallSheet(createExtractedDay(1, '2027-06-08'));
 
-  test('offers to remove the unmatched day and keeps it by default', () => {
+  test('offers to remove the unmatched day', () => {
     const preview = previewSchedule(production, renumberingCallSheet);
 
     expect(describeChanges(preview)).toEqual(['duplicate 1 06-07', 'changed 1 06-08']);
+  });
+
+  test('keeps the unmatched day by default', () => {
+    const preview = previewSchedule(production, renumberingCallSheet);
+
     expect(preview.days).toHaveLength(3);
   });
 

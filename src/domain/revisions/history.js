@@ -29,9 +29,9 @@ export function getLatestChangeKinds(production) {
 export function findEarlierImport(production, { fileHash, ...settings }) {
   const revision = production.revisions.findLast((candidate) => candidate.fileHash === fileHash);
   if (!revision) return null;
-  return { revision, canReadAgain: !isEqual(normaliseSettings(revision), normaliseSettings(settings)) };
+  return { revision, canReadAgain: !isEqual(normalizeSettings(revision), normalizeSettings(settings)) };
 }
 
-function normaliseSettings({ mode, department, matchTerms }) {
+function normalizeSettings({ mode, department, matchTerms }) {
   return { mode, department, matchTerms: matchTerms.map((term) => term.toLowerCase()).sort() };
 }

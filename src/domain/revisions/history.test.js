@@ -15,10 +15,15 @@ test('records a first import without a change log entry', () => {
   expect(production).toMatchObject({ revisions: [{ colour: 'white', kind: 'schedule' }], changeLog: [] });
 });
 
-test('records a revision with no changes', () => {
+test('makes a revision with no changes current', () => {
   const revised = importSchedule(production, createSchedule(days, { colour: 'blue' }));
 
   expect(getCurrentRevision(revised).colour).toBe('blue');
+});
+
+test('logs a revision with no changes', () => {
+  const revised = importSchedule(production, createSchedule(days, { colour: 'blue' }));
+
   expect(revised.changeLog).toMatchObject([{ source: 'revision', revisionId: revised.currentRevisionId, changes: [] }]);
 });
 

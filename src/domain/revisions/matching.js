@@ -1,6 +1,6 @@
 import { memoize, sortBy } from 'es-toolkit';
-import { countDaysApart } from './blocks';
 import { getExactKey } from './candidates';
+import { countDaysApart } from './dateDistance';
 import { groupByEachKey } from './groupByEachKey';
 
 /** A pass pairs a PDF day with a candidate that has its key. A null key matches nothing. */

@@ -63,6 +63,11 @@ test('keeps a day when the user says so', () => {
   const preview = previewSchedule(production, fourDays, chooseForDay5(true));
 
   expect(describeChanges(preview)).toEqual(['kept 5 06-11']);
+});
+
+test('logs no change for a kept day', () => {
+  const preview = previewSchedule(production, fourDays, chooseForDay5(true));
+
   expect(preview.changes).toEqual([]);
 });
 
@@ -97,6 +102,11 @@ describe('a deleted day', () => {
     const revised = importSchedule(withDeletedDay, createCallSheet(createExtractedDay(5, '2027-06-14')));
 
     expect(describeDays(getDeletedDays(revised))).toEqual(['5 06-14']);
+  });
+
+  test('is not logged when a revision moves it', () => {
+    const revised = importSchedule(withDeletedDay, createCallSheet(createExtractedDay(5, '2027-06-14')));
+
     expect(revised.changeLog[0].changes).toEqual([]);
   });
 

@@ -1,6 +1,16 @@
 import { groupBy, pick } from 'es-toolkit';
 import { IDENTITY_FIELDS } from '../storedDay';
 
+export const EMPTY_SCHEDULE = {
+  kind: 'schedule',
+  colour: null,
+  colourName: null,
+  issueDate: null,
+  dateOrder: 'day_first',
+  isDateOrderAmbiguous: false,
+  days: [],
+};
+
 /**
  * Returns `schedule` with an `id` on each day. Days that `previousSchedule` also has, in either date order, keep
  * their IDs, so that the user's choices survive a swap of day and month.
@@ -19,7 +29,7 @@ function getOrderIndependentKey({ date, dayNumber, block, unit }) {
 }
 
 /**
- * Returns the days of `schedule` as matching sees them: with the date and day number that the user corrected in
+ * Returns the days of `schedule` for matching: with the date and day number that the user corrected in
  * `editsById`, and without advance days that do not follow the main day.
  */
 export function listPdfDays(schedule, editsById) {

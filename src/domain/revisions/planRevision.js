@@ -12,7 +12,7 @@ import { getDefaultScope, isScopeAmbiguous } from './scope';
 
 /**
  * Decides what the import of `schedule` does to each day. The plan has one outcome for every stored or added day:
- * `{ storedDay, nextDay, conflicts, pdfDayId?, removalReason? }`, where `storedDay` is null for an added day and
+ * `{ storedDay, nextDay, conflicts, pdfDay?, removalReason? }`, where `storedDay` is null for an added day and
  * `nextDay` for a removed one.
  */
 export function planRevision({ storedDays, schedule, choices, today }) {
@@ -35,11 +35,11 @@ export function planRevision({ storedDays, schedule, choices, today }) {
     .map((id) => joinNearestBlock(createManualDay({ id, ...choices.edits[id] }), [...listedDays, ...unmatchedDays]))
     .map((day) => applyDeletion(day, choices));
 
-  const isPartialSchedule = scope === 'update' && schedule.kind === 'schedule';
+  const keepsOmittedDays = scope === 'update' && schedule.kind === 'schedule';
   return {
     scope,
     isScopeQuestionOpen: choices.scope === null && isScopeAmbiguous(schedule.kind, sections, today),
-    omittedDayCount: isPartialSchedule ? omittedDays.filter((day) => !day.isDeleted).length : 0,
+    omittedDayCount: keepsOmittedDays ? omittedDays.filter((day) => !day.isDeleted).length : 0,
     missingDayNumbers: findMissingDayNumbers(listedDays, handAddedDays),
     listedDays,
     outcomes: [
@@ -64,7 +64,7 @@ function planListedDays(sections, matches, createAddedDay, choices) {
       const { day, conflicts } = mergeDay(baseDay, pdfDay, edits, choices.resolutions);
       const labelledDay = pdfDay.block === null ? day : { ...day, block: pdfDay.block, isBlockInferred: false };
       const nextDay = applyDeletion({ ...labelledDay, isOmissionSettled: false }, choices);
-      return { storedDay, nextDay, conflicts, pdfDayId: pdfDay.id };
+      return { storedDay, nextDay, conflicts, pdfDay };
     }),
   );
 }

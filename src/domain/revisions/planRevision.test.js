@@ -3,16 +3,20 @@ import { createProductionFrom, previewSchedule } from '../../../dev/testing/revi
 import { createCallSheet, createExtractedDay, createSchedule } from '../../../dev/testing/schedules';
 import { addDaysToIsoDate } from '../dates';
 
-const optional = (...values) => fc.constantFrom(null, ...values);
+const createNullable = (...values) => fc.constantFrom(null, ...values);
 
 const scheduleArbitrary = fc
   .record({
     isCallSheet: fc.boolean(),
-    block: optional('Block 1', 'Block 2'),
-    unit: optional(null, '2nd Unit'),
-    firstDayNumber: optional(1, 2, 5),
+    block: createNullable('Block 1', 'Block 2'),
+    unit: createNullable(null, '2nd Unit'),
+    firstDayNumber: createNullable(1, 2, 5),
     dayOffsets: fc.uniqueArray(fc.nat(12), { minLength: 1, maxLength: 6 }),
-    values: fc.record({ unitCall: optional('07:00', '09:00'), myCall: optional('06:30'), wrap: optional('18:00') }),
+    values: fc.record({
+      unitCall: createNullable('07:00', '09:00'),
+      myCall: createNullable('06:30'),
+      wrap: createNullable('18:00'),
+    }),
   })
   .map(({ isCallSheet, block, unit, firstDayNumber, dayOffsets, values }) => {
     const dates = dayOffsets.map((offset) => addDaysToIsoDate('2027-05-14', offset)).sort();

@@ -2,7 +2,6 @@ import { intersection, pick, uniq } from 'es-toolkit';
 import { deriveShootDay, getShootDays } from '../shootDays';
 import { getBlockKey } from './blocks';
 import { countChanges, findEarlierCalls, listChanges, subtractDates } from './changes';
-import { compactPastDays } from './compaction';
 import { compareDays } from './dayChanges';
 import { listNextDays, planRevision } from './planRevision';
 import { findShiftedRuns } from './shiftedRuns';
@@ -13,7 +12,7 @@ import { findShiftedRuns } from './shiftedRuns';
  */
 export function createPreview({ production, schedule, choices, today }) {
   const plan = planRevision({ storedDays: production.days, schedule, choices, today });
-  const storedDays = compactPastDays(listNextDays(plan), today);
+  const storedDays = listNextDays(plan);
   const days = getShootDays({ days: storedDays });
   const comparedDays = compareDays(plan.outcomes);
   const dayChanges = comparedDays.filter(({ kind }) => kind !== 'unchanged');
@@ -51,7 +50,7 @@ function getColour(schedule, { colour = schedule.colour }) {
 function findSupersededRevision(production, schedule, plan) {
   if (schedule.kind !== 'schedule' || plan.scope === 'append') return null;
   const revisedDays = plan.outcomes
-    .filter(({ pdfDayId }) => pdfDayId)
+    .filter(({ pdfDay }) => pdfDay)
     .map(({ storedDay, nextDay }) => storedDay ?? nextDay);
   const blockKeys = uniq(revisedDays.map(getBlockKey));
   return production.revisions.findLast(
@@ -72,5 +71,5 @@ function compareWithRevision({ issueDate }, revision) {
 /** Returns, by day ID, the key of `choices.edits` under which an edit of that day belongs. */
 function getEditIds(plan) {
   const outcomes = plan.outcomes.filter(({ nextDay }) => nextDay !== null);
-  return Object.fromEntries(outcomes.map(({ nextDay, pdfDayId }) => [nextDay.id, pdfDayId ?? nextDay.id]));
+  return Object.fromEntries(outcomes.map(({ nextDay, pdfDay }) => [nextDay.id, pdfDay?.id ?? nextDay.id]));
 }

@@ -149,11 +149,17 @@ describe('editing in the preview', () => {
     ]);
   });
 
-  test('lists a day deleted in the preview as removed, until it is kept', () => {
+  test('lists a day deleted in the preview as removed', () => {
     const dayId = getDayId(production, 4);
     const deletion = setDeletions(DEFAULT_CHOICES, [dayId], true);
 
     expect(describeChanges(previewSchedule(production, whiteSchedule, deletion))).toEqual(['removed 4 06-10']);
+  });
+
+  test('takes a deletion back when the day is kept', () => {
+    const dayId = getDayId(production, 4);
+    const deletion = setDeletions(DEFAULT_CHOICES, [dayId], true);
+
     expect(previewSchedule(production, whiteSchedule, setRemovalChoice(deletion, dayId, true)).dayChanges).toEqual([]);
   });
 });

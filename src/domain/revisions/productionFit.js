@@ -1,6 +1,6 @@
 import { isEqual, orderBy } from 'es-toolkit';
-import { countDaysApart, findNearestByDate } from './blocks';
 import { createCandidates, filterByExactMatch, filterBySharedDate } from './candidates';
+import { countDaysApart, findNearestByDate } from './dateDistance';
 
 /** The next block of a production usually starts within this many days of the previous one. */
 const MAX_DISTANCE_DAYS = 21;

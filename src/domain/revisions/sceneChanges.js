@@ -1,4 +1,4 @@
-import { difference, groupBy, uniq, zip } from 'es-toolkit';
+import { compact, difference, uniq, zip } from 'es-toolkit';
 import { groupByEachKey } from './groupByEachKey';
 
 /**
@@ -9,18 +9,15 @@ export function findSceneChanges(dayPairs) {
   const pairsLosingScene = groupByEachKey(dayPairs, ({ before, after }) => subtractScenes(before, after));
   const pairsGainingScene = groupByEachKey(dayPairs, ({ before, after }) => subtractScenes(after, before));
 
-  const entries = uniq([...pairsLosingScene.keys(), ...pairsGainingScene.keys()]).flatMap((sceneNumber) =>
+  const transfers = uniq([...pairsLosingScene.keys(), ...pairsGainingScene.keys()]).flatMap((sceneNumber) =>
     zip(pairsLosingScene.get(sceneNumber) ?? [], pairsGainingScene.get(sceneNumber) ?? [])
       .filter(([fromPair, toPair]) => isReportable(fromPair, toPair))
-      .flatMap(([fromPair, toPair]) => {
-        const sceneChange = createSceneChange(sceneNumber, fromPair?.before, toPair?.after);
-        return [fromPair, toPair].filter(Boolean).map(({ dayId }) => ({ dayId, sceneChange }));
-      }),
+      .map(([fromPair, toPair]) => ({ sceneNumber, fromPair, toPair })),
   );
-  const entriesByDayId = groupBy(entries, ({ dayId }) => dayId);
-  return new Map(
-    Object.entries(entriesByDayId).map(([dayId, dayEntries]) => [dayId, dayEntries.map((entry) => entry.sceneChange)]),
+  const transfersByDayId = groupByEachKey(transfers, ({ fromPair, toPair }) =>
+    compact([fromPair?.dayId, toPair?.dayId]),
   );
+  return new Map([...transfersByDayId].map(([dayId, dayTransfers]) => [dayId, dayTransfers.map(createSceneChange)]));
 }
 
 export function listSceneNumbers(shootDay) {
@@ -38,12 +35,12 @@ function isReportable(fromPair, toPair) {
   return fromPair.before.dayNumber === null || fromPair.before.dayNumber !== toPair.after.dayNumber;
 }
 
-function createSceneChange(sceneNumber, fromDay, toDay) {
+function createSceneChange({ sceneNumber, fromPair, toPair }) {
   return {
     sceneNumber,
-    fromDayNumber: fromDay?.dayNumber ?? null,
-    toDayNumber: toDay?.dayNumber ?? null,
-    fromDate: fromDay?.date ?? null,
-    toDate: toDay?.date ?? null,
+    fromDayNumber: fromPair?.before.dayNumber ?? null,
+    toDayNumber: toPair?.after.dayNumber ?? null,
+    fromDate: fromPair?.before.date ?? null,
+    toDate: toPair?.after.date ?? null,
   };
 }

@@ -1,4 +1,4 @@
-import { normaliseLabel } from './blocks';
+import { normalizeLabel } from './blocks';
 import { filterByExactMatch, filterBySharedDate, listCandidates, listSectionDays } from './candidates';
 import { matchDays } from './matching';
 import { findOmittedDays } from './omission';
@@ -6,14 +6,14 @@ import { getFirstDayNumber } from './pdfDays';
 
 const FIRST_BLOCK_LABEL = 'block 1';
 
-/** A PDF that would shorten the job by this many days is more likely an extract than a cut. */
-const MIN_EXTRACT_SHORTFALL = 3;
+/** A PDF that would shorten the job by this many days is more likely a part of the schedule than all of it. */
+const PARTIAL_SCHEDULE_MIN_NET_REMOVALS = 3;
 
 /** Returns `replace`, `update` or `append` for a PDF of `kind` whose days are split into `sections`. */
 export function getDefaultScope(kind, sections, today) {
   if (kind === 'call_sheet') return 'update';
   if (isNewBlock(sections) || isUnrelatedToCandidates(sections, today)) return 'append';
-  return isExtract(sections, today) ? 'update' : 'replace';
+  return isPartialSchedule(sections, today) ? 'update' : 'replace';
 }
 
 /** Returns whether only the user can tell postponed days from additional ones. */
@@ -37,8 +37,8 @@ function isNewBlock(sections) {
 
 /** "Block 1" is never new: the days stored without a label are that block. */
 function hasNewLabel({ pdfDays, candidates }) {
-  const label = normaliseLabel(pdfDays[0].block);
-  return label !== FIRST_BLOCK_LABEL && candidates.every(({ day }) => normaliseLabel(day.block) !== label);
+  const label = normalizeLabel(pdfDays[0].block);
+  return label !== FIRST_BLOCK_LABEL && candidates.every(({ day }) => normalizeLabel(day.block) !== label);
 }
 
 function isUnrelatedToCandidates(sections, today) {
@@ -51,8 +51,8 @@ function isUnrelatedToCandidates(sections, today) {
   return filterBySharedDate(candidates, pdfDays).length === 0 && !isFirstDayUpcoming;
 }
 
-function isExtract(sections, today) {
+function isPartialSchedule(sections, today) {
   const matches = matchDays(sections, 'replace', today);
   const addedCount = listSectionDays(sections).length - matches.size;
-  return findOmittedDays(sections, matches, today).length - addedCount >= MIN_EXTRACT_SHORTFALL;
+  return findOmittedDays(sections, matches, today).length - addedCount >= PARTIAL_SCHEDULE_MIN_NET_REMOVALS;
 }

@@ -39,8 +39,11 @@ test('stores only the source that a call sheet changed', () => {
   });
 });
 
-test('cannot undo a first import', () => {
+test('offers no undo for a first import', () => {
   expect(canUndoRevision(production)).toBe(false);
+});
+
+test('changes nothing when there is nothing to undo', () => {
   expect(revertLatestRevision(production)).toBe(production);
 });
 
@@ -50,5 +53,12 @@ test('undoes only the latest revision', () => {
   const reverted = revertLatestRevision(revisedTwice);
 
   expect(reverted.revisions).toHaveLength(2);
+});
+
+test('offers no second undo', () => {
+  const revisedTwice = importSchedule(importSchedule(production, createDay2CallSheet()), createDay2CallSheet());
+
+  const reverted = revertLatestRevision(revisedTwice);
+
   expect(canUndoRevision(reverted)).toBe(false);
 });

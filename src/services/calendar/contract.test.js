@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import { createCalendarService } from '.';
 import { createFakeCalendar } from '../../../dev/fakeCalendar';
 import { createFakeDevice } from '../../../dev/fakeDevice';
-import { createAllDayFields, TIMED_FIELDS } from '../../../dev/testing/calendarEvents';
+import { createAllDayFields, TIMED_FIELDS, USER_ALARM } from '../../../dev/testing/calendarEvents';
 import { resetNativeCalendar } from '../../../dev/testing/fakeNativeCalendar';
 
 jest.mock('expo', () => require('../../../dev/testing/createExpoMock').createExpoMock());
@@ -58,6 +58,7 @@ describe.each([
     ['createShootsCalendar', () => calendar.createShootsCalendar()],
     ['listEvents', () => listEvents()],
     ['findEvent', (event) => calendar.findEvent(event.id)],
+    ['listAlarms', (event) => calendar.listAlarms(event)],
     ['createEvent', () => calendar.createEvent('personal', TIMED_FIELDS)],
     ['updateEvent', (event) => calendar.updateEvent(event, TIMED_FIELDS)],
     ['deleteEvent', (event) => calendar.deleteEvent(event)],
@@ -159,11 +160,17 @@ describe.each([
     expect(await calendar.findEvent(id)).toBeNull();
   });
 
-  test('still lists an event whose id changed', async () => {
+  test('finds nothing under the former id of an event', async () => {
     const { id } = await createEvent();
     phone.changeEventIds();
 
     expect(await calendar.findEvent(id)).toBeNull();
+  });
+
+  test('still lists an event whose id changed', async () => {
+    await createEvent();
+    phone.changeEventIds();
+
     expect(await listEvents()).toMatchObject([{ notes: TIMED_FIELDS.notes }]);
   });
 
@@ -187,15 +194,15 @@ describe.each([
   });
 
   test.each([
-    ['keeps the alarm when hasAlarm is omitted', true, undefined, true],
-    ['clears the alarm', true, false, false],
-    ['sets the alarm', false, true, true],
-  ])('an update %s', async (caseName, hadAlarm, hasAlarm, expectedHasAlarm) => {
-    const event = await createEvent({ ...TIMED_FIELDS, hasAlarm: hadAlarm });
+    ['keeps alarms that it omits', [USER_ALARM], undefined, [USER_ALARM]],
+    ['clears the alarms', [USER_ALARM], [], []],
+    ['sets the alarms', [], [USER_ALARM], [USER_ALARM]],
+  ])('an update %s', async (caseName, oldAlarms, alarms, expectedAlarms) => {
+    const event = await createEvent({ ...TIMED_FIELDS, alarms: oldAlarms });
 
-    await calendar.updateEvent(event, { ...TIMED_FIELDS, hasAlarm });
+    await calendar.updateEvent(event, { ...TIMED_FIELDS, alarms });
 
-    expect(phone.getEvents()).toMatchObject([{ hasAlarm: expectedHasAlarm }]);
+    expect(await calendar.listAlarms(event)).toEqual(expectedAlarms);
   });
 
   test('rejects an update of an event that was deleted after it was read', async () => {

@@ -1,11 +1,10 @@
 import { addSeconds } from 'date-fns/addSeconds';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { AlarmMethod } from 'expo-calendar';
 import { Platform } from 'react-native';
 
 import { addDaysToIsoDate } from '../../domain/dates';
 import { convertToInstant, getLocalDate } from '../../domain/time';
-
-const ALARM_AT_START = { relativeOffset: 0, method: AlarmMethod.ALERT };
 
 /** Android stores all-day events between UTC midnights; iOS reads their dates in the device's zone. */
 const getAllDayTimeZone = (deviceTimeZone) => (Platform.OS === 'android' ? 'UTC' : deviceTimeZone);
@@ -26,14 +25,14 @@ function convertTimedRange({ start, end, timeZone }) {
 
 /** Returns expo-calendar's form of `fields`. There, null clears a field and an omitted field is kept. */
 export function convertToNativeFields(fields, deviceTimeZone) {
-  const { title, location, notes, allDay, hasAlarm } = fields;
+  const { title, location, notes, allDay, alarms } = fields;
   return {
     title,
     location: location || null,
     notes: notes || null,
     allDay,
     ...(allDay ? convertAllDayRange(fields, deviceTimeZone) : convertTimedRange(fields)),
-    ...(hasAlarm !== undefined && { alarms: hasAlarm ? [ALARM_AT_START] : [] }),
+    ...(alarms && { alarms: alarms.map(({ offsetMinutes, method }) => ({ relativeOffset: offsetMinutes, method })) }),
   };
 }
 
@@ -56,4 +55,12 @@ export function convertFromNativeEvent(nativeEvent, deviceTimeZone) {
     allDay: Boolean(nativeEvent.allDay),
     ...readRange(nativeEvent, deviceTimeZone),
   };
+}
+
+/** An iOS alarm has no method, and can have a fixed date or a fractional offset. Writes take whole minutes. */
+export function convertFromNativeAlarms({ alarms, startDate }) {
+  return (alarms ?? []).map(({ absoluteDate, relativeOffset, method }) => ({
+    offsetMinutes: absoluteDate ? differenceInMinutes(absoluteDate, startDate) : Math.round(relativeOffset),
+    method: method ?? AlarmMethod.ALERT,
+  }));
 }

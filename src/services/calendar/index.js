@@ -5,7 +5,7 @@ import { Platform } from 'react-native';
 import { AppError } from '../../domain/AppError';
 import { convertPermission } from '../convertPermission';
 import { createShootsCalendar, listCalendars } from './calendars';
-import { convertFromNativeEvent, convertToNativeFields } from './eventFields';
+import { convertFromNativeAlarms, convertFromNativeEvent, convertToNativeFields } from './eventFields';
 import { findNativeEvent, getNativeCalendar, listNativeEvents, reloadNativeEvent } from './nativeLookups';
 
 async function getPermission() {
@@ -15,6 +15,12 @@ async function getPermission() {
 /** Requests full access: with write-only access an event can be neither found nor updated. */
 async function requestPermission() {
   return convertPermission(await requestCalendarPermissions());
+}
+
+/** Only a lookup by ID loads alarms on Android. */
+async function listAlarms(event) {
+  const nativeEvent = await findNativeEvent(event.id);
+  return nativeEvent ? convertFromNativeAlarms(nativeEvent) : [];
 }
 
 /** Makes `operation` reject with AppErrors only. Native permission errors have several codes, so none is matched. */
@@ -67,7 +73,7 @@ export function createCalendarService({ getTimeZone }) {
     getPermission,
     requestPermission,
     ...mapValues(
-      { listCalendars, createShootsCalendar, listEvents, findEvent, createEvent, updateEvent, deleteEvent },
+      { listCalendars, createShootsCalendar, listEvents, findEvent, listAlarms, createEvent, updateEvent, deleteEvent },
       wrapNativeErrors,
     ),
   };

@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 
 import { createCalendarService } from '.';
 import { createFakeDevice } from '../../../dev/fakeDevice';
-import { createAllDayFields, TIMED_FIELDS } from '../../../dev/testing/calendarEvents';
+import { createAllDayFields, TIMED_FIELDS, USER_ALARM } from '../../../dev/testing/calendarEvents';
 import { addProduction, createTestApp, THREE_DAYS } from '../../../dev/testing/createTestApp';
 import { nativeCalendarModules, resetNativeCalendar } from '../../../dev/testing/fakeNativeCalendar';
 
@@ -11,7 +11,7 @@ jest.mock('expo', () => require('../../../dev/testing/createExpoMock').createExp
 const device = createFakeDevice({ timeZone: 'Pacific/Auckland' });
 const calendar = createCalendarService(device);
 
-function startPhone(platform) {
+function resetPhone(platform) {
   jest.replaceProperty(Platform, 'OS', platform);
   return resetNativeCalendar(device);
 }
@@ -19,7 +19,7 @@ function startPhone(platform) {
 afterEach(() => jest.restoreAllMocks());
 
 test('iOS receives an all-day event as one floating day in the device’s zone', async () => {
-  const phone = startPhone('ios');
+  const phone = resetPhone('ios');
 
   await calendar.createEvent('personal', createAllDayFields('2027-06-07'));
 
@@ -29,7 +29,7 @@ test('iOS receives an all-day event as one floating day in the device’s zone',
 });
 
 test('Android receives an all-day event between UTC midnights', async () => {
-  const phone = startPhone('android');
+  const phone = resetPhone('android');
 
   await calendar.createEvent('personal', createAllDayFields('2027-06-07'));
 
@@ -39,7 +39,7 @@ test('Android receives an all-day event between UTC midnights', async () => {
 });
 
 test('Android receives both zones when an all-day event gains a time', async () => {
-  const phone = startPhone('android');
+  const phone = resetPhone('android');
   const eventId = await calendar.createEvent('personal', createAllDayFields('2027-06-07'));
 
   await calendar.updateEvent(await calendar.findEvent(eventId), TIMED_FIELDS);
@@ -48,15 +48,26 @@ test('Android receives both zones when an all-day event gains a time', async () 
 });
 
 test('Android receives a relative alarm', async () => {
-  const phone = startPhone('android');
+  const phone = resetPhone('android');
 
-  await calendar.createEvent('personal', { ...TIMED_FIELDS, hasAlarm: true });
+  await calendar.createEvent('personal', { ...TIMED_FIELDS, alarms: [USER_ALARM] });
 
-  expect(phone.getEvents()[0].alarms).toEqual([{ relativeOffset: 0, method: 'alert' }]);
+  expect(phone.getEvents()[0].alarms).toEqual([{ relativeOffset: -90, method: 'alert' }]);
+});
+
+test.each([
+  ['a fixed date', { absoluteDate: '2027-06-07T04:00:00.000Z', relativeOffset: 0 }],
+  ['a fractional offset', { relativeOffset: -90.25 }],
+])('iOS reads an alarm with %s in whole minutes', async (description, nativeAlarm) => {
+  const phone = resetPhone('ios');
+  const id = await calendar.createEvent('personal', TIMED_FIELDS);
+  phone.editEvent(id, { alarms: [nativeAlarm] });
+
+  expect(await calendar.listAlarms({ id })).toEqual([{ offsetMinutes: -90, method: 'alert' }]);
 });
 
 test('Android deletes an event of a hidden calendar, which it cannot list', async () => {
-  const phone = startPhone('android');
+  const phone = resetPhone('android');
   const eventId = await calendar.createEvent('personal', TIMED_FIELDS);
   phone.setCalendarHidden('personal', true);
 
@@ -70,13 +81,13 @@ test.each([
   ['Fastmail', { icloud: 'refuse' }],
   ['Default', { icloud: 'hide', fastmail: 'refuse' }],
 ])('iOS creates Shoots in %s when sources answer %j', async (expectedSourceName, outcomesBySourceId) => {
-  startPhone('ios').setSourceOutcomes(outcomesBySourceId);
+  resetPhone('ios').setSourceOutcomes(outcomesBySourceId);
 
   expect(await calendar.createShootsCalendar()).toMatchObject({ title: 'Shoots', sourceName: expectedSourceName });
 });
 
 test.each(['ios', 'android'])('%s omits a read-only calendar', async (platform) => {
-  startPhone(platform).addCalendar({ title: 'Holidays', isReadOnly: true });
+  resetPhone(platform).addCalendar({ title: 'Holidays', isReadOnly: true });
 
   expect(await calendar.listCalendars()).toMatchObject([{ title: 'Personal' }, { title: 'Work' }]);
 });
@@ -85,7 +96,7 @@ test.each([
   ['ios', 'ExpoCalendar', 'getEventByIdAsync'],
   ['android', 'CalendarNext', 'getEventById'],
 ])('%s does not take a failed lookup for a deleted event', async (platform, moduleName, methodName) => {
-  startPhone(platform);
+  resetPhone(platform);
   jest.spyOn(nativeCalendarModules[moduleName], methodName).mockRejectedValue(new Error('The database is locked'));
 
   await expect(calendar.findEvent('event-1')).rejects.toMatchObject({ code: 'calendar_write_failed' });
@@ -97,7 +108,7 @@ describe.each(['ios', 'android'])('the store on %s', (platform) => {
   let productionId;
 
   beforeEach(async () => {
-    phone = startPhone(platform);
+    phone = resetPhone(platform);
     app = await createTestApp({ calendar, device });
     productionId = await addProduction(app, { days: [...THREE_DAYS, { date: '2027-06-12', dayNumber: 4 }] });
     phone.clearWriteLog();

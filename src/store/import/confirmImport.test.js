@@ -15,19 +15,39 @@ async function openWhitePreview(options) {
   return app;
 }
 
-test('records the revision and the time zone, and ends the import', async () => {
-  const app = await openWhitePreview({ timeZone: 'America/Toronto' });
+test('records the revision', async () => {
+  const app = await openWhitePreview();
 
   await app.actions.confirmImport();
 
   expect(app.getProduction(app.productionId)).toMatchObject({
-    status: 'synced',
-    timeZone: 'America/Toronto',
     revisions: [
       { fileName: 'Schedule.pdf', fileHash: expect.stringMatching(/^[\da-f]{64}$/), mode: 'basic', pageCount: 1 },
     ],
   });
+});
+
+test('syncs a first import in the time zone of the device', async () => {
+  const app = await openWhitePreview({ timeZone: 'America/Toronto' });
+
+  await app.actions.confirmImport();
+
+  expect(app.getProduction(app.productionId)).toMatchObject({ status: 'synced', timeZone: 'America/Toronto' });
+});
+
+test('ends the import', async () => {
+  const app = await openWhitePreview();
+
+  await app.actions.confirmImport();
+
   expect(app.getSession()).toBeNull();
+});
+
+test('removes the cached copy', async () => {
+  const app = await openWhitePreview();
+
+  await app.actions.confirmImport();
+
   expect(app.documents.getCopies()).toEqual([]);
 });
 
@@ -49,23 +69,42 @@ test('stores days, hash, log and undo in one write', async () => {
   });
 });
 
-test('applies once on a double tap', async () => {
+test('gives both taps of a double tap the same result', async () => {
   const app = await openWhitePreview();
 
   const results = await Promise.all([app.actions.confirmImport(), app.actions.confirmImport()]);
 
   expect(results).toMatchObject([{ createdCount: 3 }, { createdCount: 3 }]);
+});
+
+test('applies once on a double tap', async () => {
+  const app = await openWhitePreview();
+
+  await Promise.all([app.actions.confirmImport(), app.actions.confirmImport()]);
+
   expect(app.getProduction(app.productionId).revisions).toHaveLength(1);
 });
 
-test('keeps the preview and writes no event when storage fails', async () => {
-  const app = await openWhitePreview();
-  app.asyncStorage.setWriteFailure(true);
+describe('when storage fails', () => {
+  let app, error;
 
-  await expect(app.actions.confirmImport()).rejects.toMatchObject({ code: 'storage_write_failed' });
+  beforeEach(async () => {
+    app = await openWhitePreview();
+    app.asyncStorage.setWriteFailure(true);
+    error = await app.actions.confirmImport().catch((confirmError) => confirmError);
+  });
 
-  expect(app.getSession().status).toBe('ready');
-  expect(app.calendar.getEvents()).toEqual([]);
+  test('rejects', () => {
+    expect(error.code).toBe('storage_write_failed');
+  });
+
+  test('keeps the preview', () => {
+    expect(app.getSession().status).toBe('ready');
+  });
+
+  test('writes no event', () => {
+    expect(app.calendar.getEvents()).toEqual([]);
+  });
 });
 
 test('refuses while the scope question is open', async () => {
@@ -76,17 +115,31 @@ test('refuses while the scope question is open', async () => {
   await expect(app.actions.confirmImport()).rejects.toMatchObject({ code: 'import_incomplete' });
 });
 
-test('keeps the edited preview through the Paywall', async () => {
-  const app = await openWhitePreview();
-  await addProduction(app);
-  app.actions.editImportDay(app.getSession().preview.days[0].id, { myCall: '06:00' });
-  expect(await app.actions.confirmImport()).toMatchObject({ error: 'subscription_required' });
-  expect(app.getDays(app.productionId)).toEqual([]);
+describe('when the free sync has been used', () => {
+  let app, syncResult;
 
-  await app.actions.purchasePlan('monthly');
-  await app.actions.confirmImport();
+  beforeEach(async () => {
+    app = await openWhitePreview();
+    await addProduction(app);
+    app.actions.editImportDay(app.getSession().preview.days[0].id, { myCall: '06:00' });
+    syncResult = await app.actions.confirmImport();
+  });
 
-  expect(app.getDays(app.productionId)[0].myCall).toBe('06:00');
+  test('requires a subscription', () => {
+    expect(syncResult).toMatchObject({ error: 'subscription_required' });
+  });
+
+  test('stores no day', () => {
+    expect(app.getDays(app.productionId)).toEqual([]);
+  });
+
+  test('applies the edited preview after a purchase', async () => {
+    await app.actions.purchasePlan('monthly');
+
+    await app.actions.confirmImport();
+
+    expect(app.getDays(app.productionId)[0].myCall).toBe('06:00');
+  });
 });
 
 test('does not overwrite an edit that was stored while the preview was open', async () => {

@@ -29,7 +29,7 @@ export async function pickImportFile(context) {
   await runOperation(context, { status: 'picking' }, async (operation) => {
     const file = await context.services.documents.pickPdf();
     if (!file) return { status };
-    await adoptFile(context, operation, file);
+    await setSessionFile(context, operation, file);
     return {};
   });
 }
@@ -38,7 +38,7 @@ export async function pickImportFile(context) {
 export async function receiveImportFile(context, url) {
   const previousCopyRemoval = startImport(context, null);
   await runOperation(context, { status: 'reading' }, async (operation) => {
-    await adoptFile(context, operation, await context.services.documents.copyIncomingPdf(url));
+    await setSessionFile(context, operation, await context.services.documents.copyIncomingPdf(url));
     const { days } = buildSchedule(context, await createReading(context, operation, 'basic'));
     const production = findFittingProduction(Object.values(context.getState().productions), days);
     return { productionId: getSession(context).productionId ?? production?.id ?? null };
@@ -66,7 +66,7 @@ async function replaceSession(context, nextSession) {
 }
 
 /** Makes the cached copy `file` the session's file, and removes whichever copy is then unused. */
-async function adoptFile(context, operation, file) {
+async function setSessionFile(context, operation, file) {
   const unusedFile = operation.signal.aborted ? file : getSession(context).file;
   operation.updateIfActive({
     ...EMPTY_FILE_STATE,

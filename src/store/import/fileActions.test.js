@@ -15,13 +15,20 @@ describe('pickImportFile', () => {
     });
   });
 
-  test('refuses an oversized file without reading it', async () => {
+  test('refuses an oversized file', async () => {
+    const app = await createImportApp();
+
+    await app.pickFile({ ...(await createWhiteFile()), size: MAX_FILE_BYTES + 1 });
+
+    expect(app.getSession().error).toEqual({ code: 'file_too_large' });
+  });
+
+  test('does not read an oversized file', async () => {
     const app = await createImportApp();
     const readBytes = jest.spyOn(app.documents, 'readBytes');
 
     await app.pickFile({ ...(await createWhiteFile()), size: MAX_FILE_BYTES + 1 });
 
-    expect(app.getSession().error).toEqual({ code: 'file_too_large' });
     expect(readBytes).not.toHaveBeenCalled();
   });
 
@@ -74,18 +81,33 @@ describe('pickImportFile', () => {
   });
 });
 
-test('discardImport leaves no trace', async () => {
-  const app = await createImportApp();
-  await app.importFile(await createWhiteFile());
-  const storedEntries = app.asyncStorage.getEntries();
-  app.calendar.clearWriteLog();
-  await app.readFile(await createBlueFile());
+describe('discardImport', () => {
+  let app, storedEntries;
 
-  await app.actions.discardImport();
+  beforeEach(async () => {
+    app = await createImportApp();
+    await app.importFile(await createWhiteFile());
+    storedEntries = app.asyncStorage.getEntries();
+    app.calendar.clearWriteLog();
+    await app.readFile(await createBlueFile());
+    await app.actions.discardImport();
+  });
 
-  expect(app.getSession()).toBeNull();
-  expect(app.asyncStorage.getEntries()).toEqual(storedEntries);
-  expect([...app.calendar.getWriteLog(), ...app.documents.getCopies()]).toEqual([]);
+  test('ends the session', () => {
+    expect(app.getSession()).toBeNull();
+  });
+
+  test('stores nothing', () => {
+    expect(app.asyncStorage.getEntries()).toEqual(storedEntries);
+  });
+
+  test('writes no event', () => {
+    expect(app.calendar.getWriteLog()).toEqual([]);
+  });
+
+  test('removes the cached copy', () => {
+    expect(app.documents.getCopies()).toEqual([]);
+  });
 });
 
 describe('receiveImportFile', () => {

@@ -58,12 +58,19 @@ test('reports offline before a missing subscription', async () => {
   expect(app.getSession().error).toEqual({ code: 'offline' });
 });
 
-test('uploads nothing without a subscription', async () => {
+test('requires a subscription', async () => {
   const app = await createImportApp();
 
   await readWhiteFile(app);
 
   expect(app.getSession().error).toEqual({ code: 'subscription_required' });
+});
+
+test('uploads nothing without a subscription', async () => {
+  const app = await createImportApp();
+
+  await readWhiteFile(app);
+
   expect(countUploads(app)).toBe(0);
 });
 
@@ -85,15 +92,24 @@ test('notices an allowance that was reset since it was cached', async () => {
   expect(await readWhiteFile(app)).toBe(true);
 });
 
-test.each(['offline', 'timeout', 'server_busy', 'server_error'])('can retry the same file after %s', async (code) => {
-  const app = await createSubscribedApp();
-  app.fakeApi.setFailure(code);
-  await readWhiteFile(app);
-  expect(app.getSession().error).toEqual({ code });
+describe.each(['offline', 'timeout', 'server_busy', 'server_error'])('an upload that fails with %s', (code) => {
+  let app;
 
-  app.fakeApi.setFailure(null);
+  beforeEach(async () => {
+    app = await createSubscribedApp();
+    app.fakeApi.setFailure(code);
+    await readWhiteFile(app);
+  });
 
-  expect(await app.actions.readImportFile({ mode: 'advanced' })).toBe(true);
+  test('reports the code', () => {
+    expect(app.getSession().error).toEqual({ code });
+  });
+
+  test('can be retried with the same file', async () => {
+    app.fakeApi.setFailure(null);
+
+    expect(await app.actions.readImportFile({ mode: 'advanced' })).toBe(true);
+  });
 });
 
 test('refetches the entitlement after an extraction', async () => {

@@ -1,5 +1,6 @@
 import { AppError } from '../../domain/AppError';
 import { findEarlierImport } from '../../domain/revisions/history';
+import { EMPTY_SCHEDULE } from '../../domain/revisions/pdfDays';
 import { inspectFile } from './readFile';
 import { buildSchedule, createReading, validateSchedule } from './reading';
 import {
@@ -10,16 +11,6 @@ import {
   runOperation,
   updateSession,
 } from './session';
-
-const EMPTY_SCHEDULE = {
-  kind: 'schedule',
-  colour: null,
-  colourName: null,
-  issueDate: null,
-  dateOrder: 'day_first',
-  isDateOrderAmbiguous: false,
-  days: [],
-};
 
 /** Resolves to whether a preview is ready. A failure goes to `importSession.error`, and the file stays chosen. */
 export async function readImportFile(context, { mode, isReread = false }) {

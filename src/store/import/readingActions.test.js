@@ -4,12 +4,19 @@ import { createText } from '../../../dev/pdf/blocks';
 import { createPdf } from '../../../dev/pdf/createPdf';
 import { listSamples } from '../../../dev/samples';
 
-test('reads the call of the department in Basic, with no request', async () => {
+test('reads the call of the department in Basic', async () => {
   const app = await createImportApp();
 
   await app.readFile(await createWhiteFile());
 
   expect(app.getSession().preview.days.map(({ myCall }) => myCall)).toEqual(['06:30', '06:30', '06:30']);
+});
+
+test('uploads nothing in Basic', async () => {
+  const app = await createImportApp();
+
+  await app.readFile(await createWhiteFile());
+
   expect(app.fakeApi.requests.filter(({ url }) => url === '/v1/extract')).toEqual([]);
 });
 
@@ -43,16 +50,26 @@ test('does not let a cancelled read disturb the next one', async () => {
   expect(app.getSession().status).toBe('ready');
 });
 
-test.each([
+describe.each([
   ['no_text_layer', () => createPdf([[]])],
   ['no_days_found', () => createPdf([[createText('Please return all radios and chargers to the production office.')]])],
   ['needs_advanced', listSamples('2027-05-24').find(({ id }) => id === 'day-out-of-days').createBytes],
-])('reports %s and keeps the file', async (code, createBytes) => {
-  const app = await createImportApp();
+])('a PDF that is refused with %s', (code, createBytes) => {
+  let app, isPreviewReady;
 
-  expect(await app.readFile({ name: 'Paperwork.pdf', bytes: await createBytes() })).toBe(false);
-  expect(app.getSession().error).toEqual({ code });
-  expect(app.documents.getCopies()).toHaveLength(1);
+  beforeEach(async () => {
+    app = await createImportApp();
+    isPreviewReady = await app.readFile({ name: 'Paperwork.pdf', bytes: await createBytes() });
+  });
+
+  test('gives the error instead of a preview', () => {
+    expect(isPreviewReady).toBe(false);
+    expect(app.getSession().error).toEqual({ code });
+  });
+
+  test('stays chosen', () => {
+    expect(app.documents.getCopies()).toHaveLength(1);
+  });
 });
 
 describe('a file that was imported before', () => {
@@ -74,11 +91,19 @@ describe('a file that was imported before', () => {
     });
   });
 
+  test('offers to be read again for another department', async () => {
+    const app = await createImportedApp();
+    await app.actions.updateProfile({ department: 'Sound' });
+
+    await app.readFile(await createWhiteFile());
+
+    expect(app.getSession().error).toMatchObject({ code: 'already_imported', canReadAgain: true });
+  });
+
   test('can be read again for another department', async () => {
     const app = await createImportedApp();
     await app.actions.updateProfile({ department: 'Sound' });
     await app.readFile(await createWhiteFile());
-    expect(app.getSession().error).toMatchObject({ code: 'already_imported', canReadAgain: true });
 
     await app.actions.readImportFile({ mode: 'basic', isReread: true });
 

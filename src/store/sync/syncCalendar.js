@@ -1,4 +1,4 @@
-import { isEqual, keyBy, noop, pick } from 'es-toolkit';
+import { keyBy, noop, pick } from 'es-toolkit';
 
 import { AppError } from '../../domain/AppError';
 import { buildDesiredEvents } from '../../domain/calendar/desiredEvents';
@@ -7,18 +7,11 @@ import { planSync } from '../../domain/calendar/planSync';
 import { markNeedsResync, markSynced } from '../../domain/calendar/syncState';
 import { findTargetCalendar, getCalendarFields } from '../../domain/calendar/targetCalendar';
 import { canWriteEvents } from '../../domain/entitlement';
-import { persistChange, updateProduction } from '../persistence';
+import { getProduction, updateProductionIfChanged } from '../persistence';
 import { readCandidateEvents, readEventLinks, requireCalendarPermission } from './readCalendar';
+import { recordFirstEvent } from './recordFirstEvent';
+import { runPlan } from './runPlan';
 import { getScheduledReminders } from './syncNotifications';
-
-const getProduction = (context, productionId) => context.getState().productions[productionId];
-
-function updateProductionIfChanged(context, productionId, getNextProduction) {
-  return updateProduction(context, productionId, (production) => {
-    const nextProduction = getNextProduction(production);
-    return isEqual(nextProduction, production) ? production : nextProduction;
-  });
-}
 
 /** A production that was created without calendar access has no calendar yet. */
 async function chooseDefaultCalendar(context, calendars) {
@@ -42,61 +35,17 @@ async function resolveCalendar(context, production, calendars) {
   );
 }
 
-/** The first event that an install writes uses its free sync. */
-async function recordFirstEvent(context, productionId) {
-  const { name: productionName, hasWrittenEvents } = getProduction(context, productionId);
-  if (hasWrittenEvents) return;
-
-  await persistChange(context, async (state, storage) => {
-    if (state.freeSync) return null;
-    const freeSync = { productionId, productionName };
-    await storage.saveFreeSync(freeSync);
-    return { freeSync };
-  });
-  const usedFreeSync = context.getState().freeSync.productionId === productionId;
-  await updateProduction(context, productionId, (current) => ({ ...current, hasWrittenEvents: true, usedFreeSync }));
-}
-
 async function createPlan(context, production, { calendars, reminders }) {
-  const { calendar, clock, device } = context.services;
+  const { calendar, clock } = context.services;
   const links = await readEventLinks(context, production);
   return planSync({
     productionId: production.id,
     calendarId: production.calendarId,
-    desiredEvents: buildDesiredEvents(production, { reminders, uses24HourClock: device.uses24HourClock() }),
+    desiredEvents: buildDesiredEvents(production, reminders),
     now: clock.getNow(),
     actualEvents: await readCandidateEvents(calendar, { searchScope: production.searchScope, calendars, links }),
     links,
   });
-}
-
-/**
- * Runs `plan`, passing each completed operation to `onCompleted`. A failed create or update stops it, so nothing is
- * deleted before its replacement exists. A failed deletion lets the others run, and rejects afterwards.
- */
-async function runPlan(context, productionId, plan, onCompleted) {
-  const { calendar, storage } = context.services;
-  const deletionErrors = [];
-  for (const operation of plan) {
-    const { type, event, fields } = operation;
-    if (type === 'keep') {
-      onCompleted(operation);
-    } else if (type === 'delete') {
-      await calendar.deleteEvent(event).then(
-        () => onCompleted(operation),
-        (error) => deletionErrors.push(error),
-      );
-    } else {
-      const eventId = await (type === 'create'
-        ? calendar.createEvent(operation.link.calendarId, fields)
-        : calendar.updateEvent(event, fields));
-      const link = { ...operation.link, eventId };
-      onCompleted({ ...operation, link });
-      await storage.appendToJournal(productionId, link);
-      await recordFirstEvent(context, productionId);
-    }
-  }
-  if (deletionErrors.length > 0) throw deletionErrors[0];
 }
 
 async function saveCompletedSync(context, syncedProduction, { operations, reminders }) {

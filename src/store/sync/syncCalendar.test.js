@@ -1,3 +1,4 @@
+import { USER_ALARM } from '../../../dev/testing/calendarEvents';
 import {
   addProduction,
   createSyncedApp,
@@ -12,7 +13,7 @@ const TITLES = ['Night Shift – Day 1', 'Night Shift – Day 2', 'Night Shift �
 let app, productionId;
 const getTitles = () => app.getDayEvents().map((event) => event.title);
 const getCalendarIds = () => app.calendar.getEvents().map((event) => event.calendarId);
-const resync = () => app.actions.resyncProduction(productionId);
+const resyncProduction = () => app.actions.resyncProduction(productionId);
 const moveToCalendar = async (calendarId) =>
   app.actions.editProduction(productionId, { calendar: await getCalendar(app, calendarId) });
 
@@ -63,7 +64,7 @@ describe('a production that was saved without calendar access', () => {
     test('uses the default calendar', async () => {
       await app.actions.updateProfile({ defaultCalendarId: 'work' });
 
-      await resync();
+      await resyncProduction();
 
       expect(getCalendarIds()).toEqual(['work', 'work', 'work', 'work']);
     });
@@ -71,12 +72,12 @@ describe('a production that was saved without calendar access', () => {
     test('reports access that is revoked during the sync', async () => {
       interceptCall(app.calendar, 'createEvent', 2, () => app.calendar.setPermission('denied'));
 
-      expect(await resync()).toMatchObject({ error: 'calendar_permission_denied', createdCount: 1 });
+      expect(await resyncProduction()).toMatchObject({ error: 'calendar_permission_denied', createdCount: 1 });
     });
 
     test.each([false, true])('resumes without duplicates after a failed write with isApplied=%s', async (isApplied) => {
       app.calendar.failWrite(2, { isApplied });
-      await resync();
+      await resyncProduction();
 
       await launchApp(app.services);
 
@@ -87,7 +88,7 @@ describe('a production that was saved without calendar access', () => {
       'resumes without duplicates after %i stored writes',
       async (writeCount) => {
         app.asyncStorage.failAfterWrites(writeCount);
-        await resync();
+        await resyncProduction();
         app.asyncStorage.setWriteFailure(false);
 
         await launchApp(app.services);
@@ -99,12 +100,12 @@ describe('a production that was saved without calendar access', () => {
     test('reports storage that fails during the sync', async () => {
       app.asyncStorage.failAfterWrites(1);
 
-      expect(await resync()).toMatchObject({ error: 'storage_write_failed', createdCount: 1 });
+      expect(await resyncProduction()).toMatchObject({ error: 'storage_write_failed', createdCount: 1 });
     });
 
     test('finds the events of an interrupted sync in a calendar that has since been hidden', async () => {
       app.calendar.failWrite(3);
-      await resync();
+      await resyncProduction();
       app.calendar.setCalendarHidden('personal', true);
       app = await launchApp(app.services);
 
@@ -114,7 +115,7 @@ describe('a production that was saved without calendar access', () => {
     });
 
     test('does not log its first events as repairs', async () => {
-      await resync();
+      await resyncProduction();
 
       expect(app.getProduction(productionId).changeLog).toEqual([]);
     });
@@ -163,7 +164,7 @@ describe('a synced production', () => {
     app.calendar.removeEvent(app.getDayEvents()[0].id);
     interceptCall(app.calendar, 'findEvent', 1, () => Promise.reject(new Error('Provider crashed')));
 
-    expect(await resync()).toMatchObject({ error: 'calendar_write_failed', createdCount: 0 });
+    expect(await resyncProduction()).toMatchObject({ error: 'calendar_write_failed', createdCount: 0 });
   });
 
   test('resumes an edit that was stored during a sync, when the app stops before syncing it', async () => {
@@ -184,7 +185,7 @@ describe('a synced production', () => {
     app.calendar.changeCalendarId('personal');
     app.calendar.changeEventIds();
 
-    expect(await resync()).toEqual({ error: null, createdCount: 0, updatedCount: 0, deletedCount: 0 });
+    expect(await resyncProduction()).toEqual({ error: null, createdCount: 0, updatedCount: 0, deletedCount: 0 });
   });
 
   test.each([
@@ -193,7 +194,7 @@ describe('a synced production', () => {
   ])('waits for another calendar when its own is %s', async (description, changeCalendar) => {
     changeCalendar();
 
-    await resync();
+    await resyncProduction();
 
     expect(app.getProduction(productionId)).toMatchObject({ status: 'needs_resync', syncError: 'calendar_missing' });
   });
@@ -212,6 +213,24 @@ describe('a synced production', () => {
       await moveToCalendar('work');
 
       expect(app.getDayEvents()[0].notes).toBe(`${event.notes}\nBring boots`);
+    });
+
+    test('keeps alarms that the user added', async () => {
+      app.calendar.editEvent(app.getDayEvents()[0].id, { alarms: [USER_ALARM] });
+
+      await moveToCalendar('work');
+
+      expect(app.getDayEvents().map((event) => event.alarms)).toEqual([[USER_ALARM], [], []]);
+    });
+
+    test('can still remove a past kit prep event from the former calendar after its ID has changed', async () => {
+      app.clock.setNow('2027-06-08T12:00:00Z');
+      await moveToCalendar('work');
+      app.calendar.changeEventIds();
+
+      await app.actions.deleteProduction(productionId, { shouldRemoveEvents: true });
+
+      expect(app.calendar.getEvents()).toEqual([]);
     });
 
     test('deletes nothing until every event has been created', async () => {
@@ -241,7 +260,7 @@ describe('a synced production', () => {
 
     test('recovers from a deleted calendar', async () => {
       app.calendar.removeCalendar('personal');
-      await resync();
+      await resyncProduction();
 
       expect(await moveToCalendar('work')).toMatchObject({ error: null, createdCount: 3 });
     });

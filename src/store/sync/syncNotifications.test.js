@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 
+import { USER_ALARM } from '../../../dev/testing/calendarEvents';
 import {
   addProduction,
   createSyncedApp,
@@ -15,7 +16,7 @@ const getKitEventStarts = () => app.getKitEvents().map((event) => event.start);
 const getAlarmStarts = () =>
   app
     .getKitEvents()
-    .filter((event) => event.hasAlarm)
+    .filter((event) => event.alarms.length > 0)
     .map((event) => event.start);
 
 describe('a shoot that starts on Wednesday 9 June', () => {
@@ -46,7 +47,7 @@ describe('a shoot that starts on Wednesday 9 June', () => {
   });
 
   test('has a kit prep event without an alarm', () => {
-    expect(app.getKitEvents()).toMatchObject([{ title: 'Kit prep – Night Shift', start: FIRE_AT, hasAlarm: false }]);
+    expect(app.getKitEvents()).toMatchObject([{ title: 'Kit prep – Night Shift', start: FIRE_AT, alarms: [] }]);
   });
 
   test('stores the reminder with its notification and event IDs', () => {
@@ -104,11 +105,36 @@ describe('a shoot that starts on Wednesday 9 June', () => {
   });
 
   test('keeps an alarm that the user added to the event', async () => {
-    app.calendar.editEvent(app.getKitEvents()[0].id, { hasAlarm: true });
+    app.calendar.editEvent(app.getKitEvents()[0].id, { alarms: [USER_ALARM] });
 
     await moveDay('2027-06-08');
 
     expect(getAlarmStarts()).toEqual(['2027-06-03T08:00:00.000Z']);
+  });
+
+  test.each([
+    ['added', ['denied'], [-90, 0]],
+    ['removed', ['denied', 'granted'], [-90]],
+  ])('keeps the user’s alarm when ours is %s', async (description, permissionStatuses, expectedOffsets) => {
+    app.calendar.editEvent(app.getKitEvents()[0].id, { alarms: [USER_ALARM] });
+
+    for (const permissionStatus of permissionStatuses) await setNotificationPermission(permissionStatus);
+
+    expect(app.getKitEvents()[0].alarms.map((alarm) => alarm.offsetMinutes)).toEqual(expectedOffsets);
+  });
+
+  test('keeps the event, with the user’s notes, when another day becomes the first', async () => {
+    const [{ id, notes }] = app.getKitEvents();
+    app.calendar.editEvent(id, { notes: `${notes}\nCharge batteries` });
+
+    await app.actions.addDay(productionId, { date: '2027-06-08' });
+
+    expect(app.getKitEvents().flatMap((event) => event.notes.split('\n'))).toEqual([
+      '[Callslate] Kit prep – Night Shift',
+      'Shooting starts on Tuesday 8 June.',
+      `[callslate:${productionId}:kit:${app.getDays(productionId)[0].id}]`,
+      'Charge batteries',
+    ]);
   });
 
   test('recomputes the notification without calendar access', async () => {
@@ -185,6 +211,14 @@ describe('a shoot that starts on Wednesday 9 June', () => {
       expect(getKitEventStarts()).toEqual([]);
     });
   });
+});
+
+test('writes the date of a reminder in the phone’s date order', async () => {
+  app = await createTestApp({ locale: 'en-US' });
+
+  await addProduction(app);
+
+  expect(app.notifications.getScheduled()).toMatchObject([{ body: 'Shooting starts on Wednesday, June 9.' }]);
 });
 
 describe('62 reminders in two productions', () => {
