@@ -41,7 +41,7 @@ export class ScreenshotDriver extends AppDriver {
   async captureScreen(path) {
     await this.page.mouse.move(0, 0);
     await this.waitForLayout();
-    await this.page.screenshot({ path });
+    await this.page.screenshot({ path, animations: 'disabled' });
     await this.checkAccessibility();
   }
 

@@ -16,7 +16,7 @@ import { useAppState } from '../../hooks/useApp';
 import { useFreeSyncText } from '../../hooks/useFreeSyncText';
 import { formatCount } from '../../text/formats';
 import { describeCharge, describeReason, getSubscribeLabel, NOTICES_BY_FAILURE_CODE } from './paywallText';
-import { PlanList } from './PlanList';
+import { PlanList, StoreUnavailableCard } from './PlanList';
 import { usePlans, usePurchase } from './usePurchase';
 
 function Benefits() {
@@ -47,6 +47,7 @@ export function PaywallScreen({ navigation, route }) {
   const { plans, reloadPlans } = usePlans();
   const { pendingOperation, failureCode, hasSucceeded, startPurchase, startRestore } = usePurchase();
   const [chosenPlan, setChosenPlan] = useState(null);
+  const isStoreUnavailable = plans?.length === 0;
   const sortedPlans = plans && sortBy(plans, [({ plan }) => plan !== 'annual']);
   const selectedOffer = sortedPlans?.find(({ plan }) => plan === chosenPlan) ?? sortedPlans?.[0];
 
@@ -66,7 +67,7 @@ export function PaywallScreen({ navigation, route }) {
     if (failureCode === 'unconfirmed') {
       return { label: 'Check again', icon: 'refresh', onPress: startRestore };
     }
-    if (plans?.length === 0) {
+    if (isStoreUnavailable) {
       return { label: 'Try again', icon: 'refresh', onPress: reloadPlans };
     }
     return {
@@ -115,13 +116,16 @@ export function PaywallScreen({ navigation, route }) {
         </AppText>
         <AppText color="onHeroSecondary">{describeReason({ reason, production, freeSyncText })}</AppText>
       </HeroCard>
+      {isStoreUnavailable && <StoreUnavailableCard />}
       <Benefits />
-      <PlanList
-        plans={sortedPlans}
-        selectedPlan={selectedOffer?.plan}
-        isDisabled={pendingOperation !== null}
-        onSelect={setChosenPlan}
-      />
+      {!isStoreUnavailable && (
+        <PlanList
+          plans={sortedPlans}
+          selectedPlan={selectedOffer?.plan}
+          isDisabled={pendingOperation !== null}
+          onSelect={setChosenPlan}
+        />
+      )}
     </Screen>
   );
 }

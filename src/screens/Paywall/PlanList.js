@@ -26,7 +26,7 @@ function PlanCard({ plan, priceText, isSelected, ...cardProps }) {
   );
 }
 
-function StoreUnavailableCard() {
+export function StoreUnavailableCard() {
   const isOnline = useAppState((state) => state.isOnline);
   return (
     <Card aria-live="polite" style={styles.statusCard}>
@@ -41,7 +41,7 @@ function StoreUnavailableCard() {
   );
 }
 
-/** The radio group of `plans`, or their loading (null) or unavailable (empty) state. */
+/** The radio group of `plans`, or a loading state while `plans` is null. */
 export function PlanList({ plans, selectedPlan, isDisabled, onSelect }) {
   if (plans === null) {
     return (
@@ -52,9 +52,6 @@ export function PlanList({ plans, selectedPlan, isDisabled, onSelect }) {
         </AppText>
       </Card>
     );
-  }
-  if (plans.length === 0) {
-    return <StoreUnavailableCard />;
   }
   return (
     <>

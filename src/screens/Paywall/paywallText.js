@@ -48,7 +48,7 @@ export function describeReason({ reason, production, freeSyncText }) {
     return 'Advanced reads scans and Day Out of Days, and adds scenes, cast and notes.';
   }
   if (!freeSyncText) {
-    return 'Your first production is free, with all its revisions. Subscribe when the next job comes in.';
+    return 'Your first production is free, with all its revisions. Subscribe for the next job.';
   }
   const target = production ? `${production.name} too` : 'your next job';
   return `${freeSyncText} Subscribe to sync ${target}.`;

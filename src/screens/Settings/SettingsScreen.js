@@ -38,13 +38,13 @@ export function SettingsScreen({ navigation }) {
           permissionName="calendar"
           icon="calendar-check-outline"
           title="Calendar access"
-          deniedDescription={`Days sync once you allow ${device.platform === 'ios' ? 'Full Access' : 'it'}`}
+          deniedDescription={device.platform === 'ios' ? 'Allow Full Access to sync' : 'Allow it to sync'}
         />
         <PermissionRow
           permissionName="notifications"
           icon="bell-outline"
           title="Notifications"
-          deniedDescription="Kit prep shows in your calendar only"
+          deniedDescription="Kit prep is in your calendar only"
         />
       </CardGroup>
 
