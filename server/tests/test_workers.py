@@ -22,6 +22,12 @@ def test_worker_exception_is_a_server_error_and_counts_nothing(client):
     assert get_used_count(client) == 0
 
 
+def test_worker_that_cannot_start_logs_the_cause(create_client, capfd):
+    post_pdf(create_client(worker_module="missing_module"))
+
+    assert "No module named missing_module" in capfd.readouterr().err
+
+
 def test_deadline_is_a_timeout_and_counts_nothing(create_client):
     client = create_client(request_timeout_seconds=0.5)
 

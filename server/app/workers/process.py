@@ -37,7 +37,6 @@ async def start_worker(worker_module: str) -> asyncio.subprocess.Process:
         worker_module,
         stdin=asyncio.subprocess.PIPE,
         stdout=asyncio.subprocess.PIPE,
-        stderr=asyncio.subprocess.DEVNULL,  # Warnings of native libraries can quote the PDF.
         cwd=SERVER_DIRECTORY,
         env=inherited_variables | FIXED_VARIABLES,
         # Not a new session: Linux shares the CPU equally between sessions, whatever their priority.

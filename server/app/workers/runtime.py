@@ -5,7 +5,6 @@ import resource
 import sys
 import traceback
 from collections.abc import Callable
-from typing import BinaryIO
 
 from app.extraction.errors import ExtractionError
 from app.extraction.schemas import ExtractionOptions, ExtractionResult
@@ -41,17 +40,19 @@ def run_extractor(extractor: Extractor, pdf_bytes: bytes, options: ExtractionOpt
         return ExitCode.EXCEPTION, format_redacted_traceback(error)
 
 
-def detach_stdout() -> BinaryIO:
-    """Return the pipe to the server as a private file, so that no library prints to it and no child keeps it open."""
-    output_pipe = os.fdopen(os.dup(sys.stdout.fileno()), "wb")
-    os.dup2(sys.stderr.fileno(), sys.stdout.fileno())
-    return output_pipe
+def silence_standard_streams() -> None:
+    """Discard what libraries print from now on, because it can quote the PDF. Start-up errors still reach the log."""
+    null_descriptor = os.open(os.devnull, os.O_WRONLY)
+    for stream in (sys.stdout, sys.stderr):
+        os.dup2(null_descriptor, stream.fileno())
 
 
 def process_job(extractor: Extractor) -> ExitCode:
-    job = Job.model_validate_json(sys.stdin.buffer.readline())
-    apply_resource_limits(job)
-    with detach_stdout() as output_pipe:
+    # A private copy of the pipe to the server: no library prints to it, and no child process keeps it open.
+    with os.fdopen(os.dup(sys.stdout.fileno()), "wb") as output_pipe:
+        silence_standard_streams()
+        job = Job.model_validate_json(sys.stdin.buffer.readline())
+        apply_resource_limits(job)
         exit_code, output = run_extractor(extractor, sys.stdin.buffer.read(), job.options)
         output_pipe.write(output.encode())
     return exit_code
