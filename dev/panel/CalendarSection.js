@@ -22,7 +22,7 @@ export function CalendarSection({ calendar }) {
             {event.title}
             <small>
               {formatEventTime(event)} · {calendarTitle}
-              {event.hasAlarm && ' · alarm'}
+              {event.alarms.length > 0 && ' · alarm'}
             </small>
             <small>{event.location}</small>
           </summary>

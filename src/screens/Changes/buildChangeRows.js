@@ -30,6 +30,6 @@ export function buildChangeRows({ dayChanges, shiftedRuns }, expandedRunIds) {
     ...conflictChanges.map(createDayRow),
     ...runCards,
     ...createCard(listChangesOf(undefined).map(createDayRow)),
-    ...createCard(skippedChanges.map(createDayRow), 'New days that you’re not on'),
+    ...createCard(skippedChanges.map(createDayRow), 'Days that you’re not on'),
   ];
 }

@@ -1,4 +1,4 @@
-import { createManualDay } from '../../domain/shootDays';
+import { createManualDay } from '../../domain/storedDay';
 import { createAgenda, listCallsOnDate } from './agenda';
 
 const MONDAY = { date: '2027-06-07', unitCall: '07:00', wrap: '18:00' };
