@@ -1,5 +1,3 @@
-import './src/services/intlPolyfills';
-
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';

@@ -1,5 +1,3 @@
-import '../src/services/intlPolyfills';
-
 import Constants from 'expo-constants';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 

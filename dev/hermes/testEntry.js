@@ -1,5 +1,4 @@
 import { decodeBase64, runMain } from './runtime';
-import '../../src/services/intlPolyfills';
 
 import { convertToInstant } from '../../src/domain/time';
 import { extractSchedule } from '../../src/extraction';

@@ -1,28 +1,16 @@
-import { tzOffset } from '@date-fns/tz';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { memoize } from 'es-toolkit';
+import { tz } from 'moment-timezone';
 
 import { convertToMinutes } from './dates';
 
-/** On Hermes each `tzOffset` call formats a date through a polyfill, and every sync converts every day's times. */
-const getMidnightOffsetLookup = memoize((timeZone) =>
-  memoize((dayIndex) => tzOffset(timeZone, new Date(dayIndex * millisecondsInDay))),
-);
-
-/** Returns the offset of `timeZone` in minutes, or NaN. Only a UTC day with a clock change needs its own lookup. */
-function getZoneOffset(timestamp, timeZone) {
-  const getMidnightOffset = getMidnightOffsetLookup(timeZone);
-  const dayIndex = Math.floor(timestamp / millisecondsInDay);
-  const startOffset = getMidnightOffset(dayIndex);
-  return startOffset === getMidnightOffset(dayIndex + 1) ? startOffset : tzOffset(timeZone, new Date(timestamp));
-}
-
-/** Returns the UTC offset at `timestamp` in milliseconds; the device's when the engine does not know `timeZone`. */
+/**
+ * Returns the UTC offset at `timestamp` in milliseconds; the device's when `timeZone` is null or unknown.
+ * The zone data is bundled because Intl is incomplete on Hermes, and its polyfills are slow to start.
+ */
 function getUtcOffset(timestamp, timeZone) {
-  const offsetMinutes = timeZone ? getZoneOffset(timestamp, timeZone) : NaN;
-  return (
-    (Number.isNaN(offsetMinutes) ? -new Date(timestamp).getTimezoneOffset() : offsetMinutes) * millisecondsInMinute
-  );
+  const zone = timeZone && tz.zone(timeZone);
+  const minutesBehindUtc = zone ? zone.utcOffset(timestamp) : new Date(timestamp).getTimezoneOffset();
+  return -minutesBehindUtc * millisecondsInMinute;
 }
 
 /**

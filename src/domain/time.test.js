@@ -12,6 +12,12 @@ describe.each([
   ['Pacific/Auckland', '2027-04-04', '07:00', '2027-04-03T19:00:00.000Z'],
   ['Pacific/Auckland', '2027-09-26', '07:00', '2027-09-25T18:00:00.000Z'],
   ['Asia/Kolkata', '2027-06-09', '05:00', '2027-06-08T23:30:00.000Z'],
+  ['Asia/Calcutta', '2027-06-07', '07:00', '2027-06-07T01:30:00.000Z'],
+  ['America/St_Johns', '2027-06-07', '07:00', '2027-06-07T09:30:00.000Z'],
+  ['Europe/Isle_of_Man', '2027-06-07', '07:00', '2027-06-07T06:00:00.000Z'],
+  ['UTC', '2027-06-07', '07:00', '2027-06-07T07:00:00.000Z'],
+  ['America/New_York', '2009-03-09', '07:00', '2009-03-09T11:00:00.000Z'],
+  ['Europe/London', '2090-07-03', '07:00', '2090-07-03T06:00:00.000Z'],
 ])('%s at %s %s', (timeZone, date, time, instant) => {
   test('converts to its instant', () => {
     expect(convertToInstant(date, time, timeZone).toISOString()).toBe(instant);
