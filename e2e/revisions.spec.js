@@ -1,41 +1,21 @@
 import { expect } from '@playwright/test';
+import { FIVE_DAYS, REVISED_DAYS } from '../dev/testing/scheduleDays';
 import { createScheduleFile } from '../dev/testing/seedApp';
-import { getPanelEvents } from './support/steps';
+import { confirmPreview, editDayTime, getPanelEvents, readFile } from './support/steps';
 import { test } from './support/test';
 
-const WHITE_DATES = ['2027-06-07', '2027-06-08', '2027-06-09', '2027-06-11', '2027-06-12'];
-const BLUE_DATES = ['2027-06-07', '2027-06-08', '2027-06-10', '2027-06-11'];
+const EARLIER_DAYS = FIVE_DAYS.map((day) => ({ ...day, departmentCalls: { Camera: '06:00' } }));
 
-const createDays = (dates, unitCall = '07:00') =>
-  dates.map((date, index) => ({ date, dayNumber: index + 1, unitCall, wrap: '18:00', unitBase: 'Mill Road' }));
 const getDayEvents = (app) => getPanelEvents(app, 'Harbour Lights – Day');
-
-async function readBlueRevision(app, days) {
-  await app.queueFile(createScheduleFile({ colour: 'blue', days }));
-  await app.pressControl('Import revision');
-  await app.pressControl('Read schedule');
-  await app.getControl('Changes', 'heading').waitFor();
-  await app.checkAccessibility();
-}
-
-async function editFirstUnitCall(app, time) {
-  await app.pressControl(/Day 1\b/);
-  await app.pressControl(/^Edit/);
-  await app.pressControl(/^Unit call: /);
-  await app.fillField('Unit call value', time);
-  await app.pressControl('Done');
-  await app.pressControl(/^Save/);
-  await app.getControl(/^Edit/).waitFor();
-  await app.pressControl('Back');
-}
+const readBlueRevision = (app, days) => readFile(app, createScheduleFile({ colour: 'blue', days }));
 
 test.beforeEach(async ({ app }) => {
-  await app.launchWithSeed({ productions: [{ files: [createScheduleFile({ days: createDays(WHITE_DATES) })] }] });
+  await app.launchWithSeed({ productions: [{ files: [createScheduleFile({ days: FIVE_DAYS })] }] });
   await app.pressControl(/^Harbour Lights/);
 });
 
-test('a revision moves day 3 and drops day 5', async ({ app }) => {
-  await readBlueRevision(app, createDays(BLUE_DATES));
+test('acceptance 6: a revision moves day 3 and drops day 5', async ({ app }) => {
+  await readBlueRevision(app, REVISED_DAYS);
   await expect(app.getText('1 moved')).toBeVisible();
   await expect(app.getText('1 removed')).toBeVisible();
 
@@ -48,8 +28,8 @@ test('a revision moves day 3 and drops day 5', async ({ app }) => {
 });
 
 test('undo restores the events from before a revision', async ({ app }) => {
-  await readBlueRevision(app, createDays(BLUE_DATES));
-  await app.pressControl('Confirm 2 changes');
+  await readBlueRevision(app, REVISED_DAYS);
+  await confirmPreview(app);
   await app.pressControl('Change log', 'tab');
 
   await app.pressControl('Undo this revision');
@@ -59,12 +39,12 @@ test('undo restores the events from before a revision', async ({ app }) => {
 });
 
 test('a revision that makes an edited call earlier waits for the user’s choice', async ({ app }) => {
-  await editFirstUnitCall(app, '07:30');
-  await readBlueRevision(app, createDays(WHITE_DATES, '06:00'));
+  await editDayTime(app, 1, 'Your call', '07:30');
+  await readBlueRevision(app, EARLIER_DAYS);
   await expect(app.getControl('1 choice to make')).toBeDisabled();
 
   await app.pressControl('Keep mine, 07:30', 'radio');
-  await app.pressControl(/^Confirm/);
+  await confirmPreview(app);
 
   await expect(getDayEvents(app)).toHaveText([/07:30–18:00/, /06:00–/, /06:00–/, /06:00–/, /06:00–/]);
 });

@@ -33,6 +33,10 @@ export class ScreenshotDriver extends AppDriver {
     remove(this.options.consoleErrors, (error) => error.includes(text));
   }
 
+  waitForSyncToastToHide() {
+    return this.getText(/^\d+ calendar events? /).waitFor({ state: 'hidden' });
+  }
+
   async waitForLayout() {
     await this.page.waitForTimeout(ANIMATION_DURATION_MS);
     if (this.options.fontScale !== 1) await this.page.evaluate(scaleText, this.options.fontScale);
@@ -46,7 +50,7 @@ export class ScreenshotDriver extends AppDriver {
   }
 
   /** Captures all the content of a screen that scrolls, and nothing for one that does not. */
-  async captureUnrolledScreen(path) {
+  async captureFullHeight(path) {
     const { page } = this;
     const overflow = await page.evaluate(measureOverflow);
     if (overflow === 0) return;

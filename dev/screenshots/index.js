@@ -49,7 +49,7 @@ for (const fileName of readdirSync(STATES_DIRECTORY)) {
       const getPath = (...segments) => path.join(OUTPUT_DIRECTORY, ...segments, `${name}.png`);
       await showState(app);
       await app.captureScreen(getPath(`${project.name}-light`));
-      await app.captureUnrolledScreen(getPath(`${project.name}-light`, 'full'));
+      await app.captureFullHeight(getPath(`${project.name}-light`, 'full'));
       if (project.use.hasDarkVariant) {
         await app.page.emulateMedia({ colorScheme: 'dark' });
         await app.captureScreen(getPath(`${project.name}-dark`));

@@ -1,23 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp, runOutsideApp } from './renderApp';
-import { createScheduleFile, queueFile } from './seedApp';
-
-/** Five numbered days from Monday 7 June 2027. Thursday is a day off. */
-export const FIVE_DAYS = ['2027-06-07', '2027-06-08', '2027-06-09', '2027-06-11', '2027-06-12'].map((date, index) => ({
-  date,
-  dayNumber: index + 1,
-  unitCall: '07:00',
-  wrap: '18:00',
-  unitBase: 'Mill Road',
-  departmentCalls: { Camera: '06:30' },
-}));
-
-/** Returns `days` with `changesByDayNumber` applied. A null change drops the day. */
-export function reviseDays(days, changesByDayNumber) {
-  return days
-    .filter((day) => changesByDayNumber[day.dayNumber] !== null)
-    .map((day) => ({ ...day, ...changesByDayNumber[day.dayNumber] }));
-}
+import { FIVE_DAYS } from './scheduleDays';
+import { createScheduleFile, loadSampleFile, queueFile } from './seedApp';
 
 /** Renders the app on the detail screen of a production that has imported `files`. Resolves to the services. */
 export async function openProduction({ files = [createScheduleFile({ days: FIVE_DAYS })], seed, ...options } = {}) {
@@ -31,6 +15,17 @@ export async function chooseFile(services, file) {
   await runOutsideApp(() => queueFile(services, file));
   await pressControl(/^Import (schedule|revision)$/);
   await screen.findByRole('button', { name: 'Change file' });
+}
+
+/** Opens the sample `sampleId` from another app. */
+export async function sendSample(services, sampleId) {
+  const file = await loadSampleFile(sampleId);
+  await runOutsideApp(() => services.documents.sendIncomingPdf(file));
+}
+
+export async function readWithAdvanced() {
+  await pressControl(/^Advanced/, 'radio');
+  await pressControl('Read schedule');
 }
 
 /** Renders the app on the Import screen of a draft production, with `file` chosen. Resolves to the services. */

@@ -42,6 +42,14 @@ export function runOutsideApp(change) {
 
 const flushPendingWork = () => runOutsideApp(() => {});
 
+/** Makes calls to a method of `service` wait. Returns the function that resumes them. */
+export function pauseMethod(service, methodName) {
+  const { promise: resumption, resolve: resumeCalls } = Promise.withResolvers();
+  const callMethod = service[methodName];
+  service[methodName] = (...methodArguments) => resumption.then(() => callMethod(...methodArguments));
+  return resumeCalls;
+}
+
 function seedServices(services, seed) {
   const store = createAppStore(services);
   const getInstallId = () => store.getState().profile.installId;

@@ -10,6 +10,7 @@ import { FormatsContext } from '../hooks/useFormats';
 import { useReducedMotion } from '../hooks/useReducedMotion';
 import { createAppStore } from '../store/createAppStore';
 import { createFormats } from '../text/formats';
+import { SheetHost } from './SheetHost';
 import { ToastProvider } from './ToastProvider';
 
 function createDeviceFormats(device) {
@@ -39,7 +40,9 @@ export function AppProviders({ services, children }) {
           <FormatsContext value={formats}>
             <PaperProvider theme={theme}>
               <StatusBar style="auto" />
-              <ToastProvider>{children}</ToastProvider>
+              <ToastProvider>
+                <SheetHost>{children}</SheetHost>
+              </ToastProvider>
             </PaperProvider>
           </FormatsContext>
         </AppContext>

@@ -21,7 +21,6 @@ function CreateShootsRow({ onCreated }) {
   const { device } = useServices();
   const { createShootsCalendar } = useActions();
   const [error, setError] = useState(null);
-  // The sheet would cover a toast, so a failure is shown inside it.
   const [createCalendar] = useTask(() => createShootsCalendar().then(onCreated, setError));
 
   if (error) {

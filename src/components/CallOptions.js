@@ -4,10 +4,10 @@ import { MIN_TOUCH_SIZE, RADII, SPACING } from '../constants/theme';
 import { useActions, useAppState } from '../hooks/useApp';
 import { useFormats } from '../hooks/useFormats';
 import { useTask } from '../hooks/useTask';
+import { useToast } from '../hooks/useToast';
 import { AppText } from './AppText';
 import { ChoiceCard } from './ChoiceCard';
 import { TextButton } from './TextButton';
-import { useToast } from './ToastProvider';
 
 /** The crew rows that could be the user's. One tap takes a row's call; its role can then become a match term. */
 export function CallOptions({ day, onChoose }) {

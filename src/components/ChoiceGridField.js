@@ -24,7 +24,7 @@ export function ChoiceGridField({ control, name, rules, label, options, icons })
           onPress={() => field.onChange(option)}
           style={[styles.option, optionWidthStyle]}
         >
-          <AppIcon name={option === field.value ? 'check-circle' : icons[option]} size={22} color={colors.primary} />
+          <AppIcon name={option === field.value ? 'check-circle' : icons[option]} color={colors.primary} />
           <AppText variant="bodyStrong" style={styles.label}>
             {option}
           </AppText>

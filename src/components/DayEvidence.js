@@ -7,12 +7,12 @@ import { explainEvidence } from '../text/evidenceText';
 import { AppText } from './AppText';
 
 /** The flagged fields, and the call when other rows could be the user's. */
-function listDoubtfulFields(day) {
+function listUncertainFields(day) {
   return union(day.callOptions.length > 0 ? ['myCall'] : [], day.lowConfidenceFields);
 }
 
 /** For each of `fields`, why `day` has its value, and the PDF's own words. */
-export function DayEvidence({ day, fields = listDoubtfulFields(day) }) {
+export function DayEvidence({ day, fields = listUncertainFields(day) }) {
   const { colors } = useTheme();
   const department = useAppState((state) => state.profile.department);
   const explanations = fields.map((field) => ({ field, text: explainEvidence(day, field, department) }));

@@ -8,39 +8,37 @@ import { DATE_TILE_SIZE, DateTile } from './DateTile';
 import { SummaryControl } from './SummaryControl';
 
 /**
- * A day in a list: its date tile, its name with `badges`, `children` under the name, and `trailing` at the end. That
- * part is one control, read as `accessibilityLabel`. `details` sit below it and can hold controls of their own.
+ * A day in a list: its date tile, its name with `badges`, `children` under the name, `trailing` at the end and `footer`
+ * below. That part is one control, read as `accessibilityLabel`. `details` follow and can hold controls of their own.
  */
-export function DayRow({ day, accessibilityLabel, badges, trailing, details, children, ...controlProps }) {
-  const isCompact = useCompactLayout();
+export function DayRow({ day, accessibilityLabel, badges, trailing, footer, details, children, ...controlProps }) {
+  const indentStyle = !useCompactLayout() && styles.indented;
   return (
     <View>
-      <SummaryControl label={accessibilityLabel} contentStyle={styles.summary} {...controlProps}>
-        <View style={styles.tile}>
-          <DateTile date={day.date} isFlagged={day.lowConfidenceFields.includes('date')} />
+      <SummaryControl label={accessibilityLabel} contentStyle={styles.control} {...controlProps}>
+        <View style={styles.summary}>
+          <View style={styles.tile}>
+            <DateTile date={day.date} isFlagged={day.lowConfidenceFields.includes('date')} />
+          </View>
+          <View style={styles.text}>
+            <ChipRow>
+              <AppText variant="bodyStrong">{formatDayName(day)}</AppText>
+              {badges}
+            </ChipRow>
+            {children}
+          </View>
+          {trailing}
         </View>
-        <View style={styles.text}>
-          <ChipRow>
-            <AppText variant="bodyStrong">{formatDayName(day)}</AppText>
-            {badges}
-          </ChipRow>
-          {children}
-        </View>
-        {trailing}
+        {footer && <View style={indentStyle}>{footer}</View>}
       </SummaryControl>
-      {details && <View style={[styles.details, !isCompact && styles.indented]}>{details}</View>}
+      {details && <View style={[styles.details, indentStyle]}>{details}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
+  control: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+  summary: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   tile: { alignSelf: 'flex-start' },
   text: { flex: 1, gap: 2 },
   details: {

@@ -3,7 +3,7 @@ import { RadioIndicator } from './ChoiceCard';
 import { ListRow } from './ListRow';
 import { Sheet } from './Sheet';
 
-/** A radio list of `options` ([{ value, title, description, icon, accessory }]) that closes on a choice. */
+/** A radio list of `options` (a `value` and `ListRow` props each) that closes on a choice. */
 export function OptionSheet({ options, selectedValue, onSelect, onDismiss, children, ...sheetProps }) {
   function selectOption(value) {
     onDismiss();
@@ -12,7 +12,7 @@ export function OptionSheet({ options, selectedValue, onSelect, onDismiss, child
   return (
     <Sheet onDismiss={onDismiss} {...sheetProps}>
       <View role="radiogroup">
-        {options.map(({ value, accessory, ...rowProps }) => (
+        {options.map(({ value, ...rowProps }) => (
           <ListRow
             key={value}
             role="radio"
@@ -20,7 +20,6 @@ export function OptionSheet({ options, selectedValue, onSelect, onDismiss, child
             onPress={() => selectOption(value)}
             {...rowProps}
           >
-            {accessory}
             <RadioIndicator isSelected={value === selectedValue} />
           </ListRow>
         ))}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { PAPER_COLOURS, PAPER_INK, RADII } from '../constants/theme';
+import { PAPER_COLOURS, ON_PAPER_COLOURS, RADII } from '../constants/theme';
 import { IconTile } from './IconTile';
 
 const PAGES = [
@@ -41,10 +41,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     paddingTop: 17,
     borderWidth: 1,
-    borderColor: PAPER_INK.line,
+    borderColor: ON_PAPER_COLOURS.line,
     borderRadius: RADII.tile,
   },
-  heading: { width: 48, height: 7, borderRadius: RADII.pill, backgroundColor: PAPER_INK.heading },
-  line: { height: 7, borderRadius: RADII.pill, backgroundColor: PAPER_INK.line },
+  heading: { width: 48, height: 7, borderRadius: RADII.pill, backgroundColor: ON_PAPER_COLOURS.heading },
+  line: { height: 7, borderRadius: RADII.pill, backgroundColor: ON_PAPER_COLOURS.line },
   badge: { position: 'absolute', right: 0, bottom: 0 },
 });

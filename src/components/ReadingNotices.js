@@ -11,7 +11,7 @@ function describeMissingDays(dayNumbers) {
   return dayNumbers.length === 1 ? `Day ${dayNumbers[0]} is missing` : `Days ${formatList(dayNumbers)} are missing`;
 }
 
-/** Doubts about the document as a whole: the order of day and month, and gaps in the day numbers. */
+/** Warnings about the document as a whole: the order of day and month, and gaps in the day numbers. */
 export function ReadingNotices({ preview, onAddDay }) {
   const { swapImportDateOrder } = useActions();
   return (

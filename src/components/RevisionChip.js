@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { COMPACT_MAX_FONT_SCALE, PAPER_COLOURS, PAPER_INK, RADII, SPACING } from '../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, PAPER_COLOURS, ON_PAPER_COLOURS, RADII, SPACING } from '../constants/theme';
 import { formatColourName } from '../text/dayText';
 import { AppText } from './AppText';
 
@@ -22,9 +22,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 10,
     paddingVertical: SPACING.xs,
     borderWidth: 1,
-    borderColor: PAPER_INK.line,
+    borderColor: ON_PAPER_COLOURS.line,
     borderRadius: 4,
     borderTopRightRadius: RADII.tile,
   },
-  label: { color: PAPER_INK.text },
+  label: { color: ON_PAPER_COLOURS.text },
 });

@@ -2,9 +2,13 @@ import { FlatList, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 're
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADII, SPACING } from '../constants/theme';
+import { useScrollToFocusedInput } from '../hooks/useScrollToFocusedInput';
 import { AppButton } from './AppButton';
 
 const FLOATING_BUTTON_HEIGHT = 56;
+
+/** The rows that a list keeps mounted, in screen heights. */
+const LIST_WINDOW_SIZE = 7;
 
 /**
  * The frame of every screen: safe areas, keyboard avoidance, a fixed `header`, scrolling content, and either a
@@ -14,12 +18,13 @@ const FLOATING_BUTTON_HEIGHT = 56;
 export function Screen({ header, footer, floatingAction, list, children }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const floatingClearance = floatingAction ? FLOATING_BUTTON_HEIGHT + SPACING.lg : 0;
+  const focusedInputProps = useScrollToFocusedInput();
+  const floatingButtonInset = floatingAction ? FLOATING_BUTTON_HEIGHT + SPACING.lg : 0;
   const scrollProps = {
     keyboardShouldPersistTaps: 'handled',
     contentContainerStyle: [
       styles.content,
-      { paddingBottom: SPACING.lg + floatingClearance + (footer ? 0 : insets.bottom) },
+      { paddingBottom: SPACING.lg + floatingButtonInset + (footer ? 0 : insets.bottom) },
     ],
   };
   const footerStyle = {
@@ -30,13 +35,19 @@ export function Screen({ header, footer, floatingAction, list, children }) {
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
       style={[styles.screen, { backgroundColor: colors.background, paddingTop: insets.top }]}
     >
       {header}
       {list ? (
-        <FlatList {...scrollProps} ListHeaderComponent={<View style={styles.listHeader}>{children}</View>} {...list} />
+        <FlatList
+          {...scrollProps}
+          windowSize={LIST_WINDOW_SIZE}
+          ListHeaderComponent={<View style={styles.listHeader}>{children}</View>}
+          {...list}
+        />
       ) : (
-        <ScrollView {...scrollProps}>
+        <ScrollView {...scrollProps} {...focusedInputProps}>
           <View style={styles.stack}>{children}</View>
         </ScrollView>
       )}

@@ -5,14 +5,14 @@ import { AppText } from './AppText';
 import { IconAction } from './IconAction';
 
 /** The bar above a screen: Back (or Close when `isModal`), a title, and `children` as trailing actions. */
-export function ScreenHeader({ title, isModal = false, onLeave, children }) {
+export function ScreenHeader({ title, isModal = false, onClose, children }) {
   const navigation = useNavigation();
   return (
     <View style={styles.header}>
       <IconAction
         icon={isModal ? 'close' : 'arrow-left'}
         label={isModal ? 'Close' : 'Back'}
-        onPress={onLeave ?? navigation.goBack}
+        onPress={onClose ?? navigation.goBack}
       />
       <View style={styles.title}>
         {Boolean(title) && (

@@ -5,7 +5,7 @@ import { AppIcon } from './AppIcon';
 import { AppText } from './AppText';
 import { Touchable } from './Touchable';
 
-/** A link-style button. Its padding hangs outside its box, so the label lines up with neighbouring text. */
+/** A link-style button. A negative margin offsets its padding, so the label lines up with neighbouring text. */
 export function TextButton({ label, accessibilityLabel = label, icon, color = 'primary', isDisabled, onPress, style }) {
   const { colors } = useTheme();
   const labelColor = isDisabled ? 'secondaryText' : color;

@@ -1,7 +1,7 @@
 import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
-import { RADII, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../constants/theme';
 import { AppText } from './AppText';
 
 /** A labelled text input bound to the react-hook-form field `name`, with its error or `helperText` below. */
@@ -18,7 +18,7 @@ export function TextField({ control, name, rules, label, helperText, style, ...i
       <TextInput
         ref={inputRef}
         mode="outlined"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         aria-label={label}
         value={value}
         onChangeText={onChange}

@@ -1,33 +1,37 @@
-import { createContext, useCallback, useContext, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useMemo, useState } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
-import { RADII, SPACING } from '../constants/theme';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../constants/theme';
+import { ToastContext } from '../hooks/useToast';
 
 const TOAST_DURATION_MS = 4000;
-const BOTTOM_ACTION_CLEARANCE = 76;
 
-const ToastContext = createContext(null);
-
-/** Returns `showToast(message, action)`; the optional `action` is { label, onPress }. */
-export function useToast() {
-  return useContext(ToastContext);
-}
+/** Keeps the toast above a footer or a floating button. */
+const BOTTOM_OFFSET = 76;
 
 export function ToastProvider({ children }) {
   const [toast, setToast] = useState({ sequenceNumber: 0, isVisible: false });
-  const showToast = useCallback((message, action) => {
-    AccessibilityInfo.announceForAccessibility(message);
-    setToast(({ sequenceNumber }) => ({ sequenceNumber: sequenceNumber + 1, isVisible: true, message, action }));
-  }, []);
+  const controls = useMemo(
+    () => ({
+      showToast(message) {
+        // The keyboard would cover the toast.
+        Keyboard.dismiss();
+        AccessibilityInfo.announceForAccessibility(message);
+        setToast(({ sequenceNumber }) => ({ sequenceNumber: sequenceNumber + 1, isVisible: true, message }));
+      },
+      hideToast: () => setToast((current) => ({ ...current, isVisible: false })),
+    }),
+    [],
+  );
   return (
-    <ToastContext value={showToast}>
+    <ToastContext value={controls}>
       {children}
       <Snackbar
         key={toast.sequenceNumber}
         visible={toast.isVisible}
-        action={toast.action}
         duration={TOAST_DURATION_MS}
-        onDismiss={() => setToast((current) => ({ ...current, isVisible: false }))}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        onDismiss={controls.hideToast}
         wrapperStyle={styles.wrapper}
         style={styles.toast}
       >
@@ -38,6 +42,6 @@ export function ToastProvider({ children }) {
 }
 
 const styles = StyleSheet.create({
-  wrapper: { bottom: BOTTOM_ACTION_CLEARANCE },
+  wrapper: { bottom: BOTTOM_OFFSET },
   toast: { marginHorizontal: SPACING.lg, borderRadius: RADII.control },
 });

@@ -3,7 +3,7 @@ import { SPACING } from '../constants/theme';
 import { preventLineBreaks } from '../text/formats';
 import { AppText } from './AppText';
 
-/** "Wrap ~~18:30~~ → **17:30** · 1 h earlier". Every part is optional. */
+/** "Wrap ~~18:30~~ → **17:30** (1 h earlier)". Every part is optional. */
 function ValueChange({ label, oldText, newText, detail }) {
   const hasValues = Boolean(oldText ?? newText);
   return (
@@ -16,7 +16,7 @@ function ValueChange({ label, oldText, newText, detail }) {
       )}
       {oldText && ' → '}
       {hasValues && <AppText variant="captionStrong">{newText ?? 'none'}</AppText>}
-      {hasValues && detail ? ` ${preventLineBreaks(`· ${detail}`)}` : detail}
+      {hasValues && detail ? ` ${preventLineBreaks(`(${detail})`)}` : detail}
     </AppText>
   );
 }

@@ -20,8 +20,10 @@ function DayCell({ date, cell }) {
   const dayOfMonth = parseIsoDate(date).getDate();
   if (!cell) {
     return (
-      <View aria-hidden style={[styles.cell, styles.cellContent]}>
-        <GridText style={styles.date}>{dayOfMonth}</GridText>
+      <View aria-hidden style={styles.cell}>
+        <View style={styles.tile}>
+          <GridText style={styles.date}>{dayOfMonth}</GridText>
+        </View>
       </View>
     );
   }
@@ -31,8 +33,12 @@ function DayCell({ date, cell }) {
     <SummaryControl
       label={accessibilityLabel}
       onPress={onPress}
-      style={[styles.cell, { backgroundColor: background }]}
-      contentStyle={[styles.cellContent, isOutlined && [styles.outlined, { borderColor: colors.primary }]]}
+      style={styles.cell}
+      contentStyle={[
+        styles.tile,
+        { backgroundColor: background },
+        isOutlined && [styles.outlined, { borderColor: colors.primary }],
+      ]}
     >
       <GridText
         variant="bodyStrong"
@@ -63,9 +69,9 @@ function WeekdayInitials() {
  * A Monday-to-Sunday row for each of `weeks` ([{ startDate, label }]). `getCell(date)` returns null for an empty
  * date, or { tone, caption, accessibilityLabel, isOutlined, isStruckThrough, onPress }.
  */
-export function WeekGrid({ weeks, getCell, children }) {
+export function WeekGrid({ weeks, getCell, style, children }) {
   return (
-    <Card style={styles.grid}>
+    <Card style={[styles.grid, style]}>
       {weeks.map(({ startDate, label }, weekIndex) => (
         <View key={startDate}>
           {Boolean(label) && (
@@ -89,13 +95,14 @@ export function WeekGrid({ weeks, getCell, children }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { gap: SPACING.xs, padding: 10 },
-  week: { flexDirection: 'row', gap: SPACING.xs },
+  grid: { gap: SPACING.xs, paddingHorizontal: SPACING.sm, paddingVertical: 10 },
+  week: { flexDirection: 'row' },
   initial: { flex: 1, paddingTop: 2, paddingBottom: 6, textAlign: 'center' },
-  label: { padding: SPACING.xs },
+  label: { paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs },
   cell: { flex: 1, borderRadius: RADII.tile },
-  cellContent: { alignItems: 'center', paddingVertical: 6 },
-  outlined: { paddingVertical: 5, borderWidth: 1, borderStyle: 'dashed', borderRadius: RADII.tile },
+  // The margin is inside the cell, so that the space between tiles counts towards the touch target.
+  tile: { alignItems: 'center', marginHorizontal: 2, paddingVertical: 6, borderRadius: RADII.tile },
+  outlined: { paddingVertical: 5, borderWidth: 1, borderStyle: 'dashed' },
   date: { lineHeight: 20 },
   struckThrough: { textDecorationLine: 'line-through' },
   caption: { minHeight: 15, fontSize: 11, lineHeight: 15, letterSpacing: -0.4 },

@@ -4,8 +4,13 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
 export const RADII = { tile: 10, control: 14, card: 16, hero: 20, pill: 999 };
 export const MIN_TOUCH_SIZE = 44;
 
-/** Caps text scaling in grid cells, tiles and the display size, which have no room to wrap. */
+export const MAX_FONT_SCALE = 2;
+
+/** Caps text scaling in grid cells, tiles and header titles, which have no room to wrap. */
 export const COMPACT_MAX_FONT_SCALE = 1.3;
+
+/** Large variants scale less than body text, as the platforms' own do. */
+export const MAX_FONT_SCALE_BY_VARIANT = { display: 1.3, title: 1.3, headline: 1.6 };
 
 export const PAPER_COLOURS = {
   white: '#FFFFFF',
@@ -16,7 +21,7 @@ export const PAPER_COLOURS = {
   goldenrod: '#E6B93F',
   other: '#E4DED3',
 };
-export const PAPER_INK = { text: '#131A26', heading: '#131A2666', line: '#131A2624' };
+export const ON_PAPER_COLOURS = { text: '#131A26', heading: '#131A2666', line: '#131A2624' };
 
 const REGULAR = 'Inter_400Regular';
 const SEMI_BOLD = 'Inter_600SemiBold';
@@ -46,7 +51,7 @@ const fonts = {
   overline: defineVariant(SEMI_BOLD, 12, 16, { letterSpacing: 0.6, textTransform: 'uppercase' }),
 };
 
-const HERO_INK = { onHero: '#FFFFFF', onHeroSecondary: '#C5D8F7', heroDivider: '#FFFFFF26' };
+const HERO_TOKENS = { onHero: '#FFFFFF', onHeroSecondary: '#C5D8F7', heroDivider: '#FFFFFF26' };
 
 const LIGHT_TOKENS = {
   background: '#F4F6FA',
@@ -96,7 +101,7 @@ function createTheme(baseTheme, tokens, inverseTokens) {
     fonts,
     colors: {
       ...baseTheme.colors,
-      ...HERO_INK,
+      ...HERO_TOKENS,
       ...tokens,
       onBackground: tokens.text,
       onSurface: tokens.text,

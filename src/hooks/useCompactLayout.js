@@ -7,3 +7,8 @@ export function useCompactLayout() {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < MIN_REGULAR_WIDTH;
 }
+
+/** Returns whether the phone is narrow, whatever its text size. */
+export function useNarrowWindow() {
+  return useWindowDimensions().width < MIN_REGULAR_WIDTH;
+}

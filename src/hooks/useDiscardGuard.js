@@ -1,4 +1,4 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { CommonActions, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -10,37 +10,46 @@ const DEFAULT_TEXTS = {
 };
 
 /**
- * Asks before Back, a swipe or the Android back button drops unsaved changes. Spread `discardSheetProps` on a
- * `ConfirmSheet`, and call `allowExit` before navigating away after a save.
+ * Asks before any navigation drops unsaved changes, and blocks it while `isSaving`. Spread `discardSheetProps` on a
+ * `ConfirmSheet`, and call `closeScreen(action)` after a save; `action` defaults to going back.
  */
-export function useDiscardGuard(hasUnsavedChanges, { discardLabel, ...sheetTexts } = DEFAULT_TEXTS) {
+export function useDiscardGuard({ hasUnsavedChanges, isSaving, texts = DEFAULT_TEXTS }) {
   const navigation = useNavigation();
-  const isExitAllowedRef = useRef(false);
-  const [blockedAction, setBlockedAction] = useState(null);
+  const isSavedRef = useRef(false);
+  const blockedActionRef = useRef(null);
+  const [isBlocked, setIsBlocked] = useState(false);
 
-  usePreventRemove(hasUnsavedChanges, ({ data }) => {
-    if (isExitAllowedRef.current) {
+  usePreventRemove(hasUnsavedChanges || isSaving, ({ data }) => {
+    if (isSavedRef.current) {
       navigation.dispatch(data.action);
       return;
     }
     Keyboard.dismiss();
-    setBlockedAction(data.action);
+    blockedActionRef.current = data.action;
+    setIsBlocked(true);
   });
 
-  function allowExit() {
-    isExitAllowedRef.current = true;
+  function takeBlockedAction() {
+    const blockedAction = blockedActionRef.current;
+    blockedActionRef.current = null;
+    setIsBlocked(false);
+    return blockedAction;
   }
 
-  function discardChanges() {
-    setBlockedAction(null);
-    navigation.dispatch(blockedAction);
+  function closeScreen(action = CommonActions.goBack()) {
+    isSavedRef.current = true;
+    const blockedAction = takeBlockedAction();
+    // A reset that arrived during the save (an incoming PDF or a notification tap) names its own destination.
+    navigation.dispatch(blockedAction?.type === 'RESET' ? blockedAction : action);
   }
 
+  const { discardLabel, ...sheetTexts } = texts;
+  const discardChanges = () => navigation.dispatch(takeBlockedAction());
   const discardSheetProps = {
     ...sheetTexts,
-    isVisible: blockedAction !== null,
-    actions: [{ label: discardLabel, variant: 'destructive', isDisabled: !blockedAction, onPress: discardChanges }],
-    onDismiss: () => setBlockedAction(null),
+    isVisible: isBlocked && !isSaving,
+    actions: [{ label: discardLabel, variant: 'destructive', isDisabled: !isBlocked, onPress: discardChanges }],
+    onDismiss: takeBlockedAction,
   };
-  return { discardSheetProps, allowExit };
+  return { discardSheetProps, closeScreen };
 }

@@ -7,7 +7,14 @@ import { usePaywall } from './usePaywall';
 import { useSyncReport } from './useSyncReport';
 import { useTask } from './useTask';
 
-/** What Review and Changes share: the preview, editing one of its days, confirming, and the discard question. */
+const DISCARD_TEXTS = {
+  title: 'Discard this import?',
+  message: 'Nothing from this PDF has been saved, and your calendar stays as it is.',
+  discardLabel: 'Discard import',
+  dismissLabel: 'Keep checking',
+};
+
+/** What Review and Changes share: the preview, editing one of its days, confirming and cancelling. */
 export function useImportPreview() {
   const navigation = useNavigation();
   const { confirmImport } = useActions();
@@ -18,16 +25,14 @@ export function useImportPreview() {
   const openPaywall = usePaywall();
   const reportSync = useSyncReport();
 
-  // An Advanced result is worth keeping even unedited, because reading it again uses the allowance.
-  const hasUnsavedWork = isSessionOpen && (preview !== initialPreview || mode === 'advanced');
-  const { discardSheetProps, allowExit } = useDiscardGuard(hasUnsavedWork, {
-    title: 'Discard this import?',
-    message: 'Nothing from this PDF has been saved, and your calendar stays as it is.',
-    discardLabel: 'Discard import',
-    dismissLabel: 'Keep checking',
-  });
-
   const [confirmPreview, isConfirming] = useTask(applyImport);
+  const { discardSheetProps, closeScreen } = useDiscardGuard({
+    // An Advanced result counts even unedited, because reading it again uses the allowance.
+    hasUnsavedChanges: isSessionOpen && (preview !== initialPreview || mode === 'advanced'),
+    isSaving: isConfirming,
+    texts: DISCARD_TEXTS,
+  });
+  const productionResetAction = createResetAction([{ name: 'ProductionDetail', params: { productionId } }]);
 
   async function applyImport() {
     const syncResult = await confirmImport();
@@ -35,17 +40,20 @@ export function useImportPreview() {
       openPaywall({ reason: 'sync', productionId }, confirmPreview);
       return;
     }
-    allowExit();
-    navigation.dispatch(createResetAction([{ name: 'ProductionDetail', params: { productionId } }]));
+    closeScreen(productionResetAction);
     // Production detail explains a failed sync in its banner.
     if (!syncResult.error) {
       reportSync(syncResult);
     }
   }
 
+  function cancelImport() {
+    navigation.dispatch(productionResetAction);
+  }
+
   function openDayForm(dayId) {
     navigation.navigate('DayForm', { productionId, dayId, isImport: true });
   }
 
-  return { preview, productionId, confirmPreview, isConfirming, openDayForm, discardSheetProps };
+  return { preview, confirmPreview, isConfirming, cancelImport, openDayForm, discardSheetProps };
 }

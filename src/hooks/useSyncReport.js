@@ -1,6 +1,6 @@
-import { useToast } from '../components/ToastProvider';
 import { describeSyncResult } from '../text/syncText';
 import { useServices } from './useApp';
+import { useToast } from './useToast';
 
 /** Returns `reportSync(syncResult)`, which tells the user what a sync did. */
 export function useSyncReport() {

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
-import { useToast } from '../components/ToastProvider';
 import { AppError } from '../domain/AppError';
 import { describeError } from '../text/errorText';
+import { useToast } from './useToast';
 
 /**
  * Wraps an async event handler. Returns `[runTask, isRunning]`. A call while the task runs is ignored, so a double

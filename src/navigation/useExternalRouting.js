@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
-import { useToast } from '../components/ToastProvider';
 import { getShootDays } from '../domain/shootDays';
 import { useAppStore, useServices } from '../hooks/useApp';
+import { useToast } from '../hooks/useToast';
 import { createResetAction } from './createResetAction';
 
 function getDayRoutes(production, dayId) {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { openImport } from '../../dev/testing/importSteps';
+import { openImport, sendSample } from '../../dev/testing/importSteps';
 import { fillField, pressControl, renderApp, runOutsideApp } from '../../dev/testing/renderApp';
 import { loadSampleFile } from '../../dev/testing/seedApp';
 
@@ -7,12 +7,6 @@ const TWO_PRODUCTIONS = {
   subscription: {},
   productions: [{ files: ['harbour-white'] }, { name: 'Spring Trainers', files: ['spring-trainers'] }],
 };
-
-async function sendSample(services, sampleId) {
-  const file = await loadSampleFile(sampleId);
-  await runOutsideApp(() => services.documents.sendIncomingPdf(file));
-  await screen.findByText(file.name);
-}
 
 function tapFirstReminder({ notifications }) {
   notifications.tapNotification(notifications.getScheduled()[0]);

@@ -3,9 +3,19 @@ import { useAppStore } from '../hooks/useApp';
 
 const PREVIEW_ROUTE_NAMES = ['Review', 'Changes'];
 
+async function startSession(actions, { incomingUrl, productionId }) {
+  if (incomingUrl) {
+    await actions.receiveImportFile(incomingUrl);
+  } else {
+    await actions.startImport(productionId);
+    await actions.pickImportFile();
+  }
+}
+
 /**
- * Ties the import session to its screens, however they are closed. Returns a navigation state listener that discards
- * the session (and the cached PDF) when Import leaves the stack, and the preview when Review or Changes does.
+ * Ties the import session to its screens, however they open and close. Returns a navigation state listener that starts
+ * a session when Import enters the stack, discards it (and the cached PDF) when Import leaves, and discards the preview
+ * when Review or Changes does.
  */
 export function useImportLifetime() {
   const store = useAppStore();
@@ -24,8 +34,8 @@ export function useImportLifetime() {
     } else if (importSession && previous.hasPreviewRoute && !hasPreviewRoute) {
       actions.closeImportPreview();
     }
-    if (hasImportRouteChanged && importRoute?.params?.incomingUrl) {
-      actions.receiveImportFile(importRoute.params.incomingUrl);
+    if (hasImportRouteChanged && importRoute) {
+      startSession(actions, importRoute.params);
     }
   };
 }

@@ -43,19 +43,12 @@ export function formatValueChange({ label, oldText, newText, detail }) {
   return [[label, values].filter(Boolean).join(' '), detail].filter(Boolean).join(', ');
 }
 
-/** `fromDate` is null for an added scene, and `toDate` for a dropped one. */
-function describeSceneChange({ sceneNumber, fromDate, fromDayNumber, toDate, toDayNumber }, formats) {
+function describeSceneMove({ sceneNumber, fromDate, fromDayNumber, toDate, toDayNumber }, formats) {
   const formatDay = (date, dayNumber) => (dayNumber === null ? formats.formatDate(date) : `Day ${dayNumber}`);
-  if (!fromDate) {
-    return `Scene ${sceneNumber} added to ${formatDay(toDate, toDayNumber)}`;
-  }
-  if (!toDate) {
-    return `Scene ${sceneNumber} dropped from ${formatDay(fromDate, fromDayNumber)}`;
-  }
   return `Scene ${sceneNumber} moved from ${formatDay(fromDate, fromDayNumber)} to ${formatDay(toDate, toDayNumber)}`;
 }
 
-/** One line for each moved scene of a day, then one for all that it gains and one for all that it drops. */
+/** One line for each moved scene, then one for all added (`fromDate` is null) and one for all dropped (`toDate` is). */
 export function describeSceneChanges(sceneChanges, formats) {
   const [movedScenes, otherScenes] = partition(sceneChanges, (scene) => Boolean(scene.fromDate && scene.toDate));
   const [addedScenes, droppedScenes] = partition(otherScenes, (scene) => !scene.fromDate);
@@ -65,5 +58,5 @@ export function describeSceneChanges(sceneChanges, formats) {
       ([verb, scenes]) =>
         `${scenes.length === 1 ? 'Scene' : 'Scenes'} ${formatList(scenes.map((scene) => scene.sceneNumber))} ${verb}`,
     );
-  return [...movedScenes.map((scene) => describeSceneChange(scene, formats)), ...groupLines];
+  return [...movedScenes.map((scene) => describeSceneMove(scene, formats)), ...groupLines];
 }

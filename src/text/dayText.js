@@ -9,7 +9,7 @@ export const FIELD_LABELS = {
   unitBase: 'Unit base',
   notes: 'Notes',
   callStatus: 'Call status',
-  sceneList: 'Scenes',
+  scenes: 'Scenes',
   castNumbers: 'Cast',
 };
 

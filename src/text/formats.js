@@ -1,12 +1,14 @@
 import { format } from 'date-fns/format';
-import { isMonthFirstLocale, isSameMonth, MINUTES_PER_HOUR, parseIsoDate } from '../domain/dates';
+import { countDaysBetween, isMonthFirstLocale, isSameMonth, MINUTES_PER_HOUR, parseIsoDate } from '../domain/dates';
 import { formatCompactTime, formatDate, formatTime } from '../domain/dateTimeText';
 
 export const NO_BREAK_SPACE = '\u00A0';
 
+const NAME_BY_DAY_OFFSET = { '-1': 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
 /** "1 day", "3 days". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
+export function formatCount(count, noun) {
+  return `${count} ${noun}${count === 1 ? '' : 's'}`;
 }
 
 export function preventLineBreaks(text) {
@@ -33,6 +35,11 @@ export function formatDuration(minuteCount) {
   return (minutes === 0 ? [hours, 'h'] : [hours, 'h', String(minutes).padStart(2, '0')]).join(NO_BREAK_SPACE);
 }
 
+/** "Yesterday", "Today", "Tomorrow", or null for any other `date`. */
+export function formatRelativeDate(date, today) {
+  return NAME_BY_DAY_OFFSET[countDaysBetween(today, date)] ?? null;
+}
+
 /** "America/Los_Angeles" becomes "Los Angeles". */
 export function formatTimeZoneName(timeZone) {
   return timeZone.split('/').at(-1).replaceAll('_', ' ');
@@ -43,6 +50,15 @@ export function createFormats(settings) {
   const isMonthFirst = isMonthFirstLocale(settings.locale);
   const applyPattern = (date, pattern) => format(parseIsoDate(date), pattern);
   const applyStyle = (date, style) => formatDate(date, style, settings);
+
+  function formatDateRange(startDate, endDate) {
+    if (startDate === endDate) {
+      return applyStyle(startDate, 'short');
+    }
+    const formatPart = (date, canOmitMonth) =>
+      canOmitMonth && isSameMonth(startDate, endDate) ? applyPattern(date, 'd') : applyStyle(date, 'short');
+    return `${formatPart(startDate, !isMonthFirst)} – ${formatPart(endDate, isMonthFirst)}`;
+  }
 
   return {
     /** "06:30" or "6:30 AM". */
@@ -62,14 +78,10 @@ export function createFormats(settings) {
     /** "13 Mar 2027". */
     formatDateWithYear: (date) => applyStyle(date, 'withYear'),
     /** "5 May", "5 – 6 May", "1 Mar – 23 Apr". */
-    formatDateRange(startDate, endDate) {
-      if (startDate === endDate) {
-        return applyStyle(startDate, 'short');
-      }
-      const formatPart = (date, canOmitMonth) =>
-        canOmitMonth && isSameMonth(startDate, endDate) ? applyPattern(date, 'd') : applyStyle(date, 'short');
-      return `${formatPart(startDate, !isMonthFirst)} – ${formatPart(endDate, isMonthFirst)}`;
-    },
+    formatDateRange,
+    /** "5 – 6 May 2027" or "May 5 – 6, 2027". */
+    formatDateRangeWithYear: (startDate, endDate) =>
+      formatDateRange(startDate, endDate) + applyPattern(endDate, isMonthFirst ? ', yyyy' : ' yyyy'),
     /** "Wed 10 and Fri 19 Mar". */
     formatDateList(dates) {
       const canOmitMonth = (index) =>

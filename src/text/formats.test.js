@@ -36,3 +36,10 @@ test.each([
 ])('%i minutes reads "%s"', (minuteCount, expectedText) => {
   expect(formatDuration(minuteCount)).toBe(expectedText);
 });
+
+test.each([
+  ['5 – 6 May 2027', UK_FORMATS],
+  ['May 5 – 6, 2027', US_FORMATS],
+])('a range with its year reads "%s"', (expectedText, formats) => {
+  expect(formats.formatDateRangeWithYear('2027-05-05', '2027-05-06')).toBe(expectedText);
+});

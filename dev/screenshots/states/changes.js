@@ -1,5 +1,9 @@
+import { confirmPreview, editDayTime, readFile } from '../../../e2e/support/steps';
+import { createWeekdays } from '../../testing/scheduleDays';
 import { createScheduleFile } from '../../testing/seedApp';
-import { createDays, createFile, openProduction, pickValue, readFile } from '../importSteps';
+import { createFile, openProduction, openSceneChanges } from '../seedSteps';
+
+const createDays = ({ unitBase }, dayCount, skippedCount) => createWeekdays(dayCount, { skippedCount, unitBase });
 
 async function openChanges(app, importedFiles = ['harbour-blue'], revisionFile = 'harbour-pink') {
   await openProduction(app, importedFiles);
@@ -22,14 +26,25 @@ export const states = {
   },
   async conflict(app) {
     await openProduction(app, ['harbour-blue']);
-    await app.pressControl(/^Day 6,/);
-    await app.pressControl('Edit');
-    await pickValue(app, 'Your call', '07:15');
-    await app.pressControl('Save');
-    await app.relaunchApp();
-    await app.pressControl(new RegExp(`^${app.productionName}`));
+    await editDayTime(app, 6, 'Your call', '07:15');
     await readFile(app, 'harbour-pink');
     await app.pressControl(/^Keep mine/, 'radio');
+    await app.waitForSyncToastToHide();
+  },
+  async scenes(app) {
+    await openSceneChanges(app);
+    await app.waitForSyncToastToHide();
+  },
+  async 'day-player'(app) {
+    await openProduction(app);
+    await readFile(app, createFile(app, 5));
+    await app.pressControl('Select');
+    await app.pressControl('Select all');
+    await app.pressControl(/^Day 1,/, 'checkbox');
+    await app.pressControl('Delete 4 days');
+    await confirmPreview(app);
+    await readFile(app, createFile(app, 7, 'blue'));
+    await app.waitForSyncToastToHide();
   },
   'scope-question': (app) => reviseSchedule(app, 3, createDays(app, 3, 10)),
   async 'scope-choice'(app) {

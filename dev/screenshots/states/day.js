@@ -1,4 +1,4 @@
-import { chooseFile, createFile, openProduction, startAdvancedRead } from '../importSteps';
+import { createFile, openAdvancedReview, openProduction } from '../seedSteps';
 
 async function openDay(app, files, dayNumber, seed) {
   await openProduction(app, files, seed);
@@ -13,15 +13,13 @@ async function editDay(app) {
 
 export const states = {
   async full(app) {
-    await openProduction(app, [], { subscription: {} });
-    await chooseFile(app, createFile(app, 3));
-    await startAdvancedRead(app);
+    await openAdvancedReview(app);
     await app.pressControl(/^Edit Day 1,/);
     await app.fillField('Notes', 'Wet weather gear. High tide at 14:10.');
     await app.pressControl('Save');
     await app.pressControl('Sync to calendar');
     await app.pressControl(/^Day 1,/);
-    await app.getText('3 calendar events added').waitFor({ state: 'hidden' });
+    await app.waitForSyncToastToHide();
   },
   'no-call': (app) => openDay(app, ['harbour-white'], 2),
   overnight: (app) => openDay(app, ['harbour-pink'], 8),

@@ -1,11 +1,12 @@
 import { readFileSync } from 'node:fs';
 import { kebabCase } from 'es-toolkit';
+import { addProduction, chooseFile, startReading } from '../../../e2e/support/steps';
 import { loadSampleFile } from '../../testing/seedApp';
-import { chooseFile, openProduction, startAdvancedRead } from '../importSteps';
+import { openProduction } from '../seedSteps';
 
 const SUBSCRIBED = { subscription: { advancedUsed: 2 } };
 const UNREADABLE_FIXTURES = ['not-a-pdf', 'truncated', 'encrypted', 'too-many-pages'];
-const SERVER_FAILURES = ['timeout', 'allowance_used', 'scan_too_long', 'server_busy', 'server_error'];
+const SERVER_FAILURES = ['timeout', 'scan_too_long', 'server_busy', 'server_error'];
 
 function loadFixture(name) {
   return { name: 'Schedule v3.pdf', bytes: new Uint8Array(readFileSync(`fixtures/unreadable/${name}.pdf`)) };
@@ -25,7 +26,7 @@ async function readUntil(app, file, text) {
 async function failAdvancedRead(app, failure) {
   await openImport(app);
   app.fakeApi.setFailure(failure);
-  await startAdvancedRead(app);
+  await startReading(app, 'Advanced');
   await app.getControl(/^(Read with Basic|Choose another PDF)$/).waitFor();
 }
 
@@ -38,9 +39,8 @@ async function receiveSample(app, sampleId) {
 export const states = {
   async 'no-file'(app) {
     await app.launchWithSeed();
-    await app.pressControl('Add production');
-    await app.fillField('Name', app.productionName);
-    await app.pressControl(/^Save/);
+    await addProduction(app, app.productionName);
+    await app.pressControl('Cancel');
     await app.getControl('Choose PDF').waitFor();
   },
   'file-chosen': (app) => openImport(app),
@@ -54,6 +54,12 @@ export const states = {
     await app.services.network.setOnline(false);
   },
   'advanced-used-up': (app) => openImport(app, 'harbour-pink', { subscription: { advancedUsed: 10 } }),
+  async 'allowance-used'(app) {
+    await openImport(app);
+    app.fakeApi.setAdvancedUsed(10);
+    await startReading(app, 'Advanced');
+    await app.waitForText('No Advanced extractions left');
+  },
   async reading(app) {
     await openImport(app);
     await app.page.evaluate(() => {
@@ -66,7 +72,7 @@ export const states = {
   async uploading(app) {
     await openImport(app);
     await app.suspendMethod('api', 'extractSchedule');
-    await startAdvancedRead(app);
+    await startReading(app, 'Advanced');
     await app.waitForText('Sending the PDF');
   },
   'already-imported': (app) => readUntil(app, 'harbour-white', 'Already imported'),

@@ -1,3 +1,5 @@
+import { readFile } from '../../../e2e/support/steps';
+
 /** Opens the Paywall from "Sync to calendar" of a second production. */
 async function openPaywall(app) {
   await app.launchWithSeed({
@@ -7,9 +9,7 @@ async function openPaywall(app) {
     ],
   });
   await app.pressControl(/^Spring Trainers/);
-  await app.queueFile('spring-trainers');
-  await app.pressControl('Import schedule');
-  await app.pressControl('Read schedule');
+  await readFile(app, 'spring-trainers');
   await app.pressControl('Sync to calendar');
   await app.waitForText('Subscribe to sync Spring Trainers too.');
 }

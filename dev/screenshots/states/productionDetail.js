@@ -1,9 +1,10 @@
-import { createFile, openProduction } from '../importSteps';
+import { confirmPreview } from '../../../e2e/support/steps';
+import { createFile, openProduction, openSceneChanges } from '../seedSteps';
 
-const WHOLE_JOB = ['harbour-white', 'harbour-blue', 'harbour-call-sheet', 'harbour-block-2', 'harbour-pink'];
+const ALL_SAMPLE_IDS = ['harbour-white', 'harbour-blue', 'harbour-call-sheet', 'harbour-block-2', 'harbour-pink'];
 
-function openWholeJob(app) {
-  return openProduction(app, WHOLE_JOB, { now: '2027-06-13T19:41:00Z' });
+function openWithAllSamples(app) {
+  return openProduction(app, ALL_SAMPLE_IDS, { now: '2027-06-13T19:41:00Z' });
 }
 
 async function openTab(app, files, label) {
@@ -12,12 +13,18 @@ async function openTab(app, files, label) {
 }
 
 export const states = {
-  days: openWholeJob,
+  days: openWithAllSamples,
   'days-without-calls': (app) => openProduction(app, ['harbour-white', 'harbour-call-sheet']),
   'no-days': (app) => openProduction(app),
   'change-log': (app) => openTab(app, ['harbour-blue', 'harbour-call-sheet', 'harbour-pink'], 'Change log'),
+  async 'change-log-scenes'(app) {
+    await openSceneChanges(app);
+    await confirmPreview(app);
+    await app.pressControl('Change log', 'tab');
+    await app.waitForSyncToastToHide();
+  },
   'change-log-empty': (app) => openTab(app, ['harbour-blue'], 'Change log'),
-  history: (app) => openTab(app, WHOLE_JOB, 'Revision history'),
+  history: (app) => openTab(app, ALL_SAMPLE_IDS, 'Revision history'),
   'history-empty': (app) => openTab(app, [], 'Revision history'),
   async undo(app) {
     await openTab(app, ['harbour-blue', 'harbour-call-sheet'], 'Change log');
@@ -55,11 +62,11 @@ export const states = {
     await app.waitForText('1 calendar event added');
   },
   async menu(app) {
-    await openWholeJob(app);
+    await openWithAllSamples(app);
     await app.pressControl('More actions');
   },
   async delete(app) {
-    await openWholeJob(app);
+    await openWithAllSamples(app);
     await app.pressControl('More actions');
     await app.pressControl('Delete production');
   },

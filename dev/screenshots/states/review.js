@@ -1,6 +1,7 @@
+import { readFile } from '../../../e2e/support/steps';
 import { createText } from '../../pdf/blocks';
 import { createPdf } from '../../pdf/createPdf';
-import { chooseFile, createFile, openProduction, readFile, startAdvancedRead } from '../importSteps';
+import { createFile, openAdvancedReview, openProduction } from '../seedSteps';
 
 const AMBIGUOUS_LINES = ['Day 1 - 06/07/2027', 'Unit call 07:00', 'Camera wrap 18:00'];
 
@@ -22,12 +23,7 @@ export const states = {
       bytes: await createPdf([AMBIGUOUS_LINES.map((line) => createText(line))]),
     });
   },
-  async scenes(app) {
-    await openProduction(app, [], { subscription: {} });
-    await chooseFile(app, createFile(app, 3));
-    await startAdvancedRead(app);
-    await app.waitForText('3 shoot days found');
-  },
+  scenes: openAdvancedReview,
   async edit(app) {
     await openReview(app);
     await app.pressControl(/^Edit Day 3,/);

@@ -1,6 +1,6 @@
+import { xor } from 'es-toolkit';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { xor } from 'es-toolkit';
 import { AppButton } from '../../components/AppButton';
 import { CardSegment } from '../../components/Card';
 import { ColourPicker } from '../../components/ColourPicker';
@@ -11,22 +11,18 @@ import { SectionLabel } from '../../components/SectionLabel';
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../constants/theme';
 import { useImportPreview } from '../../hooks/useImportPreview';
-import { createResetAction } from '../../navigation/createResetAction';
 import { buildChangeRows } from './buildChangeRows';
 import { ChangesSummary } from './ChangesSummary';
 import { ConflictCard } from './ConflictCard';
 import { DayChangeRow } from './DayChangeRow';
 import { getConfirmLabel } from './previewText';
-import { ScopeControl, ScopeQuestion } from './ScopeControl';
+import { ScopeControl } from './ScopeControl';
+import { ScopeQuestion } from './ScopeQuestion';
 import { ShiftedRunRow } from './ShiftedRunRow';
 
-export function ChangesScreen({ navigation }) {
-  const { preview, productionId, confirmPreview, isConfirming, openDayForm, discardSheetProps } = useImportPreview();
+export function ChangesScreen() {
+  const { preview, confirmPreview, isConfirming, cancelImport, openDayForm, discardSheetProps } = useImportPreview();
   const [expandedRunIds, setExpandedRunIds] = useState([]);
-
-  function cancelImport() {
-    navigation.dispatch(createResetAction([{ name: 'ProductionDetail', params: { productionId } }]));
-  }
 
   function renderRow({ item: { dayChange, run, sectionLabel, isFirst, isLast } }) {
     const editDay = () => openDayForm(dayChange.dayId);
@@ -52,7 +48,7 @@ export function ChangesScreen({ navigation }) {
   }
 
   const header = (
-    <ScreenHeader title="Changes" isModal onLeave={cancelImport}>
+    <ScreenHeader title="Changes" isModal onClose={cancelImport}>
       <ColourPicker preview={preview} />
     </ScreenHeader>
   );

@@ -1,19 +1,21 @@
 import { screen } from '@testing-library/react-native';
 import {
+  chooseFile,
   confirmPreview,
-  FIVE_DAYS,
   getShootDates,
   getShootEvents,
+  openImport,
   openProduction,
   pickValue,
   readRevision,
-  reviseDays,
+  readWithAdvanced,
 } from '../../../dev/testing/importSteps';
 import { pressControl } from '../../../dev/testing/renderApp';
+import { FIVE_DAYS, REVISED_DAYS, reviseDays } from '../../../dev/testing/scheduleDays';
 import { createScheduleFile } from '../../../dev/testing/seedApp';
+import { setSceneNumbers } from '../../../dev/testing/setSceneNumbers';
 import { addDaysToIsoDate } from '../../domain/dates';
 
-const MOVE_AND_DROP = reviseDays(FIVE_DAYS, { 3: { date: '2027-06-10' }, 5: null });
 const shiftDays = (dayCount) => FIVE_DAYS.map((day) => ({ ...day, date: addDaysToIsoDate(day.date, dayCount) }));
 
 async function previewRevision(days) {
@@ -36,9 +38,9 @@ async function previewConflict(revisedCall) {
   return services;
 }
 
-describe('acceptance: a revision that moves Day 3 and drops Day 5', () => {
+describe('acceptance 6: a revision that moves Day 3 and drops Day 5', () => {
   test('lists one moved and one removed day', async () => {
-    await previewRevision(MOVE_AND_DROP);
+    await previewRevision(REVISED_DAYS);
 
     expect(screen.getAllByText(/^\d+ (added|moved|removed|changed)$/).map((chip) => chip.props.children)).toEqual([
       '1 moved',
@@ -47,7 +49,7 @@ describe('acceptance: a revision that moves Day 3 and drops Day 5', () => {
   });
 
   test('makes the calendar match', async () => {
-    const services = await previewRevision(MOVE_AND_DROP);
+    const services = await previewRevision(REVISED_DAYS);
 
     await confirmPreview();
 
@@ -55,7 +57,7 @@ describe('acceptance: a revision that moves Day 3 and drops Day 5', () => {
   });
 
   test('writes a change log entry', async () => {
-    await previewRevision(MOVE_AND_DROP);
+    await previewRevision(REVISED_DAYS);
     await confirmPreview();
 
     await pressControl('Change log', 'tab');
@@ -73,7 +75,7 @@ test('reads a change out as one sentence', async () => {
 });
 
 test('"Keep this day" keeps a removed day in the calendar', async () => {
-  const services = await previewRevision(MOVE_AND_DROP);
+  const services = await previewRevision(REVISED_DAYS);
   await pressControl('Keep this day: Day 5');
 
   await confirmPreview();
@@ -82,7 +84,7 @@ test('"Keep this day" keeps a removed day in the calendar', async () => {
 });
 
 test('Cancel writes nothing to the calendar', async () => {
-  const services = await previewRevision(MOVE_AND_DROP);
+  const services = await previewRevision(REVISED_DAYS);
 
   await pressControl('Cancel');
 
@@ -90,7 +92,7 @@ test('Cancel writes nothing to the calendar', async () => {
 });
 
 test('Cancel removes the cached PDF', async () => {
-  const services = await previewRevision(MOVE_AND_DROP);
+  const services = await previewRevision(REVISED_DAYS);
 
   await pressControl('Cancel');
 
@@ -138,7 +140,7 @@ test('a new file with the same content says "No changes"', async () => {
 test('a schedule that shares no date cannot be confirmed until the question is answered', async () => {
   await previewRevision(shiftDays(14));
 
-  expect(screen.getByRole('button', { name: 'Choose one to continue' })).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Choose one' })).toBeDisabled();
 });
 
 test('"Extra days" keeps the stored days', async () => {
@@ -170,7 +172,7 @@ test('the scope control turns a replacement into an update', async () => {
 });
 
 test('the revision colour can be corrected', async () => {
-  await previewRevision(MOVE_AND_DROP);
+  await previewRevision(REVISED_DAYS);
   await pressControl('Revision colour: Blue');
 
   await pressControl('Pink', 'radio');
@@ -184,4 +186,36 @@ test('warns about a schedule that was issued before the current one', async () =
   await readRevision(services, 'harbour-white');
 
   expect(screen.getByText('This looks like an older revision')).toBeOnTheScreen();
+});
+
+test('says that a day can be tapped to correct it', async () => {
+  await previewRevision(REVISED_DAYS);
+
+  expect(screen.getByText('Tap a day below to correct it')).toBeOnTheScreen();
+});
+
+describe('a scene that moves to another day', () => {
+  beforeEach(async () => {
+    const services = await openImport(createScheduleFile({ days: FIVE_DAYS }), { seed: { subscription: {} } });
+    setSceneNumbers(services.fakeApi, [['12', '14'], ['20']]);
+    await readWithAdvanced();
+    await confirmPreview();
+    setSceneNumbers(services.fakeApi, [['12'], ['14', '20']]);
+    await chooseFile(services, createScheduleFile({ colour: 'blue', days: FIVE_DAYS }));
+    await readWithAdvanced();
+  });
+
+  test('is named in Changes', () => {
+    expect(
+      screen.getByLabelText('Day 2 changed, Tuesday 8 June; Scene 14 moved from Day 1 to Day 2'),
+    ).toBeOnTheScreen();
+  });
+
+  test('is named in the change log', async () => {
+    await confirmPreview();
+
+    await pressControl('Change log', 'tab');
+
+    expect(screen.getByLabelText('Day 2 changed: Tue 8 Jun; Scene 14 moved from Day 1 to Day 2')).toBeOnTheScreen();
+  });
 });

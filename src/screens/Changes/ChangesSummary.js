@@ -1,4 +1,6 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
 import { ChipRow } from '../../components/ChipRow';
 import { EmptyState } from '../../components/EmptyState';
@@ -6,6 +8,7 @@ import { Notice } from '../../components/Notice';
 import { PapersIllustration } from '../../components/PapersIllustration';
 import { ReadingNotices } from '../../components/ReadingNotices';
 import { StatusChip } from '../../components/StatusChip';
+import { SPACING } from '../../constants/theme';
 import { useActions } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { CHANGE_KINDS } from '../../text/changeText';
@@ -25,12 +28,24 @@ function CountChips({ counts }) {
   );
 }
 
+function EditHint() {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.hint}>
+      <AppIcon name="pencil-outline" size={16} color={colors.secondaryText} />
+      <AppText variant="caption" color="secondaryText" style={styles.hintText}>
+        Tap a day below to correct it
+      </AppText>
+    </View>
+  );
+}
+
 /** Everything above the list of days: warnings, the headline, the counts and the grid. */
 export function ChangesSummary({ preview, onAddDay }) {
   const formats = useFormats();
   const { setImportScope } = useActions();
   const { title, subtitle } = describePreview(preview, formats);
-  const { omittedDayCount } = preview;
+  const { counts, omittedDayCount } = preview;
   return (
     <>
       {preview.isOlderRevision && (
@@ -52,7 +67,7 @@ export function ChangesSummary({ preview, onAddDay }) {
       )}
       {countChangedDays(preview) > 0 && (
         <>
-          <CountChips counts={preview.counts} />
+          <CountChips counts={counts} />
           <ChangesGrid preview={preview} />
         </>
       )}
@@ -67,6 +82,18 @@ export function ChangesSummary({ preview, onAddDay }) {
         />
       )}
       <ReadingNotices preview={preview} onAddDay={onAddDay} />
+      {counts.added + counts.moved + counts.changed > 0 && <EditHint />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  hint: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    marginBottom: -SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+  },
+  hintText: { flex: 1 },
+});

@@ -91,6 +91,7 @@ export function DayChangeRow({ dayChange, chip = CHIP_BY_KIND[dayChange.kind], o
       <DayRow
         day={day}
         accessibilityLabel={sentence}
+        accessibilityHint="Corrects this day"
         onPress={isFromPdf ? onEdit : undefined}
         badges={badges}
         details={details}

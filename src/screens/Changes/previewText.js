@@ -39,16 +39,26 @@ function describeEarlierCalls(calls, formats) {
   return `Your call is ${formatCallDifference(oldValue, newValue)} on ${formatDates([date], formats)}`;
 }
 
+function describeUnchangedCalendar(dayChanges) {
+  if (dayChanges.some(({ kind }) => kind === 'skipped')) {
+    return {
+      title: 'No changes to your days',
+      subtitle: 'Pick any day below that you’re on, and it goes into your calendar.',
+    };
+  }
+  return {
+    title: 'No changes',
+    subtitle: 'Your calendar stays as it is. Confirm to add this PDF to your revision history.',
+  };
+}
+
 /** Returns the `title` and `subtitle` that lead a preview: dates gained, calls that got earlier, dates freed. */
 export function describePreview(preview, formats) {
   const { gainedDates, earlierCalls, freedDates, counts, dayChanges } = preview;
   const changedDayCount = countChangedDays(preview);
   const conflictCount = dayChanges.filter((change) => change.conflicts.length > 0).length;
   if (changedDayCount === 0 && conflictCount === 0) {
-    return {
-      title: 'No changes',
-      subtitle: 'Your calendar already matches this PDF. Confirm to add it to your revision history.',
-    };
+    return describeUnchangedCalendar(dayChanges);
   }
   const defaultTitle =
     changedDayCount > 0
@@ -87,7 +97,7 @@ export function describeScope({ importScope, scopeBlocks }) {
 
 export function getConfirmLabel(preview) {
   if (preview.isScopeQuestionOpen) {
-    return 'Choose one to continue';
+    return 'Choose one';
   }
   const openCount = preview.dayChanges
     .flatMap((change) => change.conflicts)

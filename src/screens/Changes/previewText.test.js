@@ -30,3 +30,9 @@ test.each([
 ])('a shift of %i (%s) reads "%s"', (offset, offsetUnit, expectedText) => {
   expect(describeShiftedRun({ firstDayNumber: 3, lastDayNumber: 20, offset, offsetUnit })).toBe(expectedText);
 });
+
+test('a PDF whose new days all start deleted changes none of the user’s days', () => {
+  const counts = { added: 0, removed: 0, moved: 0, changed: 0, unchanged: 1 };
+
+  expect(getTitle({ counts, dayChanges: [{ kind: 'skipped', conflicts: [] }] })).toBe('No changes to your days');
+});

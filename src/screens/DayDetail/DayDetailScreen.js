@@ -6,6 +6,7 @@ import { TextButton } from '../../components/TextButton';
 import { getShootDays } from '../../domain/shootDays';
 import { useRetainedAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
+import { useScreenEntity } from '../../hooks/useScreenEntity';
 import { formatDayName } from '../../text/dayText';
 import { joinDetails } from '../../text/formats';
 import { CallCard } from './CallCard';
@@ -13,13 +14,20 @@ import { DayFacts } from './DayFacts';
 import { SceneList } from './SceneList';
 import { SourceCard } from './SourceCard';
 
+function findDay(production, dayId) {
+  return production && getShootDays(production).find(({ id }) => id === dayId);
+}
+
 export function DayDetailScreen({ navigation, route }) {
   const { productionId, dayId } = route.params;
   const { formatLongDate } = useFormats();
   const production = useRetainedAppState((state) => state.productions[productionId]);
-  const day = useRetainedAppState(() => getShootDays(production).find(({ id }) => id === dayId));
-  const needsCheck = day.lowConfidenceFields.length > 0;
+  const day = useScreenEntity((state) => findDay(state.productions[productionId], dayId));
+  if (!day) {
+    return null;
+  }
 
+  const hasLowConfidence = day.lowConfidenceFields.length > 0;
   const header = (
     <ScreenHeader title={production.name}>
       <TextButton label="Edit" onPress={() => navigation.navigate('DayForm', { productionId, dayId })} />
@@ -39,7 +47,7 @@ export function DayDetailScreen({ navigation, route }) {
         <AppText color="secondaryText">{joinDetails(formatLongDate(day.date), day.block)}</AppText>
       </View>
       <CallCard day={day} />
-      {needsCheck ? [sourceCard, ...details] : [...details, sourceCard]}
+      {hasLowConfidence ? [sourceCard, ...details] : [...details, sourceCard]}
     </Screen>
   );
 }

@@ -27,7 +27,7 @@ export function DayFacts({ production, day }) {
         description={day.unitBase ?? 'Not known yet'}
         action={day.unitBase && { label: 'Directions', onPress: openDirections }}
       />
-      {day.notes && <ListRow icon="text" title="Notes" description={day.notes} />}
+      {Boolean(day.notes) && <ListRow icon="text" title="Notes" description={day.notes} />}
       {day.castNumbers.length > 0 && day.scenes.length === 0 && (
         <ListRow icon="account-multiple-outline" title="Cast" description={day.castNumbers.join(', ')} />
       )}

@@ -18,7 +18,7 @@ export function SourceCard({ productionId, day }) {
   const { colors } = useTheme();
   const { chooseCallOption } = useActions();
   const reportSync = useSyncReport();
-  const needsCheck = day.lowConfidenceFields.length > 0;
+  const hasLowConfidence = day.lowConfidenceFields.length > 0;
   const fields = union(day.evidence.myCall ? ['myCall'] : [], day.lowConfidenceFields);
   const editedNames = day.editedFields.map((field) => FIELD_LABELS[field].toLowerCase());
 
@@ -28,9 +28,9 @@ export function SourceCard({ productionId, day }) {
   return (
     <Card style={styles.card}>
       <ChipRow>
-        {needsCheck && <AppIcon name="help-circle-outline" size={18} color={colors.warning} />}
+        {hasLowConfidence && <AppIcon name="help-circle-outline" size={18} color={colors.warning} />}
         <AppText role="heading" variant="bodyStrong">
-          {needsCheck ? 'Worth a check' : 'Where this came from'}
+          {hasLowConfidence ? 'Worth a check' : 'Where this came from'}
         </AppText>
       </ChipRow>
       <DayEvidence day={day} fields={fields} />

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppButton } from '../../components/AppButton';
@@ -32,9 +33,12 @@ export function DayFormScreen({ navigation, route }) {
     return dayId ? days.find(({ id }) => id === dayId) : createNewDay(days, getLocalDate(now, deviceTimeZone));
   });
   const { control, formState, handleSubmit } = useForm({ defaultValues: createFormValues(day) });
-  const { discardSheetProps, allowExit } = useDiscardGuard(formState.isDirty);
-
   const [submitForm, isSaving] = useTask(handleSubmit(saveDay));
+  const [runDeletion, isDeleting] = useTask(deleteDay);
+  const { discardSheetProps, closeScreen } = useDiscardGuard({
+    hasUnsavedChanges: formState.isDirty,
+    isSaving: isSaving || isDeleting,
+  });
 
   async function saveDay(formValues) {
     const values = getChangedValues(formValues, dayId ? day : {});
@@ -47,30 +51,43 @@ export function DayFormScreen({ navigation, route }) {
     } else if (Object.keys(values).length > 0) {
       reportSync(await (dayId ? actions.editDay(productionId, dayId, values) : actions.addDay(productionId, values)));
     }
-    allowExit();
-    navigation.goBack();
+    closeScreen();
   }
 
-  const [deleteDay] = useTask(async () => {
+  async function deleteDay() {
     if (isImport) {
       await actions.setImportDaysDeleted([dayId], true);
     } else {
       reportSync(await actions.setDaysDeleted(productionId, [dayId], true));
     }
-    allowExit();
     // A stored day's detail screen closes with it.
-    navigation.pop(isImport ? 1 : 2);
-  });
+    closeScreen(StackActions.pop(isImport ? 1 : 2));
+  }
 
   const header = (
     <ScreenHeader title={dayId ? `Edit ${formatDayName(day)}` : 'Add a day'} isModal>
-      {dayId && <TextButton color="error" label="Delete" accessibilityLabel="Delete this day" onPress={deleteDay} />}
+      {dayId && (
+        <TextButton
+          color="error"
+          label="Delete"
+          accessibilityLabel="Delete this day"
+          isDisabled={isSaving}
+          onPress={runDeletion}
+        />
+      )}
     </ScreenHeader>
   );
   return (
     <Screen
       header={header}
-      footer={<AppButton label={dayId ? 'Save' : 'Add day'} isLoading={isSaving} onPress={submitForm} />}
+      footer={
+        <AppButton
+          label={dayId ? 'Save' : 'Add day'}
+          isLoading={isSaving}
+          isDisabled={isDeleting}
+          onPress={submitForm}
+        />
+      }
     >
       <CardGroup>
         <PickerField control={control} name="date" icon="calendar-blank-outline" day={day} />
@@ -84,7 +101,14 @@ export function DayFormScreen({ navigation, route }) {
         <PickerField control={control} name="unitCall" icon="bullhorn-outline" day={day} emptyText="Not set" />
         <PickerField control={control} name="wrap" icon="flag-checkered" day={day} emptyText="Not set" />
       </CardGroup>
-      <TextField control={control} name="dayNumber" label="Day number" inputMode="numeric" rules={DAY_NUMBER_RULES} />
+      <TextField
+        control={control}
+        name="dayNumber"
+        label="Day number"
+        placeholder="As on the schedule"
+        inputMode="numeric"
+        rules={DAY_NUMBER_RULES}
+      />
       <TextField
         control={control}
         name="unitBase"
@@ -92,6 +116,7 @@ export function DayFormScreen({ navigation, route }) {
         placeholder="Name or address"
         maxLength={MAX_TEXT_LENGTHS.unitBase}
         multiline
+        returnKeyType="done"
         submitBehavior="blurAndSubmit"
       />
       <TextField

@@ -14,10 +14,12 @@ import { ModeChoice } from './ModeChoice';
 import { ProductionChoice } from './ProductionChoice';
 import { ReadingProgress } from './ReadingProgress';
 
-/** Shown for the moment between an incoming PDF's screen opening and its session starting. */
+/** Shown for the moment between the screen opening and its session starting. */
 const OPENING_SESSION = { productionId: null, file: null, status: 'picking', error: null };
 
+/** Imports into the production `productionId`, or opens the PDF at `incomingUrl`. See `useImportLifetime`. */
 export function ImportScreen({ navigation, route }) {
+  const isIncoming = Boolean(route.params.incomingUrl);
   const store = useAppStore();
   const formats = useFormats();
   const isCompact = useCompactLayout();
@@ -54,7 +56,7 @@ export function ImportScreen({ navigation, route }) {
     }
   }
 
-  async function addDaysByHand() {
+  async function addDaysManually() {
     await startManualImport();
     openPreview();
     navigation.navigate('DayForm', { productionId, isImport: true });
@@ -66,7 +68,7 @@ export function ImportScreen({ navigation, route }) {
   }
 
   const errorView =
-    error && describeImportError(session, formats, { readFile, addDaysByHand, chooseFile: pickImportFile });
+    error && describeImportError(session, formats, { readFile, addDaysManually, chooseFile: pickImportFile });
 
   function getPrimaryAction() {
     if (status === 'reading') {
@@ -89,14 +91,14 @@ export function ImportScreen({ navigation, route }) {
       {errorView && <Notice {...errorView.notice} />}
       <FileCard
         file={file}
-        hasIllustration={!isCompact && !errorView && !route.params?.incomingUrl}
+        hasIllustration={!isCompact && !errorView && !isIncoming}
         onChange={status === 'idle' ? pickImportFile : undefined}
       />
       {status === 'reading' ? (
         <ReadingProgress progress={session.progress} />
       ) : (
         <>
-          {route.params?.incomingUrl && file && <ProductionChoice productionId={productionId} />}
+          {isIncoming && file && <ProductionChoice productionId={productionId} />}
           <ModeChoice
             mode={mode}
             onSelect={selectMode}

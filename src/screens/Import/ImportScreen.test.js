@@ -1,19 +1,15 @@
 import { readFileSync } from 'node:fs';
 import { screen, userEvent } from '@testing-library/react-native';
 import { createPdf } from '../../../dev/pdf/createPdf';
-import { chooseFile, FIVE_DAYS, openImport, openProduction } from '../../../dev/testing/importSteps';
+import { chooseFile, openImport, openProduction, readWithAdvanced } from '../../../dev/testing/importSteps';
 import { pressControl, runOutsideApp } from '../../../dev/testing/renderApp';
+import { FIVE_DAYS } from '../../../dev/testing/scheduleDays';
 import { createScheduleFile } from '../../../dev/testing/seedApp';
 
 const SUBSCRIBED = { seed: { subscription: {} } };
 const createFile = () => createScheduleFile({ days: FIVE_DAYS });
 const createScanFile = async () => ({ name: 'Scan.pdf', bytes: await createPdf([[]]) });
 const loadUnreadableFile = (name) => ({ name, bytes: new Uint8Array(readFileSync(`fixtures/unreadable/${name}`)) });
-
-async function readWithAdvanced() {
-  await pressControl(/^Advanced/, 'radio');
-  await pressControl('Read schedule');
-}
 
 async function importSameFileAgain(options) {
   const services = await openProduction(options);
@@ -28,39 +24,37 @@ async function openImportOffline() {
   await runOutsideApp(() => services.network.setOnline(false));
 }
 
-describe('acceptance', () => {
-  test('an identical file is "Already imported"', async () => {
-    await importSameFileAgain();
+test('acceptance 7: an identical file is "Already imported"', async () => {
+  await importSameFileAgain();
 
-    expect(await screen.findByText('Already imported')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('Already imported')).toBeOnTheScreen();
+});
 
-  test('an identical file writes nothing to the calendar', async () => {
-    const services = await importSameFileAgain();
-    await screen.findByText('Already imported');
+test('acceptance 7: an identical file writes nothing to the calendar', async () => {
+  const services = await importSameFileAgain();
+  await screen.findByText('Already imported');
 
-    expect(services.calendar.getWriteLog()).toEqual([]);
-  });
+  expect(services.calendar.getWriteLog()).toEqual([]);
+});
 
-  test('with no extractions left, Advanced is disabled and shows the reset date', async () => {
-    await openImport(createFile(), { seed: { subscription: { advancedUsed: 10 } } });
+test('acceptance 9: with no extractions left, Advanced is disabled and shows the reset date', async () => {
+  await openImport(createFile(), { seed: { subscription: { advancedUsed: 10 } } });
 
-    expect(screen.getByRole('radio', { name: /Resets on Thu 1 Jul/ })).toBeDisabled();
-  });
+  expect(screen.getByRole('radio', { name: /Resets on Thu 1 Jul/ })).toBeDisabled();
+});
 
-  test('offline, Advanced says "Needs a connection"', async () => {
-    await openImportOffline();
+test('acceptance 10: offline, Advanced says "Needs a connection"', async () => {
+  await openImportOffline();
 
-    expect(screen.getByRole('radio', { name: /Needs a connection/ })).toBeDisabled();
-  });
+  expect(screen.getByRole('radio', { name: /Needs a connection/ })).toBeDisabled();
+});
 
-  test('offline, Basic still reads the schedule', async () => {
-    await openImportOffline();
+test('acceptance 10: offline, Basic still reads the schedule', async () => {
+  await openImportOffline();
 
-    await pressControl('Read schedule');
+  await pressControl('Read schedule');
 
-    expect(await screen.findByText('5 shoot days found')).toBeOnTheScreen();
-  });
+  expect(await screen.findByText('5 shoot days found')).toBeOnTheScreen();
 });
 
 test.each([

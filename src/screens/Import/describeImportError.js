@@ -4,14 +4,14 @@ const ADVANCED_ONLY_CODES = ['no_text_layer', 'needs_advanced'];
 const RETRYABLE_CODES = ['offline', 'timeout', 'server_busy', 'server_error', 'subscription_required'];
 
 /** Returns the notice's tone and the next steps for an error, best step first. */
-function getNextSteps({ error, mode, productionId }, { readFile, addDaysByHand, chooseFile }) {
+function getNextSteps({ error, mode, productionId }, { readFile, addDaysManually, chooseFile }) {
   const createReadStep = (label, readMode) => ({
     label,
     isDisabled: !productionId,
     onPress: () => readFile({ mode: readMode, isReread: true }),
   });
   const chooseStep = { label: 'Choose another PDF', onPress: chooseFile };
-  const manualStep = { label: 'Add days by hand', isDisabled: !productionId, onPress: addDaysByHand };
+  const manualStep = { label: 'Add days by hand', isDisabled: !productionId, onPress: addDaysManually };
   const advancedStep = createReadStep('Try Advanced', 'advanced');
   const basicStep = createReadStep('Read with Basic', 'basic');
 

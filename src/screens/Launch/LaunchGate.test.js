@@ -31,10 +31,15 @@ describe('when stored data is unreadable', () => {
   const renderWithFailingReads = () =>
     renderApp({ seed: SEED, beforeLaunch: ({ asyncStorage }) => asyncStorage.setReadFailure(true) });
 
-  test('replaces the splash screen with an explanation', async () => {
-    const { services } = await renderWithFailingReads();
+  test('explains the failure', async () => {
+    await renderWithFailingReads();
 
     expect(screen.getByText('Couldn’t open your productions')).toBeOnTheScreen();
+  });
+
+  test('hides the splash screen', async () => {
+    const { services } = await renderWithFailingReads();
+
     expect(services.device.getCalls('hideSplashScreen')).toHaveLength(1);
   });
 

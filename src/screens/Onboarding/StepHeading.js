@@ -1,11 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 
 export function StepHeading({ title, message }) {
   return (
     <View style={styles.heading}>
-      <AppText role="heading" variant="title" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+      <AppText role="heading" variant="title">
         {title}
       </AppText>
       <AppText color="secondaryText">{message}</AppText>

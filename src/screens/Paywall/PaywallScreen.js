@@ -13,11 +13,13 @@ import { TextButton } from '../../components/TextButton';
 import { COMPACT_MAX_FONT_SCALE, SPACING } from '../../constants/theme';
 import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useApp';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFreeSyncText } from '../../hooks/useFreeSyncText';
 import { formatCount } from '../../text/formats';
 import { describeCharge, describeReason, getSubscribeLabel, NOTICES_BY_FAILURE_CODE } from './paywallText';
 import { PlanList, StoreUnavailableCard } from './PlanList';
-import { usePlans, usePurchase } from './usePurchase';
+import { usePlans } from './usePlans';
+import { usePurchase } from './usePurchase';
 
 function Benefits() {
   const advancedLimit = useAppState((state) => getAdvancedAccess(state).limit);
@@ -41,6 +43,7 @@ function Benefits() {
 export function PaywallScreen({ navigation, route }) {
   const { reason, productionId } = route.params ?? {};
   const isFocused = useIsFocused();
+  const isCompact = useCompactLayout();
   const hasSubscription = useAppState(isSubscribed);
   const freeSyncText = useFreeSyncText();
   const production = useAppState((state) => state.productions[productionId]);
@@ -79,12 +82,7 @@ export function PaywallScreen({ navigation, route }) {
 
   const header = (
     <ScreenHeader isModal>
-      <TextButton
-        label="Restore purchases"
-        isDisabled={pendingOperation !== null}
-        onPress={startRestore}
-        style={styles.restoreButton}
-      />
+      <TextButton label="Restore purchases" isDisabled={pendingOperation !== null} onPress={startRestore} />
     </ScreenHeader>
   );
   // On a small phone the plans scroll out of sight, so the price is repeated beside the button.
@@ -111,13 +109,13 @@ export function PaywallScreen({ navigation, route }) {
         <AppText variant="overline" color="onHeroSecondary">
           Callslate Pro
         </AppText>
-        <AppText role="heading" variant="title" color="onHero" maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
+        <AppText role="heading" variant="title" color="onHero">
           {'Every job,\nin your calendar'}
         </AppText>
         <AppText color="onHeroSecondary">{describeReason({ reason, production, freeSyncText })}</AppText>
       </HeroCard>
       {isStoreUnavailable && <StoreUnavailableCard />}
-      <Benefits />
+      {!isCompact && <Benefits />}
       {!isStoreUnavailable && (
         <PlanList
           plans={sortedPlans}
@@ -126,12 +124,12 @@ export function PaywallScreen({ navigation, route }) {
           onSelect={setChosenPlan}
         />
       )}
+      {isCompact && <Benefits />}
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  restoreButton: { flexShrink: 1 },
   hero: { gap: SPACING.sm, paddingVertical: SPACING.xl },
   footer: { gap: SPACING.sm },
   charge: { textAlign: 'center' },

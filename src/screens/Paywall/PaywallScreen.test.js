@@ -24,12 +24,17 @@ describe('when a second production is synced without a subscription', () => {
       .filter((title) => title.startsWith('Spring Trainers'));
   }
 
-  test('acceptance 8: the Paywall opens and no event is written', async () => {
-    const services = await syncSecondProduction();
+  test('acceptance 8: the Paywall opens', async () => {
+    await syncSecondProduction();
 
     expect(
       screen.getByText('Your free sync is on Harbour Lights. Subscribe to sync Spring Trainers too.'),
     ).toBeOnTheScreen();
+  });
+
+  test('acceptance 8: no event is written', async () => {
+    const services = await syncSecondProduction();
+
     expect(listEventTitles(services)).toEqual([]);
   });
 

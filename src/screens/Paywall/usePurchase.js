@@ -1,29 +1,10 @@
-import { useEffect, useState } from 'react';
-import { useToast } from '../../components/ToastProvider';
-import { useActions, useAppState, useServices } from '../../hooks/useApp';
+import { useState } from 'react';
+import { useActions, useServices } from '../../hooks/useApp';
 import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
 
 /** Any other error comes from the server, after the store may have taken the payment. */
 const BILLING_ERROR_CODES = ['cancelled', 'refused', 'unavailable'];
-
-/** Returns the store's plans: null while they load, and none while offline or the store is unavailable. */
-export function usePlans() {
-  const { getPlans } = useActions();
-  const isOnline = useAppState((state) => state.isOnline);
-  const [plans, setPlans] = useState(null);
-  const [attemptCount, setAttemptCount] = useState(0);
-
-  useEffect(() => {
-    getPlans().then(setPlans, () => setPlans([]));
-  }, [getPlans, isOnline, attemptCount]);
-
-  function reloadPlans() {
-    setPlans(null);
-    setAttemptCount(attemptCount + 1);
-  }
-
-  return { plans: isOnline ? plans : [], reloadPlans };
-}
 
 /**
  * Runs one purchase or restore at a time. `pendingOperation` is 'purchase', 'restore' or null. `failureCode` is a

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -11,8 +12,9 @@ import { SPACING } from '../../constants/theme';
 import { canSyncProduction } from '../../domain/entitlement';
 import { getCurrentRevision } from '../../domain/revisions/history';
 import { getShootDays } from '../../domain/shootDays';
-import { useActions, useAppState, useRetainedAppState } from '../../hooks/useApp';
+import { useActions, useAppState } from '../../hooks/useApp';
 import { usePaywall } from '../../hooks/usePaywall';
+import { useScreenEntity } from '../../hooks/useScreenEntity';
 import { useSyncReport } from '../../hooks/useSyncReport';
 import { useTask } from '../../hooks/useTask';
 import { formatCount, joinDetails } from '../../text/formats';
@@ -25,10 +27,15 @@ import { useRevisionList } from './useRevisionList';
 
 const MAX_LARGE_TITLE_LENGTH = 36;
 
-export function ProductionDetailScreen({ navigation, route }) {
-  const { productionId } = route.params;
-  const { pickImportFile, resyncProduction, startImport } = useActions();
-  const production = useRetainedAppState((state) => state.productions[productionId]);
+export function ProductionDetailScreen({ route }) {
+  const production = useScreenEntity((state) => state.productions[route.params.productionId]);
+  return production ? <ProductionDetail production={production} /> : null;
+}
+
+function ProductionDetail({ production }) {
+  const productionId = production.id;
+  const navigation = useNavigation();
+  const { resyncProduction } = useActions();
   const isEntitled = useAppState((state) => canSyncProduction(state, productionId));
   const isSyncing = useAppState((state) => state.syncingProductionId === productionId);
   const openPaywall = usePaywall();
@@ -39,6 +46,7 @@ export function ProductionDetailScreen({ navigation, route }) {
     'Change log': useChangeLogList(production),
     'Revision history': useRevisionList(production),
   };
+  const { buildRows, ...listProps } = listByTab[selectedTab];
   const dayCount = getShootDays(production).length;
   const isDraft = production.status === 'draft';
 
@@ -53,11 +61,7 @@ export function ProductionDetailScreen({ navigation, route }) {
     }
   }
 
-  const [openImport] = useTask(async () => {
-    await startImport(productionId);
-    navigation.navigate('Import');
-    await pickImportFile();
-  });
+  const openImport = () => navigation.navigate('Import', { productionId });
 
   // A draft may be read and reviewed for free; its Paywall comes at "Sync to calendar".
   function requestImport() {
@@ -74,7 +78,7 @@ export function ProductionDetailScreen({ navigation, route }) {
   return (
     <Screen
       header={header}
-      list={listByTab[selectedTab]}
+      list={{ ...listProps, data: buildRows() }}
       floatingAction={{ label: importLabel, icon: 'file-import-outline', onPress: requestImport }}
     >
       <View style={styles.title}>

@@ -1,12 +1,12 @@
 import { screen } from '@testing-library/react-native';
-import { FIVE_DAYS, getShootDates, getShootEvents, openProduction, reviseDays } from '../../../dev/testing/importSteps';
+import { getShootDates, getShootEvents, openProduction } from '../../../dev/testing/importSteps';
 import { pressControl, runOutsideApp } from '../../../dev/testing/renderApp';
+import { FIVE_DAYS, REVISED_DAYS } from '../../../dev/testing/scheduleDays';
 import { createScheduleFile } from '../../../dev/testing/seedApp';
 
 function openRevisedProduction() {
-  const revisedDays = reviseDays(FIVE_DAYS, { 3: { date: '2027-06-10' }, 5: null });
   return openProduction({
-    files: [createScheduleFile({ days: FIVE_DAYS }), createScheduleFile({ colour: 'blue', days: revisedDays })],
+    files: [createScheduleFile({ days: FIVE_DAYS }), createScheduleFile({ colour: 'blue', days: REVISED_DAYS })],
   });
 }
 
@@ -16,7 +16,7 @@ async function deleteProduction(answer) {
   await pressControl(answer);
 }
 
-describe('acceptance: deleting a production with its events', () => {
+describe('acceptance 12: deleting a production with its events', () => {
   test('empties the calendar', async () => {
     const services = await openProduction();
 
@@ -34,6 +34,14 @@ describe('acceptance: deleting a production with its events', () => {
   });
 });
 
+test('closes once its production is deleted', async () => {
+  await openProduction();
+
+  await deleteProduction('Delete but keep events');
+
+  expect(await screen.findByText('No productions yet')).toBeOnTheScreen();
+});
+
 test('a production can be deleted without its events', async () => {
   const services = await openProduction();
 
@@ -48,7 +56,7 @@ test('says why a production’s events could not be removed', async () => {
 
   await deleteProduction('Delete and remove events');
 
-  expect(screen.getByText(/^The production is still here/)).toBeOnTheScreen();
+  expect(screen.getByText('Your days are still here. Allow calendar access, or keep the events.')).toBeOnTheScreen();
 });
 
 test('a re-sync reports the event that it put back', async () => {
@@ -90,7 +98,7 @@ test('one tap moves the calls to the phone’s new time zone', async () => {
   expect(getShootEvents(services)[0].start).toBe('2027-06-07T10:30:00.000Z');
 });
 
-test('folds past days away', async () => {
+test('collapses past days', async () => {
   await openProduction({ now: '2027-06-09T09:00:00Z' });
 
   expect(screen.getAllByRole('button', { name: /^Day \d,/ })).toHaveLength(3);

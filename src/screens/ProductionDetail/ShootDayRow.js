@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../../components/AppIcon';
@@ -5,15 +7,12 @@ import { AppText } from '../../components/AppText';
 import { DayRow } from '../../components/DayRow';
 import { StatusChip } from '../../components/StatusChip';
 import { SPACING } from '../../constants/theme';
-import { countDaysBetween } from '../../domain/dates';
 import { getDayTimes } from '../../domain/dayTimes';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormats } from '../../hooks/useFormats';
 import { CHANGE_KINDS } from '../../text/changeText';
 import { describeDay } from '../../text/dayText';
-import { joinDetails } from '../../text/formats';
-
-const LABEL_BY_DAY_OFFSET = ['Today', 'Tomorrow'];
+import { formatRelativeDate, joinDetails } from '../../text/formats';
 
 function DayHours({ day, times, style }) {
   const { colors } = useTheme();
@@ -36,12 +35,13 @@ function DayHours({ day, times, style }) {
   );
 }
 
-export function ShootDayRow({ day, today, changeKind, onPress }) {
+export const ShootDayRow = memo(function ShootDayRow({ productionId, day, today, changeKind }) {
+  const navigation = useNavigation();
   const { colors } = useTheme();
   const formats = useFormats();
   const isCompact = useCompactLayout();
   const times = getDayTimes(day);
-  const relativeLabel = LABEL_BY_DAY_OFFSET[countDaysBetween(today, day.date)];
+  const relativeLabel = day.date >= today && formatRelativeDate(day.date, today);
   const change = CHANGE_KINDS[changeKind];
   const badges = (
     <>
@@ -52,15 +52,20 @@ export function ShootDayRow({ day, today, changeKind, onPress }) {
   );
   // A row has room for one chip, and a change takes it.
   const subtitle = joinDetails(change && relativeLabel, day.unitBase);
-  const needsCheck = day.lowConfidenceFields.length > 0;
-  const accessibilityLabel = [describeDay(day, formats), relativeLabel, change?.label, needsCheck && 'Needs a check']
+  const hasLowConfidence = day.lowConfidenceFields.length > 0;
+  const accessibilityLabel = [
+    describeDay(day, formats),
+    relativeLabel,
+    change?.label,
+    hasLowConfidence && 'Needs a check',
+  ]
     .filter(Boolean)
     .join(', ');
   return (
     <DayRow
       day={day}
       accessibilityLabel={accessibilityLabel}
-      onPress={onPress}
+      onPress={() => navigation.navigate('DayDetail', { productionId, dayId: day.id })}
       badges={badges}
       trailing={!isCompact && <DayHours day={day} times={times} style={styles.trailingHours} />}
     >
@@ -72,7 +77,7 @@ export function ShootDayRow({ day, today, changeKind, onPress }) {
       )}
     </DayRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   trailingHours: { alignItems: 'flex-end' },

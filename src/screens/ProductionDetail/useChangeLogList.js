@@ -9,7 +9,7 @@ import { groupChangesByDay } from './changeLogText';
 
 const COLLAPSED_CHANGE_COUNT = 5;
 
-/** Returns the list props of the Change log tab: a card for each entry, newest first. */
+/** Returns `buildRows` and the list props of the Change log tab: a card for each entry, newest first. */
 export function useChangeLogList(production) {
   const [expandedEntryIds, setExpandedEntryIds] = useState([]);
   const undoableRevisionId = canUndoRevision(production) ? production.undoSnapshot.revisionId : undefined;
@@ -41,7 +41,7 @@ export function useChangeLogList(production) {
   }
 
   return {
-    data: [...production.changeLog].reverse().flatMap(buildEntryRows),
+    buildRows: () => [...production.changeLog].reverse().flatMap(buildEntryRows),
     renderItem: ({ item: { element, isFirst, isLast } }) => (
       <CardSegment isFirst={isFirst} isLast={isLast} style={isFirst && styles.card}>
         {element}

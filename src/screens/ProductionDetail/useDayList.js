@@ -17,7 +17,7 @@ import { buildDayRows } from './buildDayRows';
 import { DeletedDays } from './DeletedDays';
 import { ShootDayRow } from './ShootDayRow';
 
-/** Returns the list props of the Days tab. Past days are folded away while upcoming days remain. */
+/** Returns `buildRows` and the list props of the Days tab. Past days are collapsed while upcoming days remain. */
 export function useDayList(production) {
   const navigation = useNavigation();
   const { formatDateRange, formatMonth } = useFormats();
@@ -26,7 +26,7 @@ export function useDayList(production) {
   const days = getShootDays(production);
   const changeKinds = getLatestChangeKinds(production);
   const pastCount = days.filter((day) => day.date < today).length;
-  const canFoldPast = pastCount > 0 && pastCount < days.length;
+  const canCollapsePast = pastCount > 0 && pastCount < days.length;
   const productionId = production.id;
 
   function renderHeading({ block, startDate, endDate }, index) {
@@ -35,7 +35,7 @@ export function useDayList(production) {
         <SectionLabel style={styles.headingLabel}>
           {joinDetails(block, formatDateRange(startDate, endDate))}
         </SectionLabel>
-        {index === 0 && canFoldPast && (
+        {index === 0 && canCollapsePast && (
           <TextButton
             label={isPastVisible ? 'Hide past days' : `Show ${formatCount(pastCount, 'past day')}`}
             onPress={() => setIsPastVisible(!isPastVisible)}
@@ -50,19 +50,14 @@ export function useDayList(production) {
       <>
         {isNewMonth && <SectionLabel style={styles.month}>{formatMonth(day.date)}</SectionLabel>}
         <CardSegment isFirst={isFirst} isLast={isLast} style={isLast && styles.lastSegment}>
-          <ShootDayRow
-            day={day}
-            today={today}
-            changeKind={changeKinds[day.id]}
-            onPress={() => navigation.navigate('DayDetail', { productionId, dayId: day.id })}
-          />
+          <ShootDayRow productionId={productionId} day={day} today={today} changeKind={changeKinds[day.id]} />
         </CardSegment>
       </>
     );
   }
 
   return {
-    data: buildDayRows(days, (day) => !canFoldPast || isPastVisible || day.date >= today),
+    buildRows: () => buildDayRows(days, (day) => !canCollapsePast || isPastVisible || day.date >= today),
     renderItem: ({ item, index }) => (item.day ? renderDay(item) : renderHeading(item, index)),
     ListEmptyComponent: (
       <EmptyState

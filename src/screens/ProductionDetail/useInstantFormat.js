@@ -1,9 +1,7 @@
-import { countDaysBetween } from '../../domain/dates';
 import { getLocalDate, getLocalTime } from '../../domain/time';
 import { useAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
-
-const LABEL_BY_DAYS_AGO = ['Today', 'Yesterday'];
+import { formatRelativeDate } from '../../text/formats';
 
 /** Returns `formatInstant(isoInstant)`: "Today, 20:39" or "Fri 26 Feb", in the phone's time zone. */
 export function useInstantFormat() {
@@ -13,7 +11,7 @@ export function useInstantFormat() {
   return function formatInstant(isoInstant) {
     const instant = new Date(isoInstant);
     const date = getLocalDate(instant, timeZone);
-    const label = LABEL_BY_DAYS_AGO[countDaysBetween(date, getLocalDate(now, timeZone))];
+    const label = formatRelativeDate(date, getLocalDate(now, timeZone));
     return label ? `${label}, ${formatTime(getLocalTime(instant, timeZone))}` : formatDate(date);
   };
 }

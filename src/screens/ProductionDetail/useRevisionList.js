@@ -10,7 +10,7 @@ import { formatCount, joinDetails } from '../../text/formats';
 import { RevisionLabel } from './RevisionLabel';
 import { useInstantFormat } from './useInstantFormat';
 
-/** Returns the list props of the Revision history tab, newest first. */
+/** Returns `buildRows` and the list props of the Revision history tab, newest first. */
 export function useRevisionList({ revisions, currentRevisionId }) {
   const formatInstant = useInstantFormat();
 
@@ -35,7 +35,7 @@ export function useRevisionList({ revisions, currentRevisionId }) {
   }
 
   return {
-    data: [...revisions].reverse(),
+    buildRows: () => [...revisions].reverse(),
     renderItem: renderRevision,
     ListEmptyComponent: (
       <EmptyState

@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useForm } from 'react-hook-form';
 import { AppButton } from '../../components/AppButton';
@@ -7,13 +8,13 @@ import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
 import { TextField } from '../../components/TextField';
-import { useToast } from '../../components/ToastProvider';
 import { PRODUCTION_TYPES } from '../../constants/choices';
 import { MAX_PRODUCTION_NAME_LENGTH } from '../../constants/limits';
 import { useActions, useAppState } from '../../hooks/useApp';
 import { useDefaultCalendar } from '../../hooks/useCalendars';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
 import { describeError } from '../../text/errorText';
 import { CalendarFields } from './CalendarFields';
 
@@ -50,16 +51,17 @@ function getStoredCalendar({ calendarId, calendarTitle, calendarSourceName }) {
  * Edits the production `productionId`, or creates one. A new production goes on to Import, or with `isForOpenImport`
  * returns to the import that is already open. The TimeZone screen returns its choice in the `timeZone` param.
  */
-export function ProductionFormScreen({ navigation, route }) {
+export function ProductionFormScreen({ route }) {
   const { productionId, isForOpenImport, timeZone: pickedTimeZone } = route.params ?? {};
-  const { createProduction, editProduction, setImportProduction, startImport } = useActions();
+  const { createProduction, editProduction, setImportProduction } = useActions();
   const showToast = useToast();
   const production = useAppState((state) => state.productions[productionId]);
   const defaultCalendar = useDefaultCalendar();
   const { control, formState, handleSubmit, setValue } = useForm({
     defaultValues: getDefaultValues(production ?? NEW_PRODUCTION),
   });
-  const { discardSheetProps, allowExit } = useDiscardGuard(formState.isDirty);
+  const [saveForm, isSaving] = useTask(handleSubmit(production ? saveChanges : saveNewProduction));
+  const { discardSheetProps, closeScreen } = useDiscardGuard({ hasUnsavedChanges: formState.isDirty, isSaving });
 
   useEffect(() => {
     if (pickedTimeZone) {
@@ -69,26 +71,20 @@ export function ProductionFormScreen({ navigation, route }) {
 
   async function saveNewProduction(values) {
     const id = await createProduction({ ...values, calendar: values.calendar ?? defaultCalendar });
-    allowExit();
     if (isForOpenImport) {
-      await setImportProduction(id);
-      navigation.goBack();
+      setImportProduction(id);
+      closeScreen();
     } else {
-      await startImport(id);
-      navigation.replace('Import');
+      closeScreen(StackActions.replace('Import', { productionId: id }));
     }
   }
 
   async function saveChanges(values) {
     const { error } = await editProduction(productionId, values);
     showToast(error ? `Saved. ${describeError(error).title}.` : 'Saved');
-    allowExit();
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
+    closeScreen();
   }
 
-  const [saveForm, isSaving] = useTask(() => handleSubmit(production ? saveChanges : saveNewProduction)());
   const saveLabel = production || isForOpenImport ? 'Save' : 'Save and import';
 
   return (

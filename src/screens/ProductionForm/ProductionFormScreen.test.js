@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { fillField, pressControl, renderApp } from '../../../dev/testing/renderApp';
+import { queueFile } from '../../../dev/testing/seedApp';
 
 const loadProductions = async (services) => (await services.storage.load()).productions;
 const switchKitPrepOff = () => fireEvent.press(screen.getByText('Kit prep reminders'));
@@ -28,6 +29,14 @@ describe('a new production', () => {
     await pressControl('Save and import');
 
     expect(await screen.findByRole('button', { name: 'Choose PDF' })).toBeOnTheScreen();
+  });
+
+  test('opens the document picker without another tap', async () => {
+    await queueFile(await openForm(), 'harbour-white');
+
+    await pressControl('Save and import');
+
+    expect(await screen.findByText('Harbour Lights one-liner WHITE.pdf')).toBeOnTheScreen();
   });
 
   test('is stored with the chosen type, calendar and kit prep setting', async () => {

@@ -54,7 +54,7 @@ export function TimeZoneScreen({ navigation, route }) {
         control={control}
         name="query"
         label="Where is it shooting?"
-        placeholder="Search by city or country"
+        placeholder="City or country"
         helperText="The schedule’s times are local to this place."
         autoCorrect={false}
         returnKeyType="search"

@@ -6,16 +6,13 @@ import { HeroCard } from '../../components/Card';
 import { LargeTime } from '../../components/LargeTime';
 import { RevisionChip } from '../../components/RevisionChip';
 import { Touchable } from '../../components/Touchable';
-import { RADII, SPACING } from '../../constants/theme';
-import { countDaysBetween } from '../../domain/dates';
+import { MAX_FONT_SCALE, RADII, SPACING } from '../../constants/theme';
 import { getDayTimes } from '../../domain/dayTimes';
 import { getCurrentRevision } from '../../domain/revisions/history';
 import { useAppState } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { FIELD_LABELS, formatDayName } from '../../text/dayText';
-import { formatTimeZoneName, joinDetails } from '../../text/formats';
-
-const RELATIVE_DAY_NAMES = ['Today', 'Tomorrow'];
+import { formatRelativeDate, formatTimeZoneName, joinDetails, preventLineBreaks } from '../../text/formats';
 
 /** The window width, at the default text size, from which the unit call and wrap fit beside the call. */
 const WIDE_LAYOUT_MIN_WIDTH = 390;
@@ -34,8 +31,6 @@ function describeLowConfidence({ callStatus, isMyCallFallback, myCall, lowConfid
   return isMyCallFallback ? 'This is the unit call; yours isn’t listed' : 'Check this call';
 }
 
-const preventLineBreaks = (text) => text.replaceAll(' ', '\u00A0');
-
 function DetailLine({ icon, text }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -44,7 +39,7 @@ function DetailLine({ icon, text }) {
   }
   return (
     <View style={styles.detailLine}>
-      <AppIcon name={icon} size={17 * fontScale} color={colors.onHeroSecondary} />
+      <AppIcon name={icon} size={17 * Math.min(fontScale, MAX_FONT_SCALE)} color={colors.onHeroSecondary} />
       <AppText variant="caption" color="onHeroSecondary" numberOfLines={2} style={styles.flexibleText}>
         {text}
       </AppText>
@@ -57,7 +52,7 @@ function useNextCallText({ production, nextDay: day, today, isShooting }, isWide
   const { formatDate, formatTime } = useFormats();
   const deviceTimeZone = useAppState((state) => state.deviceTimeZone);
   const startTime = getDayTimes(day)?.startTime;
-  const dateText = RELATIVE_DAY_NAMES[countDaysBetween(today, day.date)] ?? formatDate(day.date);
+  const dateText = formatRelativeDate(day.date, today) ?? formatDate(day.date);
   const callLabel = isShooting ? 'Shooting now' : joinDetails(isWide ? 'Your next call' : 'Next call', dateText);
   return {
     label: startTime ? callLabel : 'Your next shoot day',
@@ -109,20 +104,6 @@ export function NextCallCard({ progress, onPress }) {
         <DetailLine icon="help-circle-outline" text={describeLowConfidence(day)} />
       </HeroCard>
     </Touchable>
-  );
-}
-
-export function NoCallsCard() {
-  return (
-    <HeroCard style={styles.card}>
-      <AppText variant="overline" color="onHeroSecondary">
-        Your next call
-      </AppText>
-      <AppText variant="title" color="onHero" style={styles.title}>
-        Nothing coming up
-      </AppText>
-      <AppText color="onHeroSecondary">Import your next schedule and its first call shows here.</AppText>
-    </HeroCard>
   );
 }
 

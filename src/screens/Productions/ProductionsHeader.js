@@ -1,15 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { IconAction } from '../../components/IconAction';
 import { StatusChip } from '../../components/StatusChip';
 import { Touchable } from '../../components/Touchable';
-import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 import { getAdvancedAccess, isSubscribed } from '../../domain/entitlement';
 import { useAppState } from '../../hooks/useApp';
-
-/** In a narrower window the title is set smaller, so that the badge fits beside it. */
-const LARGE_TITLE_MIN_WIDTH = 360;
+import { useNarrowWindow } from '../../hooks/useCompactLayout';
 
 function selectBadgeLabel(state) {
   if (isSubscribed(state)) {
@@ -22,16 +20,11 @@ export function ProductionsHeader() {
   const navigation = useNavigation();
   const badgeLabel = useAppState(selectBadgeLabel);
   const hasSubscription = useAppState(isSubscribed);
-  const titleVariant = useWindowDimensions().width >= LARGE_TITLE_MIN_WIDTH ? 'title' : 'headline';
+  const titleVariant = useNarrowWindow() ? 'headline' : 'title';
   return (
     <View style={styles.header}>
       <View style={styles.titleRow}>
-        <AppText
-          role="heading"
-          variant={titleVariant}
-          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-          style={styles.title}
-        >
+        <AppText role="heading" variant={titleVariant} style={styles.title}>
           Productions
         </AppText>
         <Touchable

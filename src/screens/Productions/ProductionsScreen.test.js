@@ -95,6 +95,11 @@ test('sets a wrapped production apart', async () => {
   await renderWithDays([LAST_FRIDAY]);
 
   expect(screen.getByRole('heading', { name: 'Wrapped' })).toBeOnTheScreen();
+});
+
+test('says when nothing is upcoming', async () => {
+  await renderWithDays([LAST_FRIDAY]);
+
   expect(screen.getByText('Nothing coming up')).toBeOnTheScreen();
 });
 

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../../components/AppIcon';
@@ -61,15 +62,15 @@ export function ReviewDayRow({ day, onEdit }) {
   const { chooseImportCallOption } = useActions();
   const hasTimes = TIME_FIELDS.some((field) => day[field]);
   const sceneText = day.scenes.length > 0 && formatCount(day.scenes.length, 'scene');
+  const times = (
+    <View style={styles.times}>
+      {TIME_FIELDS.map((field) => (
+        <TimeCell key={field} day={day} field={field} />
+      ))}
+    </View>
+  );
   const details = (
     <>
-      {hasTimes && (
-        <View aria-hidden style={styles.times}>
-          {TIME_FIELDS.map((field) => (
-            <TimeCell key={field} day={day} field={field} />
-          ))}
-        </View>
-      )}
       <DayEvidence day={day} />
       <CallOptions day={day} onChoose={(option) => chooseImportCallOption(day.id, option)} />
     </>
@@ -81,6 +82,7 @@ export function ReviewDayRow({ day, onEdit }) {
       onPress={onEdit}
       badges={sceneText && <StatusChip tone="neutral" label={sceneText} />}
       trailing={<AppIcon name="pencil-outline" color={colors.secondaryText} />}
+      footer={hasTimes && times}
       details={details}
     >
       {hasTimes || day.unitBase ? (
@@ -94,7 +96,7 @@ export function ReviewDayRow({ day, onEdit }) {
   );
 }
 
-export function SelectableDayRow({ day, isSelected, onToggle }) {
+export const SelectableDayRow = memo(function SelectableDayRow({ day, isSelected, onToggle }) {
   const { colors } = useTheme();
   const formats = useFormats();
   const checkbox = isSelected
@@ -106,13 +108,13 @@ export function SelectableDayRow({ day, isSelected, onToggle }) {
       role="checkbox"
       aria-checked={isSelected}
       accessibilityLabel={describeDay(day, formats)}
-      onPress={onToggle}
+      onPress={() => onToggle(day.id)}
       trailing={<AppIcon size={24} {...checkbox} />}
     >
       <UnitBaseText day={day} />
     </DayRow>
   );
-}
+});
 
 const styles = StyleSheet.create({
   times: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },

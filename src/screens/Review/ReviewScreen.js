@@ -1,50 +1,23 @@
 import { xor } from 'es-toolkit';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppButton } from '../../components/AppButton';
-import { AppText } from '../../components/AppText';
 import { CardSegment } from '../../components/Card';
-import { ChipRow } from '../../components/ChipRow';
-import { ColourPicker } from '../../components/ColourPicker';
 import { ConfirmSheet } from '../../components/ConfirmSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { ReadingNotices } from '../../components/ReadingNotices';
 import { Screen } from '../../components/Screen';
 import { ScreenHeader } from '../../components/ScreenHeader';
 import { SectionLabel } from '../../components/SectionLabel';
-import { StatusChip } from '../../components/StatusChip';
 import { TextButton } from '../../components/TextButton';
 import { SPACING } from '../../constants/theme';
 import { isSameMonth } from '../../domain/dates';
 import { useActions } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { useImportPreview } from '../../hooks/useImportPreview';
-import { formatCount, joinDetails } from '../../text/formats';
+import { formatCount } from '../../text/formats';
 import { ReviewDayRow, SelectableDayRow } from './ReviewDayRow';
-
-function ReviewSummary({ preview }) {
-  const { formatDateRange } = useFormats();
-  const { days } = preview;
-  const lastDate = days.at(-1).date;
-  const flaggedCount = days.filter((day) => day.lowConfidenceFields.length > 0).length;
-  const isFromPdf = days.some((day) => !day.isHandAdded);
-  return (
-    <View style={styles.summary}>
-      <AppText role="heading" variant="headline">
-        {`${formatCount(days.length, 'shoot day')} ${isFromPdf ? 'found' : 'added'}`}
-      </AppText>
-      <ChipRow>
-        <ColourPicker preview={preview} />
-        {flaggedCount > 0 && (
-          <StatusChip tone="warning" icon="help-circle-outline" label={`${flaggedCount} to check`} />
-        )}
-        <AppText variant="caption" color="secondaryText">
-          {joinDetails(formatDateRange(days[0].date, lastDate), lastDate.slice(0, 4))}
-        </AppText>
-      </ChipRow>
-    </View>
-  );
-}
+import { ReviewSummary } from './ReviewSummary';
 
 export function ReviewScreen() {
   const { formatMonth } = useFormats();
@@ -55,6 +28,8 @@ export function ReviewScreen() {
   const hasDays = days.length > 0;
   const isSelecting = selectedIds !== null;
   const deletedIds = preview.dayChanges.filter((change) => change.kind === 'skipped').map((change) => change.dayId);
+
+  const toggleSelection = useCallback((dayId) => setSelectedIds((dayIds) => xor(dayIds, [dayId])), []);
 
   function deleteSelectedDays() {
     setImportDaysDeleted(selectedIds, true);
@@ -72,11 +47,7 @@ export function ReviewScreen() {
         )}
         <CardSegment isFirst={isFirst} isLast={!sharesMonthWith(days[index + 1])}>
           {isSelecting ? (
-            <SelectableDayRow
-              day={day}
-              isSelected={selectedIds.includes(day.id)}
-              onToggle={() => setSelectedIds(xor(selectedIds, [day.id]))}
-            />
+            <SelectableDayRow day={day} isSelected={selectedIds.includes(day.id)} onToggle={toggleSelection} />
           ) : (
             <ReviewDayRow day={day} onEdit={() => openDayForm(day.id)} />
           )}
@@ -160,7 +131,6 @@ export function ReviewScreen() {
 }
 
 const styles = StyleSheet.create({
-  summary: { marginBottom: -SPACING.sm },
   firstRow: { marginTop: SPACING.md },
   month: { marginTop: 0, marginBottom: SPACING.sm },
   laterMonth: { marginTop: SPACING.lg },

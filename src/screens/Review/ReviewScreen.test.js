@@ -1,64 +1,58 @@
 import { userEvent, screen } from '@testing-library/react-native';
 import { createText } from '../../../dev/pdf/blocks';
 import { createPdf } from '../../../dev/pdf/createPdf';
-import {
-  confirmPreview,
-  FIVE_DAYS,
-  getShootDates,
-  getShootEvents,
-  openReview,
-  pickValue,
-  reviseDays,
-} from '../../../dev/testing/importSteps';
-import { pressControl } from '../../../dev/testing/renderApp';
+import { confirmPreview, getShootDates, getShootEvents, openReview, pickValue } from '../../../dev/testing/importSteps';
+import { pauseMethod, pressControl, runOutsideApp } from '../../../dev/testing/renderApp';
+import { FIVE_DAYS, reviseDays } from '../../../dev/testing/scheduleDays';
 import { createScheduleFile } from '../../../dev/testing/seedApp';
 
 const reviewDays = (days, options) => openReview(createScheduleFile({ days }), options);
 
-describe('acceptance', () => {
-  test('a schedule of five days shows five rows with call, wrap and unit base', async () => {
-    await reviewDays(FIVE_DAYS);
+test('acceptance 2: a schedule of five days shows five rows with call, wrap and unit base', async () => {
+  await reviewDays(FIVE_DAYS);
 
-    expect(
-      screen.getAllByRole('button', { name: /Your call 06:30, Unit call 07:00, Wrap 18:00, Unit base Mill Road$/ }),
-    ).toHaveLength(5);
-  });
+  expect(
+    screen.getAllByRole('button', { name: /Your call 06:30, Unit call 07:00, Wrap 18:00, Unit base Mill Road$/ }),
+  ).toHaveLength(5);
+});
 
-  test('the event starts at the department’s call, not the unit call', async () => {
-    const services = await reviewDays(FIVE_DAYS);
+test('acceptance 3: the event starts at the department’s call, not the unit call', async () => {
+  const services = await reviewDays(FIVE_DAYS);
 
-    await confirmPreview();
+  await confirmPreview();
 
-    expect(getShootEvents(services)[0].start).toBe('2027-06-07T05:30:00.000Z');
-  });
+  expect(getShootEvents(services)[0].start).toBe('2027-06-07T05:30:00.000Z');
+});
 
-  test.each([
-    ['Wednesday', '2027-06-09'],
-    ['Thursday', '2027-06-10'],
-  ])('a shoot that starts on a %s has kit prep at 09:00 on the Friday before', async (_weekday, date) => {
+test.each([
+  [4, 'Wednesday', '2027-06-09'],
+  [5, 'Thursday', '2027-06-10'],
+])(
+  'acceptance %i: a shoot that starts on a %s has kit prep at 09:00 on the Friday before',
+  async (checkNumber, weekday, date) => {
     const services = await reviewDays([{ ...FIVE_DAYS[0], date }]);
 
     await confirmPreview();
 
     expect(services.notifications.getScheduled()).toMatchObject([{ fireAt: '2027-06-04T08:00:00.000Z' }]);
-  });
+  },
+);
 
-  test('a sync without calendar access saves the production as needing a re-sync', async () => {
-    await reviewDays(FIVE_DAYS, { permissionStatus: 'denied' });
+test('acceptance 11: a sync without calendar access saves the production as needing a re-sync', async () => {
+  await reviewDays(FIVE_DAYS, { permissionStatus: 'denied' });
 
-    await confirmPreview();
+  await confirmPreview();
 
-    expect(screen.getByText('Needs re-sync')).toBeOnTheScreen();
-  });
+  expect(screen.getByText('Needs re-sync')).toBeOnTheScreen();
+});
 
-  test('a sync without calendar access shows a banner that opens the phone’s settings', async () => {
-    const services = await reviewDays(FIVE_DAYS, { permissionStatus: 'denied' });
-    await confirmPreview();
+test('acceptance 11: a sync without calendar access shows a banner that opens the phone’s settings', async () => {
+  const services = await reviewDays(FIVE_DAYS, { permissionStatus: 'denied' });
+  await confirmPreview();
 
-    await pressControl('Open Settings');
+  await pressControl('Open Settings');
 
-    expect(services.device.getCalls('openSettings')).toHaveLength(1);
-  });
+  expect(services.device.getCalls('openSettings')).toHaveLength(1);
 });
 
 test('writes kit prep to the calendar too', async () => {
@@ -152,13 +146,11 @@ test('saves the picked role as a match term', async () => {
 test('a double tap on Sync writes each event once', async () => {
   const services = await reviewDays(FIVE_DAYS);
   const syncButton = screen.getByRole('button', { name: 'Sync to calendar' });
-  const { promise: writeGate, resolve: openWriteGate } = Promise.withResolvers();
-  const { createEvent } = services.calendar;
-  services.calendar.createEvent = (...eventArguments) => writeGate.then(() => createEvent(...eventArguments));
+  const resumeSync = pauseMethod(services.calendar, 'createEvent');
 
   await userEvent.press(syncButton);
   await userEvent.press(syncButton);
-  openWriteGate();
+  await runOutsideApp(resumeSync);
   await screen.findByRole('tab', { name: 'Days' });
 
   expect(getShootEvents(services)).toHaveLength(5);

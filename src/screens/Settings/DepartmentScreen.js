@@ -7,14 +7,9 @@ import { ScreenHeader } from '../../components/ScreenHeader';
 import { useDepartmentForm } from '../../hooks/useDepartmentForm';
 import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 
-export function DepartmentScreen({ navigation }) {
+export function DepartmentScreen() {
   const { control, isDirty, isSaving, saveDepartment } = useDepartmentForm();
-  const { discardSheetProps, allowExit } = useDiscardGuard(isDirty);
-
-  function closeScreen() {
-    allowExit();
-    navigation.goBack();
-  }
+  const { discardSheetProps, closeScreen } = useDiscardGuard({ hasUnsavedChanges: isDirty, isSaving });
 
   return (
     <Screen

@@ -4,12 +4,12 @@ import { CalendarSheet } from '../../components/CalendarSheet';
 import { IconAction } from '../../components/IconAction';
 import { LinkRow } from '../../components/LinkRow';
 import { ListRow } from '../../components/ListRow';
-import { useToast } from '../../components/ToastProvider';
 import { SPACING } from '../../constants/theme';
 import { useActions, useAppState, useServices } from '../../hooks/useApp';
 import { useDefaultCalendar } from '../../hooks/useCalendars';
 import { usePermission } from '../../hooks/usePermission';
 import { useTask } from '../../hooks/useTask';
+import { useToast } from '../../hooks/useToast';
 import { joinDetails } from '../../text/formats';
 
 export function DefaultCalendarRow() {

@@ -46,14 +46,25 @@ test('stores the default calendar', async () => {
   expect(await loadProfile(services)).toMatchObject({ defaultCalendarId: 'work' });
 });
 
-test('a new reminder time reschedules the notification and the event', async () => {
-  const { calendar, notifications } = await openSettings();
-  await pressControl(/^Reminder time/);
+describe('a new reminder time', () => {
+  async function setEveningReminder() {
+    const services = await openSettings();
+    await pressControl(/^Reminder time/);
+    await pressControl('18:00', 'radio');
+    return services;
+  }
 
-  await pressControl('18:00', 'radio');
+  test('reschedules the notification', async () => {
+    const { notifications } = await setEveningReminder();
 
-  expect(notifications.getScheduled()).toMatchObject([{ fireAt: '2027-06-04T17:00:00.000Z' }]);
-  expect(calendar.getEvents()[0]).toMatchObject({ start: '2027-06-04T17:00:00.000Z' });
+    expect(notifications.getScheduled()).toMatchObject([{ fireAt: '2027-06-04T17:00:00.000Z' }]);
+  });
+
+  test('moves the kit prep event', async () => {
+    const { calendar } = await setEveningReminder();
+
+    expect(calendar.getEvents()[0]).toMatchObject({ start: '2027-06-04T17:00:00.000Z' });
+  });
 });
 
 describe.each(['Calendar access', 'Notifications'])('the %s row', (title) => {
@@ -136,12 +147,19 @@ describe('Delete all data', () => {
     return services;
   }
 
-  test('deletes the productions and returns to onboarding', async () => {
-    const { storage } = await openDeleteSheet();
+  test('returns to onboarding', async () => {
+    await openDeleteSheet();
 
     await pressControl('Delete but keep events');
 
     expect(await screen.findByText('What’s your department?')).toBeOnTheScreen();
+  });
+
+  test('deletes the productions', async () => {
+    const { storage } = await openDeleteSheet();
+
+    await pressControl('Delete but keep events');
+
     expect((await storage.load()).productions).toEqual([]);
   });
 
