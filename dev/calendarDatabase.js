@@ -76,9 +76,6 @@ export function createCalendarDatabase({ permissionStatus = 'granted' } = {}) {
     failWrite(writeNumber, { isApplied = false } = {}) {
       writeFault = { remainingCount: writeNumber, isApplied };
     },
-    clearWriteFailure() {
-      writeFault = null;
-    },
     changeEventIds: () => getState().events.forEach(({ id }) => editEvent(id, { id: createId('event') })),
     /** Replaces the event with an unrelated one that has the same id. */
     reuseEventId: (eventId) => editEvent(eventId, { title: 'Dentist', location: null, notes: null }),

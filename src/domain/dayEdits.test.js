@@ -1,5 +1,5 @@
-import { addDay, createProductionFrom, describeDays } from '../../dev/testing/revisions';
-import { createExtractedDay, createSchedule } from '../../dev/testing/schedules';
+import { addDay, createProductionFrom, describeDays, previewSchedule } from '../../dev/testing/revisions';
+import { createCallSheet, createExtractedDay, createSchedule } from '../../dev/testing/schedules';
 import { validateDayValues, validateNewDayValues } from './dayEdits';
 import { getShootDays } from './shootDays';
 
@@ -32,4 +32,14 @@ test('puts a hand-added day in the nearest block', () => {
   );
 
   expect(describeDays(getShootDays(addDay(production, { date: '2027-06-19' })))).toContain('06-19 Block 2');
+});
+
+test('matches a day that second unit crew added by hand with its call sheet', () => {
+  const createUnitCallSheet = (dayNumber, date) =>
+    createCallSheet(createExtractedDay(dayNumber, date, { unit: '2nd Unit' }));
+  const production = addDay(createProductionFrom(createUnitCallSheet(1, '2027-06-07')), { date: '2027-06-10' });
+
+  const { days } = previewSchedule(production, createUnitCallSheet(2, '2027-06-10'));
+
+  expect(describeDays(days)).toEqual(['1 06-07 2nd Unit', '2 06-10 2nd Unit']);
 });

@@ -2,8 +2,6 @@ import { memoize, partition, sortBy } from 'es-toolkit';
 import { LOW_CONFIDENCE } from '../constants/limits';
 import { EDITABLE_FIELDS, decodeScene, findSource, getValue, listEditableFields } from './storedDay';
 
-export { createManualDay } from './storedDay';
-
 const EVIDENCE_FIELDS = [...EDITABLE_FIELDS, 'scenes'];
 const APPENDED_GROUP_LABEL = 'Extra days';
 

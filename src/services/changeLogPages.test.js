@@ -154,6 +154,10 @@ describe('a 150-day job with scenes, 15 schedules and a nightly call sheet', () 
     expect(changes.find(({ field }) => field === 'notes').newValue).toHaveLength(400);
   });
 
+  test('takes under 1.1 MB in all', () => {
+    expect(asyncStorage.getUsedBytes()).toBeLessThan(1_100_000);
+  });
+
   test('stores no value over 650 kB', () => {
     const valueLengths = Object.values(asyncStorage.getEntries()).map((value) => value.length);
 

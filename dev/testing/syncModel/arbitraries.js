@@ -53,11 +53,12 @@ const fault = fc.option(
 
 const createStep = (type, fields = {}) => fc.record({ type: fc.constant(type), ...fields });
 const importStep = createStep('importSchedule', { ...importFields, fault });
+const undoStep = createStep('undoRevision', { fault });
 
 const step = fc.oneof(
   { weight: 7, arbitrary: importStep },
   { weight: 4, arbitrary: createStep('editDay', { index, values: editedValues, fault }) },
-  { weight: 4, arbitrary: createStep('undoRevision', { fault }) },
+  { weight: 4, arbitrary: undoStep },
   { weight: 2, arbitrary: createStep('toggleDayDeleted', { index, fault }) },
   { weight: 2, arbitrary: createStep('changeEventIds') },
   { weight: 2, arbitrary: createStep('annotateEvents') },
@@ -74,7 +75,10 @@ const step = fc.oneof(
   createStep('pasteNotes', { index }),
 );
 
+/** Any edit ends the undo, so most undos that follow an import only by chance do nothing. */
+const stepGroup = fc.oneof({ weight: 9, arbitrary: fc.tuple(step) }, fc.tuple(importStep, undoStep));
+
 /** A first import, then random steps by the user and by the phone. */
 export const stepSequence = fc
-  .tuple(importStep, fc.array(step, { maxLength: 20, size: 'max' }))
-  .map(([firstStep, steps]) => [firstStep, ...steps]);
+  .tuple(importStep, fc.array(stepGroup, { maxLength: 20, size: 'max' }))
+  .map(([firstStep, stepGroups]) => [firstStep, ...stepGroups.flat()]);

@@ -20,11 +20,12 @@ export function joinBlock(day, neighbourDay) {
   return { ...day, block: neighbourDay.block, groupNumber: neighbourDay.groupNumber, isBlockInferred: true };
 }
 
-/** Returns the hand-added `day` in the block of the nearest of `storedDays` that has its unit. */
+/** Returns the hand-added `day` in the block of the nearest main unit day, or of another unit's if there is none. */
 export function joinNearestBlock(day, storedDays) {
-  const unitDays = sortBy(filterByUnit(storedDays, day.unit), [getDate]);
-  const nearestDay = minBy(unitDays, (other) => countDaysApart(getDate(other), getDate(day)));
-  return nearestDay ? joinBlock(day, nearestDay) : day;
+  const mainUnitDays = filterByUnit(storedDays, null);
+  const sortedDays = sortBy(mainUnitDays.length > 0 ? mainUnitDays : storedDays, [getDate]);
+  const nearestDay = minBy(sortedDays, (other) => countDaysApart(getDate(other), getDate(day)));
+  return nearestDay ? { ...joinBlock(day, nearestDay), unit: nearestDay.unit } : day;
 }
 
 /** Returns the number of the next appended group of `unit`; a unit's first days are group 0. */
