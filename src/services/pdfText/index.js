@@ -1,23 +1,30 @@
 import { MAX_PAGE_COUNT } from '../../constants/limits';
 import { AppError } from '../../domain/AppError';
-import { createCharacterCounter, validateInflatedSize } from './contentLimits';
+import { createCharacterCounter } from './contentLimits';
+import { validateFileMarkers } from './fileMarkers';
 import { throwAsAppError, withPdfDocument } from './pdfDocument';
 import { readPage } from './readPage';
+import { validateStreams } from './validateStreams';
 
 /** Reads positioned text from PDF bytes with pdf.js, by the same code on Hermes, in Node and in a browser. */
 export function createPdfTextService() {
   return { getPageCount, readPages };
 }
 
-function getPageCount(bytes) {
+async function getPageCount(bytes) {
+  validateFileMarkers(bytes);
   return withPdfDocument(bytes, getValidatedPageCount);
 }
 
 /** Resolves to every page of `bytes`, calling `onPage(page, pageCount)` as each one is read. */
-function readPages(bytes, { signal, onPage } = {}) {
+async function readPages(bytes, { signal, onPage } = {}) {
+  validateFileMarkers(bytes);
   return withPdfDocument(bytes, async (pdfDocument) => {
     const pageCount = getValidatedPageCount(pdfDocument);
-    await validateInflatedSize(bytes, () => throwIfAborted(signal));
+    const isEncrypted = (await pdfDocument.getPermissions().catch(throwAsAppError)) !== null;
+    if (!isEncrypted) {
+      await validateStreams(bytes, () => throwIfAborted(signal));
+    }
     const countCharacters = createCharacterCounter();
     const pages = [];
     for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {

@@ -1,20 +1,28 @@
+import { Mutex } from 'async-mutex';
+
 import { AppError } from '../../domain/AppError';
-import { validateFileMarkers } from './fileMarkers';
 import { loadPdfjs } from './loadPdfjs';
 import { createSameThreadPort } from './sameThreadPort';
+import { rejectOnTextLoss } from './textLossWarnings';
+
+/** A pdf.js warning does not name its document, so only one is open at a time. */
+const documentMutex = new Mutex();
 
 /** Opens `bytes`, returns the result of `readDocument(pdfDocument)`, and releases the document. */
-export async function withPdfDocument(bytes, readDocument) {
-  validateFileMarkers(bytes);
+export function withPdfDocument(bytes, readDocument) {
+  return documentMutex.runExclusive(() => rejectOnTextLoss(() => runPdfjs(bytes, readDocument)));
+}
+
+async function runPdfjs(bytes, readDocument) {
   const { getDocument, PDFWorker, VerbosityLevel, WorkerMessageHandler } = loadPdfjs();
   const port = createSameThreadPort();
   WorkerMessageHandler.initializeFromPort(port);
-  const worker = new PDFWorker({ port, verbosity: VerbosityLevel.ERRORS });
+  const worker = new PDFWorker({ port, verbosity: VerbosityLevel.WARNINGS });
   const loadingTask = getDocument({
     // A view, not a copy: pdf.js refuses subclasses such as Buffer, and the port transfers nothing.
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
     worker,
-    verbosity: VerbosityLevel.ERRORS,
+    verbosity: VerbosityLevel.WARNINGS,
     disableFontFace: true,
     isOffscreenCanvasSupported: false,
     useSystemFonts: true,
