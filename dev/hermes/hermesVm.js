@@ -1,4 +1,4 @@
-import { execFileSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
@@ -7,31 +7,42 @@ import { runExpo, withTemporaryDirectory } from '../buildTools';
 const BINARY_PATHS = { darwin: 'osx-bin/hermes', linux: 'linux64-bin/hermes', win32: 'win64-bin/hermes.exe' };
 const RUN_TIMEOUT_MS = 10 * 60_000;
 
-/** Returns the source of a production Metro bundle of `entryPath`, a module that calls runMain (runtime.js). */
+/** Matches `"Peak RSS": 4354048` in the output of -gc-print-stats. */
+const PEAK_MEMORY_PATTERN = /"Peak RSS": (\d+)/;
+
+/** Returns the bytecode of a production Metro bundle of `entryPath`, a module that calls runMain (runtime.js). */
 export function createHermesBundle(entryPath) {
   return withTemporaryDirectory((directory) => {
-    const bundlePath = path.join(directory, 'bundle.js');
+    const sourcePath = path.join(directory, 'bundle.js');
+    const bytecodePath = path.join(directory, 'bundle.hbc');
     const buildOptions = ['--platform', 'android', '--dev', 'false', '--minify', 'false'];
-    runExpo(['export:embed', ...buildOptions, '--entry-file', entryPath, '--bundle-output', bundlePath], __dirname);
-    return readFileSync(bundlePath, 'utf8');
+    runExpo(['export:embed', ...buildOptions, '--entry-file', entryPath, '--bundle-output', sourcePath], __dirname);
+    runHermesCli(['-O', '-emit-binary', '-out', bytecodePath, sourcePath]);
+    return readFileSync(bytecodePath);
   });
 }
 
-/** Runs `bundle` on the Hermes VM and returns its result for `input`. Both must be serialisable as JSON. */
+/** Runs `bundle` on the Hermes VM and returns `{ result, peakMemoryBytes }`. `input` and `result` travel as JSON. */
 export function runOnHermes(bundle, input) {
   return withTemporaryDirectory((directory) => {
-    const scriptPath = path.join(directory, 'script.js');
-    writeFileSync(scriptPath, `globalThis.hermesInput = ${JSON.stringify(input)};\n${bundle}`);
-    const binaryPath = require.resolve(`hermes-engine-cli/${BINARY_PATHS[process.platform]}`);
-    const output = execFileSync(binaryPath, ['-w', '-Xmicrotask-queue', scriptPath], {
-      encoding: 'utf8',
-      maxBuffer: Infinity,
-      timeout: RUN_TIMEOUT_MS,
-    });
-    const lastLine = output.trim().split('\n').at(-1);
+    const bytecodePath = path.join(directory, 'bundle.hbc');
+    // The VM cannot read files, but it exposes the bytes that follow the bytecode as its epilogue.
+    writeFileSync(bytecodePath, Buffer.concat([bundle, Buffer.from(JSON.stringify(input), 'utf16le')]));
+    const { stdout, stderr } = runHermesCli(['-Xmicrotask-queue', '-gc-print-stats', bytecodePath]);
+    const lastLine = stdout.trim().split('\n').at(-1);
     if (!lastLine.startsWith('{')) {
-      throw new Error(`The bundle ended without a result. Its output:\n${output}`);
+      throw new Error(`The bundle ended without a result. Its output:\n${stdout}`);
     }
-    return JSON.parse(lastLine).result;
+    return { result: JSON.parse(lastLine).result, peakMemoryBytes: Number(PEAK_MEMORY_PATTERN.exec(stderr)[1]) };
   });
+}
+
+function runHermesCli(cliArguments) {
+  const binaryPath = require.resolve(`hermes-engine-cli/${BINARY_PATHS[process.platform]}`);
+  const options = { encoding: 'utf8', maxBuffer: Infinity, timeout: RUN_TIMEOUT_MS };
+  const { status, error, stdout, stderr } = spawnSync(binaryPath, ['-w', ...cliArguments], options);
+  if (status !== 0) {
+    throw new Error(`hermes exited with status=${status}:\n${stderr}`, { cause: error });
+  }
+  return { stdout, stderr };
 }

@@ -56,7 +56,7 @@ function reportTestCase(testCase, result) {
 }
 
 const calls = TEST_CASES.map((testCase) => testCase.call);
-const results = runOnHermes(createHermesBundle(require.resolve('./testEntry')), calls);
+const { result: results } = runOnHermes(createHermesBundle(require.resolve('./testEntry')), calls);
 const failedCount = TEST_CASES.filter((testCase, index) => !reportTestCase(testCase, results[index])).length;
 console.log(`${TEST_CASES.length - failedCount} passed, ${failedCount} failed`);
 process.exitCode = failedCount === 0 ? 0 : 1;

@@ -13,6 +13,8 @@ import { AbortController, AbortSignal } from 'abort-controller/dist/abort-contro
 import { DOMException } from 'expo/src/winter/DOMException';
 import { URL, URLSearchParams } from 'expo/src/winter/url';
 
+const INPUT_CHUNK_LENGTH = 8192;
+
 Object.assign(globalThis, {
   AbortController,
   AbortSignal,
@@ -26,7 +28,16 @@ Object.assign(globalThis, { window: globalThis, self: globalThis, navigator: { p
 // pdf.js extends these two prototypes as it loads, but creates neither while it reads text.
 Object.assign(globalThis, { Blob: class {}, Response: class {} });
 
-// The core-js version would replace the VM's whole Promise.
+// The core-js versions would replace the VM's whole Promise.
+Promise.allSettled = (promises) =>
+  Promise.all(
+    promises.map((promise) =>
+      Promise.resolve(promise).then(
+        (value) => ({ status: 'fulfilled', value }),
+        (reason) => ({ status: 'rejected', reason }),
+      ),
+    ),
+  );
 Promise.withResolvers = () => {
   const resolvers = {};
   resolvers.promise = new Promise((resolve, reject) => Object.assign(resolvers, { resolve, reject }));
@@ -35,10 +46,20 @@ Promise.withResolvers = () => {
 
 /** Calls `async main(input)` with the input of runOnHermes (hermesVm.js), and hands its result back. */
 export function runMain(main) {
-  main(globalThis.hermesInput).then(
+  main(readInput()).then(
     (result) => globalThis.print(JSON.stringify({ result })),
     (error) => globalThis.print(error.stack),
   );
+}
+
+function readInput() {
+  const [epilogue] = globalThis.HermesInternal.getEpilogues().filter(Boolean);
+  const characterCodes = new Uint16Array(epilogue.buffer);
+  const chunks = [];
+  for (let offset = 0; offset < characterCodes.length; offset += INPUT_CHUNK_LENGTH) {
+    chunks.push(String.fromCharCode.apply(null, characterCodes.subarray(offset, offset + INPUT_CHUNK_LENGTH)));
+  }
+  return JSON.parse(chunks.join(''));
 }
 
 export function decodeBase64(base64) {
