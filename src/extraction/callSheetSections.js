@@ -1,24 +1,8 @@
-import { groupBy, maxBy } from 'es-toolkit';
+import { groupBy } from 'es-toolkit';
 
-import { NUMBER_STRENGTH } from './dayNumbers';
-import { getDateKey, isSamePrintedDate } from './resolveDates';
+import { chooseDayNumber, chooseMainDate, isDayDate, isNear } from './mainDay';
+import { isSamePrintedDate } from './resolveDates';
 
-/** What makes a date the call sheet's own, as opposed to a stamp, a deadline or a header left over from another day. */
-const DATE_SCORES = {
-  weekday: 3,
-  dateLabel: 3,
-  dayNumber: 1,
-  firstPage: 2,
-  largestType: 1.5,
-  repeated: 1,
-  clockTime: -2,
-  sentence: -4,
-  advance: -4,
-};
-/** A different date that scores within this margin of the chosen one makes it low-confidence. */
-const RIVAL_DATE_MARGIN = 2;
-const NEAR_ROW_COUNT = 3;
-const HEADER_ROW_COUNT = 12;
 const MAX_ALIGNMENT_POINTS = 4;
 
 /**
@@ -35,10 +19,6 @@ export function findCallSheetSections(content) {
     );
     return splitSheet({ headings, values, crewEntries, advances });
   });
-}
-
-function isDayDate({ date, dateLabel }) {
-  return Boolean(date) && (!dateLabel || dateLabel === 'date');
 }
 
 /** Another day's front page has a different date, and its first call, in the same places as the first front page. */
@@ -66,12 +46,12 @@ function splitSheet(sheet) {
   const advance = advances.find(({ position }) => position > dated[0].position);
   const advanceStart = advance?.position ?? Infinity;
   const isAboveAdvance = ({ position }) => position < advanceStart;
-  const { dateHeading, hasRivalDate } = chooseMainDate(dated.filter(isAboveAdvance));
+  const { dateHeading, hasConflictingDate } = chooseMainDate(dated.filter(isAboveAdvance));
   const mainSection = {
     dateHeading,
     numberHeading: chooseDayNumber(headings.filter(isAboveAdvance), dateHeading),
     // Where the only dates follow an advance heading, the sheet's own date may be missing or drawn as a picture.
-    hasRivalDate: hasRivalDate || advances.some(({ position }) => position <= dateHeading.position),
+    hasConflictingDate: hasConflictingDate || advances.some(({ position }) => position <= dateHeading.position),
     values: [],
     crewEntries: [],
   };
@@ -108,50 +88,6 @@ function distributeFacts({ values, crewEntries }, mainSection, advanceSections, 
   crewEntries.forEach((entry) => findSection(entry)?.crewEntries.push(entry));
 }
 
-function chooseMainDate(headings) {
-  const largestHeight = maxBy(headings, ({ height }) => height).height;
-  const headingsByDate = groupBy(headings, ({ date }) => getDateKey(date));
-  const candidates = headings.map((heading) => {
-    const features = {
-      weekday: heading.date.weekday !== null,
-      dateLabel: heading.dateLabel === 'date',
-      dayNumber: heading.dayNumber !== null,
-      firstPage: heading.pageNumber === headings[0].pageNumber,
-      largestType: heading.height === largestHeight,
-      repeated: headingsByDate[getDateKey(heading.date)].length > 1,
-      clockTime: heading.hasClockTime,
-      sentence: heading.isInSentence || heading.isInScene,
-      advance: heading.isAdvance || heading.isNonShoot,
-    };
-    const score = Object.entries(DATE_SCORES).reduce((sum, [name, points]) => sum + (features[name] ? points : 0), 0);
-    return { heading, score };
-  });
-  const best = maxBy(candidates, ({ score }) => score);
-  const isRival = ({ heading, score }) =>
-    !isSamePrintedDate(heading.date, best.heading.date) &&
-    score >= best.score - RIVAL_DATE_MARGIN &&
-    !(heading.dayNumber > (best.heading.dayNumber ?? Infinity));
-  return { dateHeading: best.heading, hasRivalDate: candidates.some(isRival) };
-}
-
-/** A plain "Day 3" far from the header and from the date is a story day. The date's own page outranks any other. */
-function chooseDayNumber(headings, dateHeading) {
-  const isSureEnough = (heading) => {
-    const isProminent = isNear(heading, dateHeading) || heading.rowIndex < HEADER_ROW_COUNT;
-    return (
-      heading === dateHeading || heading.numberStrength >= (isProminent ? NUMBER_STRENGTH.plain : NUMBER_STRENGTH.sheet)
-    );
-  };
-  const isOtherDay = (heading) =>
-    heading.position > dateHeading.position && isDayDate(heading) && !isSamePrintedDate(heading.date, dateHeading.date);
-  const candidates = headings.filter(
-    (heading) => heading.dayNumber !== null && isSureEnough(heading) && !isOtherDay(heading),
-  );
-  const getScore = ({ numberStrength, pageNumber }) =>
-    numberStrength + (pageNumber === dateHeading.pageNumber ? NUMBER_STRENGTH.explicit : 0);
-  return maxBy(candidates, getScore) ?? null;
-}
-
 function findAdvanceSections(headings, mainSection, advanceStart) {
   const mainNumber = mainSection.numberHeading?.dayNumber ?? null;
   const sections = [mainSection];
@@ -165,15 +101,14 @@ function findAdvanceSections(headings, mainSection, advanceStart) {
     // Without an advance heading above it, an advance day is marked "Tomorrow" or has a later day number.
     const isBanner =
       heading.position >= advanceStart
-        ? numberHeading || heading.isLeading || isNear(heading, { position: advanceStart })
+        ? numberHeading ||
+          heading.isLeading ||
+          heading.date.weekday !== null ||
+          isNear(heading, { position: advanceStart })
         : heading.isAdvance || (mainNumber !== null && numberHeading && heading.isLeading);
     if (isBanner && !sections.some(({ dateHeading }) => isSamePrintedDate(dateHeading.date, heading.date))) {
       sections.push({ dateHeading: heading, numberHeading, mainSection, values: [], crewEntries: [] });
     }
   });
   return sections.slice(1);
-}
-
-function isNear(first, second) {
-  return Math.abs(first.position - second.position) <= NEAR_ROW_COUNT;
 }

@@ -9,6 +9,7 @@ describe('main date', () => {
     'Script: Blue 12/05/2027',
     '6/6/27, 9:41 PM',
     'Invoices must reach us by Friday 25 June 2027',
+    'Gear return: Friday 11 June',
   ])('is not taken from "%s"', (line) => {
     expect(readSchedule(`${line}\n${FRONT}`).days).toMatchObject([{ date: '2027-06-07' }]);
   });
@@ -24,6 +25,20 @@ describe('main date', () => {
     ['Monday 7th & Tuesday 8th June 2027', '2027-06-08'],
   ])('is flagged when printed as "%s"', (text, date) => {
     expect(readSchedule(`CALL SHEET\n${text}`).days).toMatchObject([{ date, evidence: { date: { confidence: 0.5 } } }]);
+  });
+
+  test.each([
+    'CALL SHEET    17/6',
+    'CALL SHEET    17 | 06 | 27',
+    'CALL SHEET    THURSDAY 17.6',
+    'CALL SHEET    REVISED    Thursday 17 June',
+    'CALL SHEET\nThursday, June\n17th, 2027',
+  ])('is read from %j', (text) => {
+    expect(readSchedule(text).days).toMatchObject([{ date: '2027-06-17' }]);
+  });
+
+  test('is not taken from a cast number and a name', () => {
+    expect(readSchedule('CALL SHEET\n1 April Jones    Nurse    8:00 AM').days).toEqual([]);
   });
 
   test('is never today’s date', () => {
@@ -91,3 +106,16 @@ test('reads each call sheet of a file that holds several', () => {
     { dayNumber: 2, unitCall: '08:00', isAdvance: false },
   ]);
 });
+
+test('reads each day of a call sheet that lists two', () => {
+  const { days } = readSchedule('CALL SHEET\nMonday 7 June 2027\nCrew call 7am\nTuesday 8 June 2027\nCrew call 8am');
+
+  expect(days.map(({ unitCall }) => unitCall)).toEqual(['07:00', '08:00']);
+});
+
+test.each(['Day: 2/3', '2nd day of shooting', 'Shoot 2 of 3', 'D2 of 3', 'Shoot Day:    Two of Three'])(
+  'reads the day number from "%s"',
+  (text) => {
+    expect(readSchedule(`CALL SHEET    7 June 2027    ${text}`).days[0].dayNumber).toBe(2);
+  },
+);

@@ -7,7 +7,7 @@ const CONTACT_PATTERN = new RegExp(
     /\b[a-z][\w.+'-]*@[a-z]+/, // "sam@exam", cut off by its column
     /(?:[a-z]+:\/\/|www\.|\/\/\/)\S+/, // "https://example.com", "///three.word.address"
     /\+\d[\d ().-]{7,14}\d(?![\d:])/, // "+44 7700 900123"
-    /\(?\b\d{3}\)?[ .-]{0,3}\d{3}[ .-]{0,3}\d{4}\b/, // "(212) 555-0123"
+    /\(?\b\d{3}\)?[ ./\u2010-\u2013-]{0,3}\d{3}[ .\u2010-\u2013-]{0,3}\d{4}\b/, // "(212) 555-0123"
     /\(?\b\d{5}\)? ?\d{3} ?\d{3}\b/, // "07700 900123"
     /\(?\b0\d{1,2}\)? ?\d{4} ?\d{4}\b/, // "020 7946 0123", "(02) 5550 0123"
     /\b\d{4} \d{3} \d{3,4}\b/, // "0161 496 0123", "0491 570 123"
@@ -19,7 +19,7 @@ const CONTACT_PATTERN = new RegExp(
 );
 
 /** A cheap test for text that could match CONTACT_PATTERN. */
-const CONTACT_HINT_PATTERN = /@|\/\/|www\.|\d{3}[ ).-]{0,4}\d{3}|\+\d/;
+const CONTACT_HINT_PATTERN = /@|\/\/|www\.|\d{3}[ ).\u2010-\u2013-]{0,4}\d{3}|\+\d/;
 
 /** Returns a token for each phone number, e-mail address and link in `text`. */
 export function findContactDetails(text) {

@@ -12,32 +12,41 @@ const WEEKDAY_INDEXES = indexNames(vocabulary.weekdays);
 const WEEKDAY = joinAlternatives(WEEKDAY_INDEXES.keys());
 const ORDINAL = `(?: ?(${joinAlternatives(vocabulary.ordinalSuffixes)})(?![a-z]))?`;
 
-/** "june", "sept" */
-const MONTH_PATTERN = new RegExp(`(?<![a-z])(?:${joinAlternatives(MONTH_INDEXES.keys())})(?![a-z])`, 'g');
+/** "june", "sept", and the month in the letter-spaced "mondayjune7" */
+const MONTH_PATTERN = new RegExp(`(?<![a-xz])(?:${joinAlternatives(MONTH_INDEXES.keys())})(?![a-z])`, 'g');
 /** Before a month: "7 ", "15th of ", "25-". Group 1 is set when the number counts days, as in "day 3 ". */
 const DAY_BEFORE_PATTERN = new RegExp(
   `(\\bday |# ?|of )?(?<![\\d:/])(\\d{1,2})${ORDINAL}(?: of |[./'’-]|[.,]? {0,2})$`,
 );
-/** After a month: " 7", ". 14th" */
-const DAY_AFTER_PATTERN = new RegExp(`^[.,/-]? {0,2}(\\d{1,2})${ORDINAL}(?![\\da-z]|:\\d)`);
+/** After a month: " 7", ". 14th", " the 3rd" */
+const DAY_AFTER_PATTERN = new RegExp(`^[.,/-]? {0,2}(?:the )?(\\d{1,2})${ORDINAL}(?![\\da-z]|:\\d)`);
 /** The other day of a range: "-15" after "june 14", and "7th & tuesday " before "8th june" */
 const LAST_DAY_PATTERN = new RegExp(`^(?:[-–]| ?& ?)\\d{1,2}${ORDINAL}(?![\\da-z/]|[.:]\\d)`);
 const FIRST_DAY_PATTERN = new RegExp(`(?<!\\bday )\\b\\d{1,2}${ORDINAL}(?:[-–]| ?& ?)(?:(?:${WEEKDAY}) )?$`);
 /** After a day and month: ", 2027", "-27", " '27", " 27" */
 const YEAR_PATTERN =
   /^(?:[ ,./-]{0,3}(20\d\d)(?!\d|-\d{4})|(?:[./-]?|,? ?['’]|,? (?=[23]))(\d\d)(?![\da-z/]|[.:]\d| p))/;
-/** "07/06/2027", "7.6.27", "07-06-27" */
-const NUMERIC_DATE_PATTERN = /(?<![\d/]|\d[.:])(\d{1,2})( ?\/ ?|[.-])(\d{1,2})\2(20\d\d|\d\d)(?![\d/]|[.:]\d)/g;
+/** "07/06/2027", "7.6.27", "07-06-27", "07 | 06 | 27" */
+const NUMERIC_DATE_PATTERN =
+  /(?<![\d/]|\d[.:])(\d{1,2})( ?\/ ?|[.–_|•-]| [.–|•-] )(\d{1,2})\2(20\d\d|\d\d)(?![\d/]|[.:]\d)/g;
 /** "2027-06-07" */
 const ISO_DATE_PATTERN = /\b(20\d\d)([./-])(\d{1,2})\2(\d{1,2})(?!\d)/g;
 /** "7/6" after a weekday or a separator, or alone. It could also be a page count or a scene number. */
-const SHORT_DATE_PATTERN = new RegExp(`(^|[:–—-] |\\b(?:${WEEKDAY})[.,]? )(\\d{1,2})/(\\d{1,2})(?![\\d/a-z]| p)`, 'g');
+const SHORT_DATE_PATTERN = new RegExp(
+  `(^|(?<!\\bday ?)[:–—-] |\\b(?:${WEEKDAY})[.,]? )(\\d{1,2})/(\\d{1,2})(?![\\d/a-z]| p)`,
+  'g',
+);
+/** "monday 6.7". "monday 6.30" is a time. */
+const DOTTED_DATE_PATTERN = new RegExp(
+  `\\b((?:${WEEKDAY})[.,]? )(\\d{1,2})\\.(\\d[1-46-9]|\\d)(?![\\da-z]|\\.\\d| ?[ap]m)`,
+  'g',
+);
 /** "monday, ", "saturday — ", "friday the " */
 const WEEKDAY_BEFORE_PATTERN = new RegExp(`\\b(${WEEKDAY})[^a-z\\d]{0,4}(?:the )?$`);
 /** " (mon)", " - monday" */
 const WEEKDAY_AFTER_PATTERN = new RegExp(`^[^a-z\\d]{1,4}(${WEEKDAY})\\b(?![ ,.:]+\\d{1,2}\\b(?!:))`);
 /** "7/6", "7.6", "7-6" */
-const NUMERIC_HINT_PATTERN = /\d ?[./-] ?\d/;
+const NUMERIC_HINT_PATTERN = /\d ?[./–_|•-] ?\d/;
 
 function indexNames(nameLists) {
   return new Map(nameLists.flatMap((names, index) => names.map((name) => [name, index])));
@@ -54,6 +63,7 @@ export function findDates(text) {
       ...findMatches(ISO_DATE_PATTERN, text).map(readIsoDate),
       ...findMatches(NUMERIC_DATE_PATTERN, text).map(readNumericDate),
       ...findMatches(SHORT_DATE_PATTERN, text).map(readShortDate),
+      ...findMatches(DOTTED_DATE_PATTERN, text).map(readShortDate),
     );
   }
   return dates.filter((date) => date && isPossibleDate(date)).map((date) => createDateToken(text, date));

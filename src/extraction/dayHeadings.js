@@ -1,18 +1,23 @@
 import { takeRightWhile } from 'es-toolkit';
 
+import { MONTHS_PER_YEAR } from './dates';
 import { findDayNumber, NUMBER_STRENGTH } from './dayNumbers';
 import { createSource } from './evidence';
 import { findCellAbove, findCellBelow, findLeftCell, getHorizontalGap, getVerticalDistance } from './neighbours';
 import { isRoundTime } from './times';
-import { countUnknownWords, endsClause, hasLabel, isDoubtful, isSentence, isText, isTime } from './tokens';
+import { countUnknownWords, endsClause, hasLabel, isSentence, isText, isTime, isUncertain } from './tokens';
 
 /** In ems. */
 const MAX_LINE_SPACING = 2;
 const MAX_LABEL_GAP = 15;
 /** In words. */
-const DATE_LABEL_REACH = 3;
+const MAX_DATE_LABEL_DISTANCE = 3;
 const DATE_LABELS = new Set(['date', 'issueDate', 'otherDate', 'schedule', 'revision']);
 
+/** A cast number and a name: "4. April", "12 May Chen" */
+const CAST_NAME_PATTERN = /^\d+(?:\. (?:april|may|june|august)|\.? (?:april|may|june|august) [a-z]+)$/i;
+/** "Gear return: ", "Job # " */
+const LABEL_END_PATTERN = /[:#] ?$/;
 /** "2027" */
 const YEAR_CELL_PATTERN = /^20[1-9]\d$/;
 
@@ -26,8 +31,13 @@ export function findDayHeadings(rows) {
 
 function readRowHeadings(rows, row) {
   const number = findDayNumber(rows, row);
+
   const dates = readRowDates(rows, row).filter(
-    ({ date, dateLabel, isPadded }) => !isFragment(date) || dateLabel === 'date' || (number && isPadded),
+    ({ date, dateLabel, isPadded, isCastName }) =>
+      !(isFragment(date) || isCastName) ||
+      dateLabel === 'date' ||
+      (number && isPadded) ||
+      (!number && isTitleRow(row) && Math.max(date.day, date.month) > MONTHS_PER_YEAR),
   );
   const isStoryDay = row.isScene && number?.strength < NUMBER_STRENGTH.explicit;
   if (dates.length === 0 && (!number || isStoryDay)) {
@@ -39,7 +49,7 @@ function readRowHeadings(rows, row) {
     ...readNonShootLabel(tokens),
     dayNumber: number?.value ?? null,
     numberStrength: number?.strength ?? NUMBER_STRENGTH.mentioned,
-    isNumberDoubtful: number?.isDoubtful ?? false,
+    isNumberUncertain: number?.isUncertain ?? false,
     isClosing: tokens.some(({ meaning, startsClause }) => meaning.label === 'dayEnd' && startsClause),
     isInScene: row.isScene,
     isAdvance: hasLabel(tokens, 'advance', 'weakAdvance'),
@@ -58,9 +68,13 @@ function readRowDates(rows, row) {
   );
 }
 
-/** "4/8" and "5/20" are dates only with a weekday, a date label or a day number. */
+/** "4/8" and "5/20" are dates only with a weekday, a date label, a day number or a call sheet's title. */
 function isFragment({ isNumeric, year, weekday }) {
   return isNumeric && year === null && weekday === null;
+}
+
+function isTitleRow({ cells }) {
+  return cells.some(({ tokens }) => hasLabel(tokens, 'callSheet'));
 }
 
 function describeCell({ left, right, middle, height }) {
@@ -89,8 +103,12 @@ function readDate(rows, cell, index) {
     isPadded: token.end - token.start >= 'dd/mm'.length,
     isLeading: countUnknownWords(rowTokensBefore) === 0 && !hasLabel(rowTokensBefore, 'otherTime', 'notes'),
     isInSentence: isSentence(before),
+    isCastName: CAST_NAME_PATTERN.test(cell.text) && cell.tokens.slice(1).every(({ type }) => type === 'word'),
+    hasOtherLabel:
+      LABEL_END_PATTERN.test(cell.text.slice(0, token.start)) &&
+      !hasLabel(before, 'callSheet', 'dayNumber', 'date', 'unitCall', 'weakUnitCall'),
     hasClockTime: isTime(next) && !next.value.rangeEnd,
-    isDateDoubtful: isDoubtful(cell, token),
+    isDateUncertain: isUncertain(cell, token),
   };
 }
 
@@ -117,7 +135,10 @@ function findDateLabel(rows, cell, tokensBefore, date) {
   if (hasLabel(tokensBefore, 'dayNumber', 'dayEnd')) {
     return null;
   }
-  const labelCell = tokensBefore.every(({ meaning }) => meaning.colour) && findDateLabelCell(rows, cell);
+  // In "CALL SHEET | REVISED | Monday 7 June", the date is still the sheet's own.
+  const isTitleDate = date.weekday !== null && isTitleRow(cell.row);
+  const labelCell =
+    !isTitleDate && tokensBefore.every(({ meaning }) => meaning.colour) && findDateLabelCell(rows, cell);
   // In "Revised call sheet - Monday 7 June", "revised" describes the sheet.
   const tokens = takeRightWhile(
     labelCell ? labelCell.tokens : tokensBefore,
@@ -127,7 +148,7 @@ function findDateLabel(rows, cell, tokensBefore, date) {
     return 'otherDate';
   }
   const labels = tokens.filter(isText).map(({ meaning }) => meaning.label);
-  const label = labels.slice(-DATE_LABEL_REACH).find((candidate) => DATE_LABELS.has(candidate));
+  const label = labels.slice(-MAX_DATE_LABEL_DISTANCE).find((candidate) => DATE_LABELS.has(candidate));
   // "Schedule for Monday 7 June" heads a day.
   if (!label || (label === 'schedule' && date.weekday !== null)) {
     return null;

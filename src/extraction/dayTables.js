@@ -1,12 +1,12 @@
 import { maxBy } from 'es-toolkit';
 
-import { createCallEntry } from './crew/entries';
+import { createCallEntry } from './crew/createEntry';
 import { isOnlyCrewWords } from './crew/roles';
 import { createSource, getPosition } from './evidence';
-import { readColumnPlace } from './labelledPlaces';
+import { readColumnAddress } from './labelledAddresses';
 import { readColumnTimes } from './labelledTimes';
 import { getOverlap, getVerticalDistance } from './neighbours';
-import { isDoubtful, tokenizeCell } from './tokens';
+import { isUncertain, tokenizeCell } from './tokens';
 
 const COLUMN_LABELS = new Set([
   ...['date', 'dayNumber', 'block', 'unitCall', 'weakUnitCall', 'hours', 'wrap', 'cameraWrap'],
@@ -73,10 +73,11 @@ function readColumns(rows, row) {
 function readColumn(stack) {
   const text = stack.map((line) => line.text).join(' ');
   const cell = { ...stack[0], text, tokens: tokenizeCell({ text }) };
-  return { cell, label: stack.some(isDateHeading) ? 'date' : getColumnLabel(cell) };
+  return { cell, label: stack.some(isDateHeading) ? 'date' : getCellLabel(cell) };
 }
 
-function getColumnLabel(cell) {
+/** Returns what the values under or beside a table's heading `cell` are: one of COLUMN_LABELS, `crew` or null. */
+export function getCellLabel(cell) {
   const label = cell.tokens.find(({ meaning }) => !meaning.isFiller)?.meaning.label;
   if (COLUMN_LABELS.has(label)) {
     return label;
@@ -128,37 +129,56 @@ export function readDayTables(tableRows) {
 }
 
 function readRecord(columns, { row, cells }) {
+  const fields = groupByColumn(columns, row, cells);
+  const dateCell = fields.find(({ label }) => label === 'date')?.lines.find(findDate);
+  if (!dateCell) {
+    return null;
+  }
+  const numberFields = fields.filter(({ label, cell }) => label === 'dayNumber' || cell.text === '#');
+  const blockCell = fields.find(({ label }) => label === 'block')?.valueCell;
+  return {
+    position: getPosition(row),
+    rowPositions: [],
+    heading: {
+      ...createSource(row.cells),
+      ...readDayNumberCell(numberFields.map(({ valueCell }) => valueCell)),
+      date: findDate(dateCell).value,
+      isDateUncertain: isUncertain(dateCell, findDate(dateCell)),
+      blockName: blockCell?.tokens.find(({ type }) => type === 'number')?.text,
+    },
+    ...readFields(fields),
+  };
+}
+
+/** Returns the columns that hold any of `cells`, with those `lines`. `valueCell` is the line in `row`, else the first. */
+function groupByColumn(columns, row, cells) {
   const fields = columns.map((column) => ({ ...column, lines: [] }));
   for (const cell of cells) {
     maxBy(fields, (field) => getOverlap(field.cell, cell)).lines.push(cell);
   }
-  const findOwnCell = (field) => field?.lines.find((cell) => cell.row === row) ?? field?.lines[0];
-  const findCell = (label) => findOwnCell(fields.find((field) => field.label === label));
-  const dateCell = fields.find(({ label }) => label === 'date').lines.find(findDate);
-  if (!dateCell) {
-    return null;
-  }
-  const numberCell = fields
-    .filter(({ label, cell }) => label === 'dayNumber' || cell.text === '#')
-    .map(findOwnCell)
-    .find((cell) => cell && DAY_NUMBER_CELL_PATTERN.test(cell.text));
-  const filledFields = fields.filter(({ lines }) => lines.length > 0);
+  return fields
+    .filter(({ lines }) => lines.length > 0)
+    .map((field) => ({ ...field, valueCell: field.lines.find((cell) => cell.row === row) ?? field.lines[0] }));
+}
+
+/** Reads the first of `cells` that is a day number. */
+export function readDayNumberCell(cells) {
+  const cell = cells.find(({ text }) => DAY_NUMBER_CELL_PATTERN.test(text));
   return {
-    position: getPosition(row),
-    heading: {
-      ...createSource(row.cells),
-      date: findDate(dateCell).value,
-      isDateDoubtful: isDoubtful(dateCell, findDate(dateCell)),
-      dayNumber: numberCell ? Number(DAY_NUMBER_CELL_PATTERN.exec(numberCell.text)[1]) : null,
-      isNumberDoubtful: numberCell?.doubtfulSpans.length > 0,
-      blockName: findCell('block')?.tokens.find(({ type }) => type === 'number')?.text,
-    },
-    values: filledFields.flatMap((field) => [
-      ...readColumnTimes(field.label, field.cell, findOwnCell(field)),
-      ...readColumnPlace(field.label, field.lines),
+    dayNumber: cell ? Number(DAY_NUMBER_CELL_PATTERN.exec(cell.text)[1]) : null,
+    isNumberUncertain: cell?.uncertainSpans.length > 0,
+  };
+}
+
+/** Returns what one day's `fields` state. A field has its heading `cell`, that cell's `label`, `lines` and a `valueCell`. */
+export function readFields(fields) {
+  return {
+    values: fields.flatMap(({ label, cell, lines, valueCell }) => [
+      ...readColumnTimes(label, cell, valueCell),
+      ...readColumnAddress(label, lines),
     ]),
-    crewEntries: filledFields
-      .filter((field) => field.label === 'crew')
-      .flatMap((field) => createCallEntry(field.cell, findOwnCell(field))),
+    crewEntries: fields
+      .filter(({ label }) => label === 'crew')
+      .flatMap(({ cell, valueCell }) => createCallEntry(cell, valueCell)),
   };
 }

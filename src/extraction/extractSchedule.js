@@ -1,11 +1,12 @@
 import { groupBy } from 'es-toolkit';
 
+import { readFileNameColour } from './colours';
+import { collectContent } from './content';
 import { parseMatchTerms } from './crew/matchTerms';
 import { buildDay } from './days';
 import { decideDateOrder, formatEpochDay, resolveDates } from './resolveDates';
 import { findRunningDates } from './scheduleSections';
-import { collectContent, findSections } from './sections';
-import { readFileNameColour } from './titles';
+import { findSections } from './sections';
 
 /** An advance day further than this from its main day is misdated. */
 const MAX_ADVANCE_DAY_COUNT = 45;

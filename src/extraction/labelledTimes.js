@@ -1,10 +1,10 @@
-import { takeRightWhile } from 'es-toolkit';
-
-import { isOnlyCrewWords } from './crew/roles';
+import { findSharedWrap } from './crew/wraps';
 import { createSource } from './evidence';
-import { findNeighbourTime, isBareLabel, isTimeLabel } from './timeLabels';
-import { isWorkingDay } from './times';
-import { endsClause, hasLabel, isDoubtful, isText, isTime } from './tokens';
+import { isJoinedLabel, isOtherSubject, qualifyLabel } from './labelSubjects';
+import { findCellAbove, findCellBelow } from './neighbours';
+import { findNeighbourTime, findTimelineTime, isBareLabel, isTimeLabel } from './timeLabels';
+import { isRoundTime, isWorkingDay } from './times';
+import { hasLabel, isText, isTime, isUncertain } from './tokens';
 
 /** Among a day's values for one field, the lowest rank wins. A reason makes the value low-confidence. */
 const READINGS = {
@@ -12,39 +12,67 @@ const READINGS = {
   wrap: { field: 'wrap', rank: 0, reason: null },
   hours: { field: 'unitCall', rank: 1, reason: null },
   weakUnitCall: { field: 'unitCall', rank: 2, reason: null, isWeak: true },
-  qualifiedCall: { field: 'unitCall', rank: 3, reason: 'weak_label' },
-  qualifiedWrap: { field: 'wrap', rank: 3, reason: 'weak_label' },
+  groupCall: { field: 'unitCall', rank: 2, reason: null },
+  bannerHours: { field: 'unitCall', rank: 3, reason: null, isUnlabelled: true },
+  qualifiedCall: { field: 'unitCall', rank: 4, reason: 'weak_label' },
+  qualifiedWrap: { field: 'wrap', rank: 4, reason: 'weak_label' },
   cameraWrap: { field: 'wrap', rank: 4, reason: 'camera_wrap' },
-  unlabelledHours: { field: 'unitCall', rank: 5, reason: 'weak_label' },
+  unlabelledHours: { field: 'unitCall', rank: 5, reason: 'weak_label', isUnlabelled: true },
 };
 
 const MAX_WORDS_BEFORE_VALUE = 3;
+const MAX_BOX_LINE_COUNT = 4;
 
 /** Between two labels of one time: " / ", " & " */
-const LABEL_JOINER_BEFORE_PATTERN = /[/&+] ?$/;
 const LABEL_JOINER_AFTER_PATTERN = /^ ?[/&+]/;
 
 /**
  * Pairs each time label on a page with its time. Returns the unit calls and wraps as `values`, and in `labelledTimes`
- * every time token that has a label, meals and sunsets included. `tableTimes` are the tokens in crew and cast tables.
+ * every time token that has a label, meals and sunsets included. The times of `tableCalls` and `cards` are people's.
  */
-export function findLabelledTimes(rows, tableTimes) {
+export function findLabelledTimes(rows, tableCalls, cards) {
+  const cardCalls = cards.filter(({ isContactCard }) => isContactCard).map(({ call }) => call);
+  const cardCells = new Set(cardCalls.map(({ cell }) => cell));
+  const tableTimes = new Set([...tableCalls, ...cardCalls].map(({ token }) => token));
   const values = [];
   const labelledTimes = new Set();
   for (const row of rows.filter((candidate) => candidate.hasLabel || candidate.hasTime)) {
-    for (const cell of row.cells) {
+    for (const cell of row.cells.filter((candidate) => !cardCells.has(candidate))) {
       cell.tokens.forEach((token, index) => {
-        const match = isTimeLabel(token)
-          ? matchLabel(rows, cell, index, tableTimes)
-          : isTime(token) && !labelledTimes.has(token) && matchHours(cell, token, tableTimes);
+        const match = isTime(token)
+          ? !labelledTimes.has(token) && matchHours(cell, token, tableTimes)
+          : matchLabel(rows, cell, index, tableTimes);
         if (match) {
           labelledTimes.add(match.token);
-          values.push(...createValues(cell, match));
+          values.push(...(isOpeningHours(rows, cell, match) ? [] : createValues(cell, match)));
         }
       });
     }
   }
-  return { values, labelledTimes };
+  return { values: [...values, ...readSharedWrap(tableCalls)], labelledTimes };
+}
+
+function readSharedWrap(tableCalls) {
+  const wrap = findSharedWrap(tableCalls);
+  return wrap
+    ? [{ ...READINGS.qualifiedWrap, ...createSource([wrap.cell]), time: wrap.time, height: wrap.cell.height }]
+    : [];
+}
+
+/** A range in the hospital's or the office's box is when it is open. */
+function isOpeningHours(rows, labelCell, { token }) {
+  const isPlainRange =
+    token.value.rangeEnd &&
+    !labelCell.row.hasDate &&
+    labelCell.tokens.filter(isText).every(({ text, type }) => text === 'hours' || type === 'word');
+  let cell = isPlainRange && labelCell;
+  for (let count = 0; cell && count < MAX_BOX_LINE_COUNT; count += 1) {
+    cell = findCellAbove(rows, cell);
+    if (cell?.tokens[0]?.meaning.label === 'excludedPlace' && !cell.row.isScene) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /** Returns the values that `cell` states in a table column headed `label`. */
@@ -54,13 +82,11 @@ export function readColumnTimes(label, headingCell, cell) {
 }
 
 function matchLabel(rows, cell, index, tableTimes) {
-  const label = qualifyLabel(cell, index);
-  if (!label) {
-    return null;
+  if (!isTimeLabel(cell.tokens[index])) {
+    return index === 0 && matchVagueLabel(rows, cell, tableTimes);
   }
-  const isFirstLabel = isBareLabel(cell) && cell.tokens.findIndex(isTimeLabel) === index;
-  const labelsCell = isFirstLabel || (label !== 'otherTime' && isJoinedLabel(cell, index));
-  const time = findInlineTime(cell, index) ?? (labelsCell ? findNeighbourTime(rows, cell, tableTimes) : null);
+  const label = qualifyLabel(rows, cell, index);
+  const time = label && (findInlineTime(cell, index) ?? findOuterTime(rows, cell, index, tableTimes));
   // In a crew table, "Dawn Reed" is a name.
   const isName = label === 'otherTime' && tableTimes.has(time?.token);
   return time && !isName && (label !== 'hours' || time.token.value.rangeEnd)
@@ -68,48 +94,27 @@ function matchLabel(rows, cell, index, tableTimes) {
     : null;
 }
 
-/** "Load in / Crew call" is one label for one time. */
-function isJoinedLabel(cell, index) {
-  return (
-    index > 0 && isBareLabel(cell) && LABEL_JOINER_BEFORE_PATTERN.test(cell.text.slice(0, cell.tokens[index].start))
-  );
-}
-
-/** Words around a label change its meaning: "Grip call" is a department's, and "Maya wrap" is an actor's. */
-function qualifyLabel(cell, index) {
-  const { tokens } = cell;
-  const { meaning, startsClause } = tokens[index];
-  const previous = startsClause ? null : tokens[index - 1];
-  const hasSubject = isText(previous) && !previous.meaning.isFiller && !previous.meaning.unit;
-  const isComplete = endsClause(tokens, index) || tokens[index + 1].meaning.isFiller;
-  switch (meaning.label) {
-    case 'unitCall':
-      return previous && (previous.meaning.departments || previous.meaning.isOtherCrew) ? null : 'unitCall';
-    case 'weakUnitCall':
-      if (hasSubject || followsJob(cell, index) || !(isComplete || meaning.isCallWord)) {
-        return null;
-      }
-      return isComplete ? 'weakUnitCall' : 'qualifiedCall';
-    case 'wrap':
-      if (hasSubject && !isJoinedLabel(cell, index)) {
-        return 'otherTime';
-      }
-      return isComplete && !hasSubject && !followsJob(cell, index) ? 'wrap' : 'qualifiedWrap';
-    default:
-      return meaning.label;
+/** Returns the time in another cell. In a timeline, a call or a wrap can start a longer description. */
+function findOuterTime(rows, cell, index, tableTimes) {
+  const { label } = cell.tokens[index].meaning;
+  const isJoined = label !== 'otherTime' && isJoinedLabel(cell, index);
+  if (isBareLabel(cell)) {
+    return isJoined || cell.tokens.findIndex(isTimeLabel) === index ? findNeighbourTime(rows, cell, tableTimes) : null;
   }
+  const isEvent =
+    ['unitCall', 'wrap', 'cameraWrap'].includes(label) && (index === 0 || isJoined) && !cell.tokens.some(isTime);
+  return isEvent ? findTimelineTime(rows, cell, tableTimes) : null;
 }
 
-/** In "Gaffer | Sam Reed | Call: 0700" the label is one person's. */
-function followsJob(cell, index) {
-  const namesJob = ({ tokens, left }) =>
-    left < cell.left && isOnlyCrewWords(tokens) && tokens.some(({ meaning }) => meaning.departments);
-  const hasOwnTime = isTime(cell.tokens[index + 1]);
-  const ownTokens = takeRightWhile(cell.tokens.slice(0, index), (token) => !isTime(token));
-  return (
-    ownTokens.some(isOtherSubject) ||
-    (index === 0 && hasOwnTime && cell.tokens[0].meaning.isCallWord && cell.row.cells.some(namesJob))
-  );
+/** "Crew: 7:00" and "Arrival: 7:00" may be the unit call. */
+function matchVagueLabel(rows, cell, tableTimes) {
+  const [label, next] = cell.tokens;
+  if (!label.meaning.isVagueCallLabel) {
+    return null;
+  }
+  const time = next ? isTime(next) && { cell, token: next } : findNeighbourTime(rows, cell, tableTimes);
+  const isColumnHeading = time && time.cell.row !== cell.row && isTime(findCellBelow(rows, time.cell)?.tokens[0]);
+  return time && !isColumnHeading && !tableTimes.has(time.token) ? { reading: READINGS.qualifiedCall, ...time } : null;
 }
 
 /** "Unit call (on set): 0800", or "4:30 AM Crew call" in a timeline. */
@@ -121,10 +126,11 @@ function findInlineTime(cell, index) {
   // "Day 2 - 12P call"
   const isUnlabelledTimeBefore =
     timeIndex !== 0 && !tokens.slice(0, index).some((token) => isTimeLabel(token) || isOtherSubject(token));
-  if (isTime(tokens[index - 1]) && (isTimeFirst || isUnlabelledTimeBefore)) {
-    return { cell, token: tokens[index - 1] };
+  const previous = tokens[index - (tokens[index - 1]?.meaning.isFiller ? 2 : 1)];
+  if (isTime(previous) && (isTimeFirst || isUnlabelledTimeBefore)) {
+    return { cell, token: previous };
   }
-  const isListed = tokens[index].startsClause || tokens[index - 1].text === 'and';
+  const isListed = tokens[index].startsClause || isJoinedLabel(cell, index);
   if (isTimeFirst && isListed && tokens.filter(isTime).length === 1) {
     return { cell, token: tokens[0] };
   }
@@ -135,11 +141,7 @@ function findInlineTime(cell, index) {
     return null;
   }
   const token = following[timeIndex];
-  return between.length > 0 && token.value.isLoose && !token.value.rangeEnd ? null : { cell, token };
-}
-
-function isOtherSubject({ meaning }) {
-  return meaning.departments || meaning.callStatus || meaning.isOutside || meaning.label === 'preCall';
+  return between.length > 0 && token.value.isAmbiguous && !token.value.rangeEnd ? null : { cell, token };
 }
 
 /** A range as long as a working day states the day's hours, with or without a label. */
@@ -154,13 +156,14 @@ function matchHours(cell, token, tableTimes) {
     return null;
   }
   if (isInHeading || (!previous && cell.row.cells.length === 1)) {
-    return { reading: READINGS.hours, cell, token };
+    return { reading: hasLabel(rowTokens, 'hours') ? READINGS.hours : READINGS.bannerHours, cell, token };
   }
   return cell.row.isScene ? null : { reading: READINGS.unlabelledHours, cell, token };
 }
 
 function createValues(labelCell, { reading, cell, token }) {
-  if (!reading) {
+  // An ambiguous time that is not round, such as "2026", is a number.
+  if (!reading || (token.value.isAmbiguous && !isRoundTime(token.value))) {
     return [];
   }
   const { rangeEnd } = token.value;
@@ -168,11 +171,13 @@ function createValues(labelCell, { reading, cell, token }) {
   const value = {
     ...reading,
     ...createSource([labelCell, cell]),
-    reason: isDoubtful(cell, token) ? 'scan_uncertain' : reason,
+    reason: isUncertain(cell, token) ? 'scan_uncertain' : reason,
     time: token.value,
     height: cell.height,
   };
   const statesWrap =
     reading.field === 'unitCall' && (reading === READINGS.hours ? rangeEnd : isWorkingDay(token.value));
-  return statesWrap ? [value, { ...value, field: 'wrap', rank: Math.max(value.rank, 1), time: rangeEnd }] : [value];
+  const unlabelledStart = reading.isUnlabelled ? token.value.minutes : undefined;
+  const wrap = { ...value, field: 'wrap', rank: Math.max(value.rank, 1), time: rangeEnd, unlabelledStart };
+  return statesWrap ? [value, wrap] : [value];
 }

@@ -22,6 +22,16 @@ describe('unit call', () => {
     ['after a date', 'GENERAL CALL TIME:\nMonday, June 7th @ 7:00 AM'],
     ['beside a department’s crew call', 'Grip crew call: 06:00\nCrew call: 07:00'],
     ['with a bare label', 'CALL TIME\n7:00am'],
+    ['under a label on two lines', 'SHOOTING    CREW\nCALL        CALL\n8:00 AM     7:00 AM'],
+    ['beside the talent’s call time', 'CALL TIME - TALENT    8:00 AM\nCALL TIME - CREW      7:00 AM'],
+    ['beside a rigging crew’s call', 'Rigging Crew Call: 5:00 AM\nCrew Call: 7:00 AM'],
+    ['under a remark in brackets', 'CREW CALL (see grid for individual times)\n7:00 AM'],
+    ['in letter-spaced type', 'G E N E R A L C R E W C A L L\n7 : 0 0 A M'],
+    [
+      'in a row of boxes that looks like a table',
+      'CLIENT    CONTACT         CALL TIME\nAcme      212-555-0123    7:00 AM',
+    ],
+    ['above a clinic’s opening hours', 'Call Time: 7:00 AM\nURGENT CARE\nHours: 8:00 AM - 8:00 PM'],
   ])('is read %s', (_, body) => {
     const day = readCallSheetDay(body);
 
@@ -62,6 +72,16 @@ describe('unit call', () => {
     });
   });
 
+  test('takes a missing meridiem from the crew’s calls', () => {
+    expect(readCallSheetDay('Crew Call: 5:00\nDP    Sam Reed    5:00 PM').unitCall).toBe('17:00');
+  });
+
+  test('is flagged when its label is only "Crew"', () => {
+    const day = readCallSheetDay('Talent: 8:00 AM\nCrew: 7:00 AM');
+
+    expect(day).toMatchObject({ unitCall: '07:00', evidence: { unitCall: { reason: 'weak_label' } } });
+  });
+
   test('is a flagged afternoon time when printed as 2:00', () => {
     const day = readCallSheetDay('Crew Call: 2:00');
 
@@ -93,6 +113,20 @@ describe('wrap', () => {
     const day = readCallSheetDay('Camera Wrap: 17:30    Tail Lights: 19:00');
 
     expect(day).toMatchObject({ wrap: '17:30', evidence: { wrap: { confidence: 0.5, reason: 'camera_wrap' } } });
+  });
+
+  test('is the last of a timeline’s wraps', () => {
+    expect(readCallSheetDay('7:00 AM    Crew Call\n1:00 PM    Wrap Location 1\n8:00 PM    Strike and wrap').wrap).toBe(
+      '20:00',
+    );
+  });
+
+  test('is the flagged time that a crew table’s rows end at', () => {
+    const day = readCallSheetDay(`TITLE     NAME        IN         OUT
+DP        Sam Reed    7:00 AM    7:00 PM
+Gaffer    Lee Wong    7:00 AM    7:00 PM`);
+
+    expect(day).toMatchObject({ wrap: '19:00', evidence: { wrap: { reason: 'weak_label' } } });
   });
 
   test('can share its time with another label', () => {

@@ -2,9 +2,9 @@
 const MAX_LEVEL_OFFSET = 0.6;
 const MAX_ALIGNMENT_OFFSET = 0.6;
 const MAX_STACK_DISTANCE = 6.5;
-const STACK_SLACK = 0.5;
-const LEVEL_ROW_REACH = 3;
-const STACK_ROW_REACH = 12;
+const STACK_TOLERANCE = 0.5;
+const LEVEL_ROW_RADIUS = 3;
+const STACK_ROW_RADIUS = 12;
 
 export function getCentre(cell) {
   return (cell.left + cell.right) / 2;
@@ -48,7 +48,7 @@ export function findCellAbove(rows, cell) {
 /** A large value and its small label can fall into different rows, so adjacent rows are searched too. */
 function findLevelCell(rows, cell, direction) {
   let nearest = null;
-  for (const row of rows.slice(Math.max(0, cell.row.index - LEVEL_ROW_REACH), cell.row.index + LEVEL_ROW_REACH + 1)) {
+  for (const row of rows.slice(Math.max(0, cell.row.index - LEVEL_ROW_RADIUS), cell.row.index + LEVEL_ROW_RADIUS + 1)) {
     for (const other of row.cells) {
       const isBeyond = (other.left - cell.left) * direction > 0;
       const isNearer = !nearest || (nearest.left - other.left) * direction > 0;
@@ -61,10 +61,10 @@ function findLevelCell(rows, cell, direction) {
 }
 
 function findStackedCell(rows, cell, direction) {
-  for (let step = 1; step <= STACK_ROW_REACH; step += 1) {
+  for (let step = 1; step <= STACK_ROW_RADIUS; step += 1) {
     let best = null;
     for (const other of rows[cell.row.index + step * direction]?.cells ?? []) {
-      if (getOverlap(cell, other) > (best ? getOverlap(cell, best) : -STACK_SLACK * cell.height)) {
+      if (getOverlap(cell, other) > (best ? getOverlap(cell, best) : -STACK_TOLERANCE * cell.height)) {
         best = other;
       }
     }

@@ -1,9 +1,11 @@
+import { findCards } from './crew/cards';
 import { findCrewEntries } from './crew/entries';
 import { splitIntoLines } from './crew/lines';
+import { findDayColumns } from './dayColumns';
 import { findDayHeadings } from './dayHeadings';
 import { findTableRows } from './dayTables';
 import { getPosition } from './evidence';
-import { findLabelledPlaces } from './labelledPlaces';
+import { findLabelledAddresses } from './labelledAddresses';
 import { findLabelledTimes } from './labelledTimes';
 import { buildRows } from './rows';
 import { joinSplitValues } from './splitValues';
@@ -15,15 +17,17 @@ export function parsePage(page) {
   const rows = buildRows(page);
   joinSplitValues(rows);
   tokenizeRows(rows);
-  const { lines, tableTimes } = splitIntoLines(rows);
-  const { values, labelledTimes } = findLabelledTimes(rows, tableTimes);
+  const { lines, tableCalls } = splitIntoLines(rows);
+  const cards = findCards(rows);
+  const { values, labelledTimes } = findLabelledTimes(rows, tableCalls, cards);
   return {
     hasText: rows.length > 0,
     title: readTitle(rows),
     headings: findDayHeadings(rows),
     tableRows: findTableRows(rows),
-    values: [...values, ...findLabelledPlaces(rows)],
-    crewEntries: findCrewEntries(rows, lines, labelledTimes),
+    dayColumns: findDayColumns(rows),
+    values: [...values, ...findLabelledAddresses(rows)],
+    crewEntries: findCrewEntries(rows, { lines, cards, labelledTimes }),
     scenes: rows.filter(({ isScene }) => isScene).map((row) => ({ position: getPosition(row) })),
     advances: findAdvanceHeadings(rows),
     blocks: findBlocks(rows),

@@ -21,7 +21,7 @@ export function decideDateOrder(dayDates, otherDates, { today, locale }) {
     (order) => countPossible(dayDates, order),
     (order) =>
       dependsOnOrder &&
-      countAgreeingWeekdays(resolveDates(dayDates, order, today).filter((date) => !date?.isYearDoubtful)),
+      countAgreeingWeekdays(resolveDates(dayDates, order, today).filter((date) => !date?.isYearUncertain)),
     (order) => countPossible(otherDates, order),
     (order) => dependsOnOrder && -measureSpread(resolveDates(dayDates, order, today)),
   ];
@@ -35,14 +35,14 @@ export function decideDateOrder(dayDates, otherDates, { today, locale }) {
 }
 
 /**
- * Converts printed dates, in document order, to `{ epochDay, hasWeekdayMatch, hasWeekdayMismatch, isYearDoubtful }`,
+ * Converts printed dates, in document order, to `{ epochDay, hasWeekdayMatch, hasWeekdayMismatch, isYearUncertain }`,
  * or to null where there is no such date. `epochDay` counts days since 1970.
  */
 export function resolveDates(printedDates, dateOrder, today) {
   const dates = printedDates.map((date) => applyOrder(date, dateOrder));
-  const anchor = dates.map((date) => date.year !== null && placeInYear(date, date.year)).find(Boolean);
+  const anchor = dates.map((date) => date.year !== null && resolveInYear(date, date.year)).find(Boolean);
   if (anchor) {
-    return placeInSequence(dates, anchor.epochDay);
+    return resolveSequence(dates, anchor.epochDay);
   }
   const todayEpochDay = Date.parse(today) / MILLISECONDS_PER_DAY;
   const upcomingDates = dates.map(
@@ -51,15 +51,15 @@ export function resolveDates(printedDates, dateOrder, today) {
   );
   const starts = dates.length > 0 ? listOccurrences(dates[0], todayEpochDay) : [];
   const best = maxBy(
-    [upcomingDates, ...starts.map(({ epochDay }) => placeInSequence(dates, epochDay))],
+    [upcomingDates, ...starts.map(({ epochDay }) => resolveSequence(dates, epochDay))],
     countAgreeingWeekdays,
   );
   // One mistyped weekday is enough to select last year or next year.
-  const isDoubtful = (date) =>
+  const isUncertain = (date) =>
     best !== upcomingDates &&
     countAgreeingWeekdays(best) === 1 &&
     Math.abs(date.epochDay - todayEpochDay) > HALF_YEAR_DAYS;
-  return best.map((date) => date && { ...date, isYearDoubtful: isDoubtful(date) });
+  return best.map((date) => date && { ...date, isYearUncertain: isUncertain(date) });
 }
 
 export function formatEpochDay(epochDay) {
@@ -81,7 +81,7 @@ function applyOrder(date, dateOrder) {
   return date.isNumeric && dateOrder === 'month_first' ? { ...date, day: date.month, month: date.day } : date;
 }
 
-function placeInYear({ day, month, weekday }, year) {
+function resolveInYear({ day, month, weekday }, year) {
   const date = new Date(Date.UTC(year, month - 1, day));
   if (date.getUTCMonth() !== month - 1) {
     return null;
@@ -96,19 +96,19 @@ function placeInYear({ day, month, weekday }, year) {
 /** Returns `date` in the year of `epochDay` and in the years before and after it. */
 function listOccurrences(date, epochDay) {
   const year = new Date(epochDay * MILLISECONDS_PER_DAY).getUTCFullYear();
-  return [year - 1, year, year + 1].map((candidate) => placeInYear(date, candidate)).filter(Boolean);
+  return [year - 1, year, year + 1].map((candidate) => resolveInYear(date, candidate)).filter(Boolean);
 }
 
 /** A date without a year is the occurrence nearest to the date before it, which rolls December over to January. */
-function placeInSequence(dates, startEpochDay) {
+function resolveSequence(dates, startEpochDay) {
   let previous = startEpochDay;
   return dates.map((date) => {
-    const placed =
+    const resolved =
       date.year === null
         ? minBy(listOccurrences(date, previous), ({ epochDay }) => Math.abs(epochDay - previous))
-        : placeInYear(date, date.year);
-    previous = placed?.epochDay ?? previous;
-    return placed ?? null;
+        : resolveInYear(date, date.year);
+    previous = resolved?.epochDay ?? previous;
+    return resolved ?? null;
   });
 }
 

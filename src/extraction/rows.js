@@ -1,3 +1,5 @@
+import { joinSpacedLetters } from './repairText';
+
 // Tolerances are in ems (multiples of the font size) unless their name gives a unit.
 const MAX_TILT_DEGREES = 3;
 /** Smaller text is a spreadsheet's hidden row. */
@@ -12,7 +14,7 @@ const SAME_BASELINE_OFFSET = 0.1;
 /** Distance from the top of an item's box to the middle of its capital letters. */
 const MIDDLE_OFFSET = 0.65;
 const BAND_HEIGHT_POINTS = 2;
-const MAX_BAND_REACH = 8;
+const MAX_BAND_RADIUS = 8;
 const MIN_WORD_CONFIDENCE = 0.6;
 
 // Far above any real page. They bound the cost of the neighbour searches and regular expressions of later stages.
@@ -21,8 +23,6 @@ const MAX_ROW_CELL_COUNT = 48;
 
 /** A range of times with a wide gap, shown as "|", beside its dash: "0700|- 1800", "07:00 -|18:00" */
 const SPLIT_RANGE_PATTERN = /\b\d\d:?\d[05](?:\|[-–](?: ?\d\d:?\d\d|$)| [-–]\|\d\d:?\d\d)/;
-/** "C A M E R A" */
-const LETTER_SPACED_PATTERN = /^(?:[a-z] ){2,}[a-z]$/i;
 
 /**
  * Groups a page's items into cells (runs of words) and the cells into rows, top to bottom and left to right.
@@ -72,16 +72,14 @@ function joinItems(items, maxGap, isScan) {
 }
 
 function createCell(item) {
-  const trimmedText = item.text.trim().slice(0, MAX_CELL_LENGTH);
-  const isLetterSpaced = trimmedText[1] === ' ' && LETTER_SPACED_PATTERN.test(trimmedText);
-  const text = isLetterSpaced ? trimmedText.split(' ').join('') : trimmedText;
+  const text = joinSpacedLetters(item.text.trim().slice(0, MAX_CELL_LENGTH));
   return {
     text,
     left: item.x,
     right: item.x + item.width,
     middle: item.y + item.height * MIDDLE_OFFSET,
     height: item.height,
-    doubtfulSpans: item.confidence < MIN_WORD_CONFIDENCE ? [{ start: 0, end: text.length }] : [],
+    uncertainSpans: item.confidence < MIN_WORD_CONFIDENCE ? [{ start: 0, end: text.length }] : [],
     lastItem: item,
     row: null,
     tokens: null,
@@ -89,9 +87,9 @@ function createCell(item) {
 }
 
 function listBandNeighbours(latestCellByBand, band, cell) {
-  const reach = Math.min(Math.ceil((cell.height * MAX_BASELINE_OFFSET) / BAND_HEIGHT_POINTS), MAX_BAND_REACH);
+  const radius = Math.min(Math.ceil((cell.height * MAX_BASELINE_OFFSET) / BAND_HEIGHT_POINTS), MAX_BAND_RADIUS);
   const neighbours = [];
-  for (let offset = -reach; offset <= reach; offset += 1) {
+  for (let offset = -radius; offset <= radius; offset += 1) {
     const neighbour = latestCellByBand.get(band + offset);
     if (neighbour && isOnBaseline(neighbour, cell, MAX_BASELINE_OFFSET)) {
       neighbours.push(neighbour);
@@ -123,8 +121,8 @@ function appendCell(cell, nextCell, isScan) {
   cell.text = prefix + nextCell.text;
   cell.right = nextCell.right;
   cell.lastItem = nextCell.lastItem;
-  if (nextCell.doubtfulSpans.length > 0) {
-    cell.doubtfulSpans.push({ start: prefix.length, end: cell.text.length });
+  if (nextCell.uncertainSpans.length > 0) {
+    cell.uncertainSpans.push({ start: prefix.length, end: cell.text.length });
   }
 }
 

@@ -14,7 +14,7 @@ const MAX_ALIGNMENT_POINTS = 3;
 export function findScheduleSections(content) {
   const sections = splitAtHeadings(selectBanners(content.headings));
   for (const key of ['values', 'crewEntries', 'scenes']) {
-    distribute(content[key], sections, key);
+    distributeFacts(content[key], sections, key);
   }
   const datedSections = sections.filter(({ dateHeading }) => dateHeading);
   const hasNumbers = datedSections.some(({ numberHeading }) => numberHeading);
@@ -84,16 +84,16 @@ function joinSplitHeadings(headings) {
       return heading;
     }
     const getDistance = (other) => Math.abs(other.position - heading.position);
-    const isFree = (other) =>
+    const isUnclaimed = (other) =>
       other && !other.date && !joined.has(other) && getDistance(other) <= MAX_HEADING_ROW_DISTANCE;
-    const partner = minBy([headings[index - 1], headings[index + 1]].filter(isFree), getDistance);
+    const partner = minBy([headings[index - 1], headings[index + 1]].filter(isUnclaimed), getDistance);
     joined.add(partner);
-    const { dayNumber, numberStrength, isNumberDoubtful, isClosing, position, left } = partner ?? heading;
+    const { dayNumber, numberStrength, isNumberUncertain, isClosing, position, left } = partner ?? heading;
     return {
       ...heading,
       dayNumber,
       numberStrength,
-      isNumberDoubtful,
+      isNumberUncertain,
       isClosing,
       left,
       position: Math.min(position, heading.position),
@@ -145,7 +145,7 @@ function startsAnotherDay({ dateHeading, numberHeading }, heading) {
 }
 
 /** Appends each of `facts`, which are in document order, to `section[key]` of the section that contains it. */
-function distribute(facts, sections, key) {
+function distributeFacts(facts, sections, key) {
   let index = -1;
   for (const fact of facts) {
     while (sections[index + 1]?.start <= fact.position) {

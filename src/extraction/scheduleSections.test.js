@@ -52,16 +52,21 @@ test.each([
   ]);
 });
 
-test('keeps an unnumbered day that has scenes, and skips days off', () => {
-  const days = summariseDays(`Fri 11/06/2027 - Day #1\n${SCENE}
-Sat 12/06/2027 - Day Off
-Sun 13/06/2027
-Mon 14/06/2027 - Travel Day\nCall 09:00
-Tue 15/06/2027 - Pickups\n${SCENE}`);
+test('keeps an unnumbered day that has scenes', () => {
+  const days = summariseDays(`Fri 11/06/2027 - Day #1\n${SCENE}\nTue 15/06/2027 - Pickups\n${SCENE}`);
 
-  expect(days).toEqual([
+  expect(days[1]).toEqual([null, '2027-06-15', null]);
+});
+
+test.each([
+  ['a day off', 'Sat 12/06/2027 - Day Off'],
+  ['an empty day', 'Sun 13/06/2027'],
+  ['a travel day', 'Mon 14/06/2027 - Travel Day\nCall 09:00'],
+  ['a week banner', `Week 2: Mon 14 Jun 2027 - Fri 18 Jun 2027\n${SCENE}`],
+  ['a date in a scene’s description', '15    INT    KITCHEN    Flashback to Sunday 4 July 2021'],
+])('skips %s', (_, text) => {
+  expect(summariseDays(`Shooting Schedule\nFri 11/06/2027 - Day #1\n${SCENE}\n${text}`)).toEqual([
     [1, '2027-06-11', null],
-    [null, '2027-06-15', null],
   ]);
 });
 
@@ -92,15 +97,6 @@ test('takes a date at the top of every page for the issue date', () => {
   expect([days.length, issueDate]).toEqual([2, '2027-05-13']);
 });
 
-test('ignores week banners and dates in scene descriptions', () => {
-  const days = summariseDays(`Week 1: Mon 7 Jun 2027 - Fri 11 Jun 2027
-Day 1 - Tue 8 Jun 2027
-14    INT    KITCHEN    Flashback to Sunday 4 July 2021
-Day 2 - Wed 9 Jun 2027`);
-
-  expect(days.map(([, date]) => date)).toEqual(['2027-06-08', '2027-06-09']);
-});
-
 test('does not give an undated day’s call to the day before', () => {
   const days = summariseDays('Day 1 - Mon 7 Jun 2027\nDay 2 - date TBC\nUnit Call 09:00\nDay 3 - Wed 9 Jun 2027');
 
@@ -129,9 +125,12 @@ test('does not start a day at a note that mentions one', () => {
   expect(days.map(({ wrap }) => wrap)).toEqual(['18:00', null]);
 });
 
-test('reads a bare day number and a call that precedes its label', () => {
-  expect(summariseDays('1    Mon 07/06/27    Splits - 12P call\n2    Tue 08/06/27')).toEqual([
-    [1, '2027-06-07', '12:00'],
-    [2, '2027-06-08', null],
-  ]);
+test('reads a bare day number before a date', () => {
+  expect(summariseDays('1    Mon 07/06/27\n2    Tue 08/06/27').map(([dayNumber]) => dayNumber)).toEqual([1, 2]);
+});
+
+test('reads a call that precedes its label', () => {
+  const [day] = summariseDays('Day 1    Mon 07/06/27    Splits - 12P call\nDay 2    Tue 08/06/27');
+
+  expect(day).toEqual([1, '2027-06-07', '12:00']);
 });

@@ -5,18 +5,16 @@ import { vocabulary } from './vocabulary';
 /** In ems. */
 const MAX_PART_DISTANCE = 3;
 
+const WEEKDAY = `(?:${joinAlternatives(vocabulary.weekdays.flat())}),? `;
+const MONTH = `(?:${joinAlternatives(vocabulary.months.flat())})`;
+const ORDINAL = `(?:${joinAlternatives(vocabulary.ordinalSuffixes)})`;
+const YEAR = ',? 20\\d\\d';
+
 const SPLIT_VALUES = [
-  // "7:00" and "PM"
-  { startPattern: /(?:^|\s)\d{1,2}(?:[:.]\d\d)?$/, endPattern: /^[ap]\.?m\.?$/i },
-  // "Monday 7th" and "June 2027"
-  {
-    startPattern: new RegExp(
-      `(?:^|(?:${joinAlternatives(vocabulary.weekdays.flat())}),? )\\d{1,2}(?:${joinAlternatives(vocabulary.ordinalSuffixes)})?$`,
-      'i',
-    ),
-    endPattern: new RegExp(`^(?:${joinAlternatives(vocabulary.months.flat())}),? 20\\d\\d$`, 'i'),
-  },
-];
+  ['(?:^|\\s)\\d{1,2}(?:[:.]\\d\\d)?', '[ap]\\.?m\\.?'], // "7:00" and "PM"
+  [`(?:^|${WEEKDAY})\\d{1,2}${ORDINAL}?`, `${MONTH}${YEAR}`], // "Monday 7th" and "June 2027"
+  [`(?:^|${WEEKDAY}|: )${MONTH}\\.?`, `\\d{1,2}(?:${ORDINAL},?|${ORDINAL}?${YEAR})`], // "Monday, June" and "7th, 2027"
+].map(([start, end]) => ({ startPattern: new RegExp(`${start}$`, 'i'), endPattern: new RegExp(`^${end}$`, 'i') }));
 
 /** Joins a time or a date whose end is a cell of its own, in smaller type, in the next column or on the next line. */
 export function joinSplitValues(rows) {

@@ -15,8 +15,8 @@ const HOUR_SUFFIX = joinAlternatives(vocabulary.hourSuffixes);
 
 /** "7", "07", but not the end of "1/8", "#7", "1.07" or "d7" */
 const HOUR = /(?<![\d#$£]|\b\d\d?\/|\d[.:]|\b[a-z])(\d{1,2})/.source;
-/** ":30", ".30", "30", "h30", ":30:00" and the mistyped ";30" */
-const MINUTE = /([:;.h]?)([0-5]\d)(?::[0-5]\d)?/.source;
+/** ":30", ".30", "30", "h30", ":30:00" and the mistyped ";30" and ": 30" */
+const MINUTE = /([:;.h]?|: (?=\d\d ?[ap]m))([0-5]\d)(?::[0-5]\d)?/.source;
 /** "am", " p.m", "a" and the mistyped ":pm", but not the start of "p/u" or "a.d." */
 const MERIDIEM = /[ :]?([ap]\.?m|[ap](?![./-][a-z]))/.source;
 /** "07:00", "0700", "7a", "7:30 pm", "0700hrs", and a bare "7", which is a time only at the start of a range */
@@ -32,7 +32,7 @@ const RANGE_SEPARATOR_PATTERN = new RegExp(`^\\.? *(?:[-–—]+|${joinAlternati
  * Returns a token for each time or range of times in lower case `text`. Its value has:
  * - `minutes` after midnight, and `rangeEnd`, the value of a range's second time or null;
  * - `isMeridiemMissing` for "7:00", which could be morning or evening;
- * - `isLoose` for "1015", "1.20" and "4a", which could be an address, a page count or a scene.
+ * - `isAmbiguous` for "1015", "1.20" and "4a", which could be an address, a page count or a scene.
  */
 export function findTimes(text) {
   const clocks = findMatches(TIME_PATTERN, text).map(readClock).filter(Boolean);
@@ -94,7 +94,7 @@ function readClock(match) {
     isBareHour: !minuteText && !meridiem,
     isPadded: hourText[0] === '0',
     isMeridiemMissing: !meridiem && isTwelveHour && separator !== '' && hourText[0] !== '0',
-    isLoose: separator !== ':' && !meridiem?.endsWith('m'),
+    isAmbiguous: separator !== ':' && !meridiem?.endsWith('m'),
     ...getSpan(match),
   };
 }
@@ -117,7 +117,7 @@ function readRange(first, second) {
   return {
     ...first,
     minutes: isAfternoon ? swapMeridiem(first.minutes) : first.minutes,
-    isLoose: false,
+    isAmbiguous: false,
     rangeEnd: second,
   };
 }

@@ -1,11 +1,13 @@
 import { findContactDetails } from './contactDetails';
 import { findDates } from './dates';
 import { joinAlternatives } from './patterns';
+import { restoreLigatures } from './repairText';
 import { findTimes } from './times';
 import { matchPhrase, normalizeWord, TERM_TRIE, vocabulary, WORD_PATTERN } from './vocabulary';
 
 /** More unknown words than this are a sentence, not a name or a heading. */
 const MAX_HEADING_WORD_COUNT = 4;
+const MAX_NAME_WORD_DISTANCE = 2;
 const NO_MEANING = Object.freeze({});
 /** Replaces text that a finder has taken, so that the next finder skips it and offsets stay the same. */
 const MASK = '\u0000';
@@ -23,6 +25,7 @@ export function tokenizeRows(rows) {
   const tokensByText = new Map();
   for (const row of rows) {
     for (const cell of row.cells) {
+      cell.text = tokensByText.has(cell.text) ? cell.text : restoreLigatures(cell.text);
       cell.tokens = tokensByText.get(cell.text) ?? tokenizeCell(cell);
       cell.tokens.forEach((token) => flagRow(row, token));
       if (!row.hasTime) {
@@ -35,13 +38,13 @@ export function tokenizeRows(rows) {
 function flagRow(row, { type, meaning }) {
   if (type === 'term') {
     row.isScene ||= meaning.isSceneSetting === true;
-    row.hasLabel ||= meaning.label !== undefined && meaning.label !== 'scene';
+    row.hasLabel ||= (meaning.label !== undefined && meaning.label !== 'scene') || meaning.isVagueCallLabel === true;
     row.hasCrewWord ||= Boolean(
       meaning.departments ||
       meaning.relatedDepartment ||
       meaning.callStatus ||
       meaning.column ||
-      meaning.isOutside ||
+      meaning.isNonCrew ||
       meaning.isOtherCrew,
     );
   }
@@ -122,6 +125,16 @@ export function isText(token) {
   return token?.type === 'word' || token?.type === 'term';
 }
 
+/** True for the vocabulary word in "Art Jones", "Dawn Green" and "Sunset Boulevard". */
+export function isInProperName({ meaning }, index, tokens) {
+  return (
+    meaning.isNameWord === true &&
+    tokens
+      .slice(Math.max(0, index - MAX_NAME_WORD_DISTANCE), index + MAX_NAME_WORD_DISTANCE + 1)
+      .some((other) => other.type === 'word' || other.meaning.colour)
+  );
+}
+
 export function isUpperCase(text) {
   return text === text.toUpperCase();
 }
@@ -140,6 +153,6 @@ export function endsClause(tokens, index) {
 }
 
 /** True when OCR was unsure of a word in `span`, a `{ start, end }` part of `cell.text`. */
-export function isDoubtful(cell, span) {
-  return cell.doubtfulSpans.some(({ start, end }) => start < span.end && end > span.start);
+export function isUncertain(cell, span) {
+  return cell.uncertainSpans.some(({ start, end }) => start < span.end && end > span.start);
 }

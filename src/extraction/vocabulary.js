@@ -2,6 +2,9 @@ import vocabulary from '../../server/app/extraction/vocabulary.json';
 
 export { vocabulary };
 
+/** A shorter phrase could spell another word without its spaces. */
+const MIN_UNSPACED_PHRASE_LENGTH = 8;
+
 /** "a1", "1st", "14", "camera", "&". Any other punctuation separates words. */
 export const WORD_PATTERN = /[a-z]\d+|\d+(?:st|nd|rd|th)?|[a-z\u00c0-\u1fff\u3040-\ud7ff]+|[&+]/g;
 
@@ -53,8 +56,14 @@ function listMeanings(phrasesByValue, key) {
   return Object.entries(phrasesByValue).map(([value, phrases]) => [phrases, { [key]: value }]);
 }
 
+/** Letter-spaced type loses the spaces between its words: "GENERALCREWCALL". */
+function addUnspacedPhrases([phrases, meaning]) {
+  const longPhrases = phrases.filter((phrase) => phrase.length >= MIN_UNSPACED_PHRASE_LENGTH);
+  return [[...phrases, ...longPhrases.map((phrase) => phrase.split(' ').join(''))], meaning];
+}
+
 export const TERM_TRIE = buildPhraseTrie([
-  ...listMeanings(vocabulary.labels, 'label'),
+  ...listMeanings(vocabulary.labels, 'label').map(addUnspacedPhrases),
   ...listMeanings(vocabulary.callStatuses, 'callStatus'),
   ...listMeanings(vocabulary.crewColumns, 'column'),
   ...listMeanings(vocabulary.relatedRoles, 'relatedDepartment'),
@@ -65,6 +74,10 @@ export const TERM_TRIE = buildPhraseTrie([
     [roles, { departments: [department], isRole: true }],
   ]),
   ...vocabulary.sharedHeadings.map(({ phrases, departments }) => [phrases, { departments, isDepartmentName: true }]),
+  ...vocabulary.sharedRoles.map(({ phrases, departments }) => [
+    phrases,
+    { departments, isRole: true, isFlexible: true },
+  ]),
   ...vocabulary.weekdays.map((names, weekday) => [names, { weekday }]),
   ...vocabulary.numberWords.map((word, index) => [[word], { number: index + 1 }]),
   [vocabulary.agencyRoles, { isAgencyRole: true }],
@@ -74,12 +87,19 @@ export const TERM_TRIE = buildPhraseTrie([
   [vocabulary.flexibleRoles, { isFlexible: true }],
   [vocabulary.headingSuffixes, { isHeadingSuffix: true }],
   [vocabulary.mainUnit, { isMainUnit: true }],
+  [vocabulary.nameWords, { isNameWord: true }],
+  [vocabulary.onSetColumns, { isOnSetColumn: true }],
   [vocabulary.otherCrew, { isOtherCrew: true }],
-  [vocabulary.outsideHeadings, { isOutside: true }],
+  [vocabulary.outsideHeadings, { isNonCrew: true }],
+  [vocabulary.parkingAdvice, { isParkingAdvice: true }],
+
   [vocabulary.proseWords, { isProse: true }],
   [vocabulary.referenceWords, { isReference: true }],
+  [vocabulary.remarkColumns, { column: 'remark' }],
   [vocabulary.roleWords, { isRoleWord: true }],
   [vocabulary.sceneSettings, { isSceneSetting: true }],
+  [vocabulary.vagueCallLabels, { isVagueCallLabel: true }],
   [vocabulary.workableDays, { isWorkable: true }],
+  [vocabulary.wrapColumns, { isWrapColumn: true }],
   [vocabulary.dayOutOfDays.weekdayRows, { isWeekdayRow: true }],
 ]);

@@ -66,6 +66,25 @@ test.each([
   ['a department’s requirements', 'CAMERA    As per Sam Reed. Pre-call at 0730'],
   ['a timeline', '7:00 AM    Grip call\n7:30 AM    Camera team arrives\n7:45 AM    Sound call'],
   ['a timeline item that is shared with an activity', '7:30 AM    Camera call / Load in'],
+  ['a role above its name', 'Gaffer\nLee Wong    6:00am\n1st AC\nSam Reed    7:30am'],
+  ['a role that wraps', 'TITLE          NAME        CALL\nDirector of\nPhotography    Sam Reed    7:30 AM'],
+  ['names under a heading', 'CAMERA\nSam Reed    212-555-0123    7:30 AM\nSOUND\nJo Banks    212-555-0124    7:00 AM'],
+  [
+    'a row whose role is left blank',
+    'TITLE    NAME        CALL\nAC       Sam Reed    7:45 AM\n         Jo Banks    7:30 AM',
+  ],
+  ['a number under a call heading', 'TITLE     NAME        CALL\n1st AC    Sam Reed    730'],
+  ['an ON SET column that stands alone', 'TITLE     NAME        ON SET\n1st AC    Sam Reed    7:30 AM'],
+  ['a row without a pre-call', 'TITLE     NAME        PRE-CALL    CALL\n1st AC    Sam Reed                7:30 AM'],
+  ['a row whose name is a time of day', 'Operator    Al Cho        8:00 AM\nCamera      Dawn Green    7:30 AM'],
+  ['a row that runs into the next table', '1st AC    Sam Reed    7:30 AM Gaffer    Lee Wong    6:00 AM'],
+  [
+    'a crew list under a cast table',
+    'CAST      CHARACTER    PICK UP    CALL\nAl Cho    Nurse        5:00 AM    6:00 AM\nCREW\n1st AC    Sam Reed     7:30 AM',
+  ],
+  ['a list of relative pre-calls', 'Pre-calls: Lighting 1 hr, Camera 30 mins'],
+  ['a relative pre-call in a sentence', 'Camera & Grip have a half hour pre-call'],
+  ['a relative pre-call beside its department', 'CAMERA    As per Sam Reed. 30 min pre-call'],
 ])('reads the call from %s', (_, body) => {
   expect(readOwnCall(body)).toBe('07:30');
 });
@@ -92,6 +111,10 @@ test.each([
   ['a sentence', 'Camera batteries must be charged by 06:00'],
   ['a character', 'CAST        CHARACTER    CALL\nSam Reed    Cameraman    06:00'],
   ['a vendor', 'VENDORS\nCamera      Lens House    6:00 AM\nCatering    Good Food     5:30 AM'],
+  ['a department’s slot in a running order', '9:00 AM    Steadicam\n1:00 PM    Lunch'],
+  ['another time beside a list of contacts', 'DP:    Sam Reed    Doors open    6:00 AM'],
+  ['a first name', 'Cam Chen    Medic     6:00 AM\nLee Wong    Gaffer    7:00 AM'],
+  ['a pre-call of a mixed length', 'Pre-calls: Camera 1 hr 30 mins'],
 ])('does not take %s for a call', (_, body) => {
   expect(readOwnCall(body)).toBeNull();
 });
@@ -115,4 +138,27 @@ test.each([
   expect(
     readOwnCall('GLAM\nHair Stylist    Sam Reed    6:30 AM\nStylist         Lee Wong    7:00 AM', department),
   ).toBe(expected);
+});
+
+describe('columns after the call', () => {
+  const TABLES = `
+TITLE     NAME        CALL     NOTES                 TITLE     NAME        CALL     NOTES
+Runner    Al Cho      5:00A    Collect camera kit    Medic     Bo Diaz     6:00A
+1st AC    Sam Reed    7:30A                          Gaffer    Lee Wong    6:30A    Vegan
+Mixer     Jo Banks             Leaves at 5pm`;
+
+  test.each([
+    ['Camera', '07:30'],
+    ['Electric', '06:30'],
+    ['Sound', null],
+  ])('give %s the call %s', (department, expected) => {
+    expect(readOwnCall(TABLES, department)).toBe(expected);
+  });
+});
+
+test.each([
+  ['in a cast row', 'TALENT\nSam Reed    Lead    6:00 AM    HMU @ 6:15 AM'],
+  ['in a timeline', '9:00 AM    Artist arrives for hair and makeup'],
+])('does not take an actor’s make-up time %s for a call', (_, body) => {
+  expect(readOwnCall(body, 'Make-up')).toBeNull();
 });

@@ -28,7 +28,8 @@ export function parseMatchTerms(matchTerms) {
  * then those surely of `department`, then those whose whole role is a term, so that "Grip" does not select "Key Grip".
  */
 export function findMatchingEntries(entries, terms, department) {
-  const countMatches = (entry) => terms.filter((term) => ` ${entry.words} `.includes(` ${term} `)).length;
+  const countMatches = (entry) =>
+    terms.filter((term) => ` ${entry.words} `.includes(` ${term} `) || term === entry.fullRoleWords).length;
   const matching = entries.filter((entry) => countMatches(entry) > 0);
   const bestCount = matching.reduce((count, entry) => Math.max(count, countMatches(entry)), 0);
   const preferences = [

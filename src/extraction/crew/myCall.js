@@ -1,9 +1,9 @@
-import { minBy, uniqBy } from 'es-toolkit';
+import { groupBy, maxBy, minBy, uniqBy } from 'es-toolkit';
 
 import { LOW_CONFIDENCE } from '../../constants/limits';
 import { formatMinutes, MINUTES_PER_DAY, MINUTES_PER_HOUR } from '../../domain/dates';
 import { cleanText, createEvidence } from '../evidence';
-import { MINUTES_PER_HALF_DAY, swapMeridiem } from '../times';
+import { getDuration, MINUTES_PER_HALF_DAY, swapMeridiem } from '../times';
 import { findMatchingEntries } from './matchTerms';
 
 /** Stands in for the unit call on a sheet that has none, to order calls and to choose a missing meridiem. */
@@ -22,14 +22,15 @@ const MAX_OPTION_COUNT = 20;
  * Returns `{ myCall, isMyCallFallback, callStatus, callOptions, evidence }` from a day's crew entries: the row that names
  * a match term, else the department's earliest call, else `unitCall`, which is a value with `minutes` or null.
  */
-export function findMyCall(entries, unitCall, { department, matchTerms }) {
+export function findMyCall(allEntries, unitCall, { department, matchTerms }) {
+  const entries = allEntries.flatMap((entry) => applyUnitCall(entry, unitCall));
   const matching = findMatchingEntries(entries, matchTerms, department);
   const members = entries.filter(({ departments }) => departments.includes(department));
-  const certainMembers = members.filter(({ basis }) => basis !== 'guess');
+  const certainMembers = members.filter(isCertainMember);
   const rows = [matching, certainMembers, members].find((candidates) => candidates.length > 0) ?? [];
   const calls = resolveCalls(rows, unitCall);
   if (calls.length === 0) {
-    return createFallback(unitCall, rows === members ? null : rows.find(({ status }) => status));
+    return createFallback(unitCall, rows === members ? null : rows.find(({ status }) => status), entries);
   }
   const earliest = minBy(calls, ({ offset }) => offset);
   const candidates = rows === matching ? calls : resolveCalls(members, unitCall);
@@ -40,11 +41,29 @@ export function findMyCall(entries, unitCall, { department, matchTerms }) {
     callStatus: null,
     callOptions: hasChoice ? listOptions(candidates) : [],
     evidence:
-      explainDoubtfulTime(earliest, calls, unitCall) ??
+      explainUncertainTime(earliest, calls, unitCall) ??
       (rows === matching
         ? createEvidence(earliest, hasChoice || calls.length < rows.length ? 'ambiguous_row' : 'match_term_row')
         : explainDepartmentCall(earliest, calls, candidates, { department, matchTerms })),
   };
+}
+
+function isCertainMember({ basis }) {
+  return basis === 'role' || basis === 'heading';
+}
+
+/** Times a relative pre-call. An activity in a running order may be a call only if it is before the unit call. */
+function applyUnitCall(entry, unitCall) {
+  if (entry.leadMinutes !== null && unitCall) {
+    return {
+      ...entry,
+      time: { minutes: getDuration(entry.leadMinutes % MINUTES_PER_DAY, unitCall.minutes), hasMeridiem: true },
+    };
+  }
+  if (entry.isActivity) {
+    return unitCall && entry.time?.minutes >= unitCall.minutes ? [] : { ...entry, basis: 'guess' };
+  }
+  return entry;
 }
 
 /** Adds `minutes`, with a missing meridiem resolved, and `offset`, the minutes after the unit call. */
@@ -71,8 +90,12 @@ function resolveCalls(entries, unitCall) {
     .filter((call) => !isDuration(call));
 }
 
-function createFallback(unitCall, untimedRow) {
-  const source = untimedRow ?? unitCall;
+/** A missing call cites the page that lists most of the crew's calls, since that is where the user would look. */
+function createFallback(unitCall, untimedRow, entries) {
+  const crewEntries = entries.filter(({ departments }) => departments.length > 0);
+  const [crewEntry] =
+    maxBy(Object.values(groupBy(crewEntries, ({ pageNumber }) => pageNumber)), ({ length }) => length) ?? [];
+  const source = untimedRow ?? (unitCall && { ...unitCall, pageNumber: (crewEntry ?? unitCall).pageNumber });
   return {
     myCall: unitCall ? formatMinutes(unitCall.minutes) : null,
     isMyCallFallback: true,
@@ -89,9 +112,9 @@ function listOptions(calls) {
     .map(({ role, minutes, pageNumber }) => ({ role: cleanText(role), time: formatMinutes(minutes), pageNumber }));
 }
 
-function explainDoubtfulTime(call, calls, unitCall) {
+function explainUncertainTime(call, calls, unitCall) {
   const reason = [
-    calls.every(({ minutes, isDoubtful }) => isDoubtful || minutes !== call.minutes) && 'scan_uncertain',
+    calls.every(({ minutes, isUncertain }) => isUncertain || minutes !== call.minutes) && 'scan_uncertain',
     call.isSwapped && 'meridiem_guessed',
     unitCall && Math.abs(call.offset) > MAX_USUAL_OFFSET_MINUTES && 'ambiguous_row',
   ].find(Boolean);
@@ -99,7 +122,7 @@ function explainDoubtfulTime(call, calls, unitCall) {
 }
 
 /**
- * The earliest call is in doubt when a row that may belong to the department is earlier still, or when the rows that
+ * The earliest call is ambiguous when a row that may belong to the department is earlier still, or when the rows that
  * state it are less surely the department's than the rows that state another.
  */
 function explainDepartmentCall(earliest, calls, candidates, { department, matchTerms }) {
@@ -108,11 +131,11 @@ function explainDepartmentCall(earliest, calls, candidates, { department, matchT
     Number(headingDepartments.includes(department) || !isInTable);
   const agreeing = calls.filter(({ minutes }) => minutes === earliest.minutes);
   const certainty = agreeing.reduce((best, call) => Math.max(best, getCertainty(call)), 0);
-  const isInDoubt =
-    earliest.basis === 'guess' ||
+  const isAmbiguous =
+    !isCertainMember(earliest) ||
     candidates.some(({ offset }) => offset < earliest.offset) ||
     calls.some((call) => getCertainty(call) > certainty);
-  if (isInDoubt) {
+  if (isAmbiguous) {
     return createEvidence(earliest, 'ambiguous_row');
   }
   if (agreeing.length === calls.length) {

@@ -17,19 +17,19 @@ function readMyCall(department, matchTerms = []) {
   return readCallSheetDay(CREW, { department, matchTerms });
 }
 
-test('takes the row that names a match term, and quotes it without contact details', () => {
+test('quotes the row without its contact details', () => {
+  expect(readMyCall('Camera', ['2nd AC']).evidence.myCall).toMatchObject({
+    pageNumber: 1,
+    sourceText: '2nd Asst Camera Ana Reyes 7:30 AM',
+  });
+});
+
+test('takes the row that names a match term', () => {
   expect(readMyCall('Camera', ['2nd AC'])).toMatchObject({
     myCall: '07:30',
     isMyCallFallback: false,
     callOptions: [],
-    evidence: {
-      myCall: {
-        confidence: 1,
-        reason: 'match_term_row',
-        pageNumber: 1,
-        sourceText: '2nd Asst Camera Ana Reyes 7:30 AM',
-      },
-    },
+    evidence: { myCall: { confidence: 1, reason: 'match_term_row' } },
   });
 });
 
@@ -52,10 +52,15 @@ test('takes a department’s only call', () => {
   });
 });
 
-test('takes the earliest of a department’s calls and offers its rows', () => {
+test('takes the earliest of a department’s calls', () => {
   expect(readMyCall('Camera')).toMatchObject({
     myCall: '07:00',
     evidence: { myCall: { confidence: 0.7, reason: 'earliest_of_several' } },
+  });
+});
+
+test('offers the rows of a department whose calls differ', () => {
+  expect(readMyCall('Camera')).toMatchObject({
     callOptions: [
       { role: '1st AC', time: '07:00', pageNumber: 1 },
       { role: 'B Cam 1st AC', time: '07:15', pageNumber: 1 },
@@ -127,4 +132,12 @@ test('flags a time that OCR was unsure of', () => {
   const page = createPage('CALL SHEET    Monday 7 June 2027\nCamera', { isScan: true, extraItems });
 
   expect(readSchedule(page).days[0].evidence.myCall).toMatchObject({ confidence: 0.5, reason: 'scan_uncertain' });
+});
+
+test('cites the crew list’s page when the department has no call', () => {
+  const front = 'CALL SHEET    Monday 7 June 2027\nCrew Call: 8:00 AM';
+
+  const { days } = readSchedule([front, CREW], { department: 'Grip' });
+
+  expect(days[0].evidence.myCall).toMatchObject({ reason: 'no_department_call', pageNumber: 2 });
 });

@@ -1,6 +1,8 @@
 import { uniq } from 'es-toolkit';
 
-import { endsClause, isText } from '../tokens';
+import { isInProperName, isText } from '../tokens';
+
+const MIN_CREW_WORD_SHARE = 0.5;
 
 /** True for a department, a role, or a job outside the app's departments such as catering. */
 export function isCrewTerm({ meaning }) {
@@ -17,68 +19,67 @@ export function isOnlyCrewWords(tokens) {
   return tokens.some(isCrewTerm) && tokens.every((token) => token.type === 'number' || isCrewWord(token));
 }
 
+/** True for a segment that is a job which only crew have. An art director or a stylist could be the client's. */
+export function isCrewJob(segment) {
+  const isJob = ({ meaning }) => meaning.isRole && !meaning.isAgencyRole && !meaning.isFlexible;
+  return segment !== null && segment.tokens.some(isJob) && isOnlyCrewWords(segment.tokens);
+}
+
+/** True for "Gaffer Sam Reed" and "Art Swing", but not for "Sunset Sound Stage". */
+export function isMostlyCrewWords(tokens) {
+  return (
+    isCrewTerm(tokens[0]) ||
+    tokens.some(({ meaning }) => meaning.isRole) ||
+    getCrewWordShare(tokens) >= MIN_CREW_WORD_SHARE
+  );
+}
+
 function getCrewWordShare(tokens) {
   const words = tokens.filter(isText);
-  return words.filter(isCrewWord).length / words.length;
+  return couldBeName(tokens) ? 0 : words.filter(isCrewWord).length / words.length;
+}
+
+/** True when the only crew word of `tokens` could be part of a person's name. */
+export function couldBeName(tokens) {
+  return (
+    tokens.some((token, index) => isCrewTerm(token) && isInProperName(token, index, tokens)) &&
+    tokens.filter(isCrewWord).length === 1
+  );
+}
+
+/** Drops a person's name from a cell that also holds their job, and all of "Per Gaffer". */
+export function listJobTokens(tokens) {
+  const jobTokens = tokens.filter(
+    (token, index) => index === 0 || tokens[index + 1]?.type === 'term' || !isInProperName(token, index, tokens),
+  );
+  if (tokens[0].meaning.isReference) {
+    return tokens.slice(0, 1);
+  }
+  return jobTokens.some(isCrewTerm) ? jobTokens : tokens;
 }
 
 /**
- * Returns the piece of a line that names the job, or null. It is the one that is most purely crew words, so that
+ * Returns the segment of a line that names the job, or null. It is the one that is most purely crew words, so that
  * "Art Jones" and "Per Gaffer" in the name column are not taken for it.
  */
-export function findRolePiece(pieces) {
-  const worded = pieces.filter(({ tokens }) => tokens.some(isText));
+export function findRoleSegment(segments) {
+  const worded = segments.filter(({ tokens }) => tokens.some(isText));
   let best = null;
-  worded.forEach((piece, index) => {
-    const { tokens } = piece;
+  worded.forEach((segment, index) => {
+    const { tokens } = segment;
     if (!tokens.some(isCrewTerm) || tokens[0].meaning.isReference) {
       return;
     }
     const share = getCrewWordShare(tokens);
     const isRole = tokens.some(({ meaning }) => meaning.isRole);
-    const couldBeName = index > 0 && share < 1 && !isRole;
+    const isInNameColumn = index > 0 && share < 1 && !isRole && (share <= MIN_CREW_WORD_SHARE || best?.share > 0);
     // A role further right follows a department column, or starts the next table.
     const winsTie = best && share === best.share && isRole && (!best.isRole || index > best.index + 1);
-    if (!couldBeName && (!best || share > best.share || winsTie)) {
-      best = { piece, share, isRole, index };
+    if (!isInNameColumn && (!best || share > best.share || winsTie)) {
+      best = { segment, share, isRole, index };
     }
   });
-  return best?.piece ?? null;
-}
-
-/**
- * Returns the departments that a job belongs to, given the `heading` above it, and the `basis` for that:
- * `role`, `heading`, or `guess` (a related job, or an unknown one under a heading that two departments share).
- */
-export function assignDepartments(tokens, heading) {
-  const meanings = tokens.map(({ meaning }) => meaning);
-  const headingDepartments = heading?.departments ?? [];
-  if (meanings.some(({ departments, isFlexible }) => departments && !isFlexible)) {
-    // "Production & Camera" lists two departments. "Camera PA" names one.
-    const isListed = ({ meaning }, index) =>
-      !meaning.isFlexible ||
-      (meaning.isDepartmentName && (endsClause(tokens, index) || tokens[index + 1].text === 'and'));
-    // An art director under a company's name is the agency's.
-    const isUnderCompany = heading && !heading.isUntitled && headingDepartments.length === 0;
-    const isGuess = isUnderCompany && meanings.some(({ isAgencyRole }) => isAgencyRole);
-    return { departments: listDepartments(tokens.filter(isListed)), basis: isGuess ? 'guess' : 'role' };
-  }
-  // A runner, a best boy or a stylist belongs to the department that they are listed under.
-  const usual = listDepartments(tokens);
-  if (usual.length > 0) {
-    const agreed = usual.filter((department) => headingDepartments.includes(department));
-    const fallback = headingDepartments.length > 0 && !heading.call ? headingDepartments : usual;
-    return { departments: agreed.length > 0 ? agreed : fallback, basis: 'role' };
-  }
-  if (meanings.some(({ isOtherCrew, isOutside }) => isOtherCrew || isOutside)) {
-    return { departments: [], basis: 'role' };
-  }
-  const related = meanings.flatMap(({ relatedDepartment }) => relatedDepartment ?? []);
-  if (related.length > 0) {
-    const agreed = related.find((department) => headingDepartments.includes(department));
-    return agreed ? { departments: [agreed], basis: 'role' } : { departments: related, basis: 'guess' };
-  }
-  return { departments: headingDepartments, basis: heading?.isShared ? 'guess' : 'heading' };
+  return best?.segment ?? null;
 }
 
 export function listDepartments(tokens) {

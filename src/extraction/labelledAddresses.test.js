@@ -22,6 +22,9 @@ test.each([
   ],
   ['under a shared heading', 'TRUCKS / BASE CAMP    WEATHER\nGrange Hall lot       Sunny', 'Grange Hall lot'],
   ['that is named after a hospital', 'Unit Base: Old Hospital car park', 'Old Hospital car park'],
+  ['under a list of labels', 'BASECAMP & CATERING\nGrange Hall lot', 'Grange Hall lot'],
+  ['in a sentence', 'Basecamp is located at 12 Vine St', '12 Vine St'],
+  ['after an address label', 'BASECAMP\nAddress: 12 Vine St', '12 Vine St'],
 ])('reads a base %s', (_, body, expected) => {
   const day = readCallSheetDay(body);
 
@@ -45,6 +48,10 @@ test.each([
   ['the production office', 'PRODUCTION OFFICE\nAddress: 4 Wharf Street'],
   ['a radio channel', 'BASE: 11    CAMERA: 6'],
   ['a sentence', 'Breakfast is served at unit base from the bus'],
+  ['a sentence that starts with the label', 'Basecamp opens at 6:00 AM'],
+  ['the text after a mention', 'Lunch @ Basecamp    Tacos'],
+  ['a cast table’s next row', 'Sam Reed    Nurse    6:00 AM    Basecamp\nJo Banks    Guard    6:00 AM    Stage Four'],
+  ['parking advice', 'CREW PARKING\nStreet parking only'],
 ])('does not take %s for the base', (_, body) => {
   expect(readCallSheetDay(body).unitBase).toBeNull();
 });
