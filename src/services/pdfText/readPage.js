@@ -1,4 +1,4 @@
-import { maxBy, sumBy } from 'es-toolkit';
+import { maxBy } from 'es-toolkit';
 
 import { convertAnnotationToItems } from './annotationItems';
 
@@ -34,14 +34,18 @@ async function readTextRuns(pdfPage, onTextRuns) {
 
 /** A landscape table is often printed sideways without a /Rotate entry, so the text decides. A tie keeps /Rotate. */
 function findUprightRotation(textRuns, declaredRotation) {
-  const angles = textRuns.map(getAngle);
-  return maxBy([declaredRotation, ...QUARTER_TURNS], (rotation) =>
-    sumBy(textRuns, (textRun, index) => (angles[index] === rotation ? textRun.str.length : 0)),
-  );
+  const characterCounts = new Map();
+  for (const textRun of textRuns) {
+    const angle = getAngle(textRun);
+    characterCounts.set(angle, (characterCounts.get(angle) ?? 0) + textRun.str.length);
+  }
+  return maxBy([declaredRotation, ...QUARTER_TURNS], (rotation) => characterCounts.get(rotation) ?? 0);
 }
 
-function getAngle({ transform: [directionX, directionY] }) {
-  return normalizeAngle(Math.round((Math.atan2(directionY, directionX) * 180) / Math.PI));
+/** `transform` is a PDF matrix: entries 0 and 1 are the direction of the baseline, and 4 and 5 its start. */
+function getAngle({ transform }) {
+  const isUpright = transform[1] === 0 && transform[0] > 0;
+  return isUpright ? 0 : normalizeAngle(Math.round((Math.atan2(transform[1], transform[0]) * 180) / Math.PI));
 }
 
 function normalizeAngle(degrees) {
@@ -49,8 +53,7 @@ function normalizeAngle(degrees) {
 }
 
 function convertTextRunToItem(textRun, viewport) {
-  const [, , , , originX, originY] = textRun.transform;
-  const [x, baselineY] = viewport.convertToViewportPoint(originX, originY);
+  const [x, baselineY] = viewport.convertToViewportPoint(textRun.transform[4], textRun.transform[5]);
   const height = textRun.height * viewport.userUnit;
   return {
     text: textRun.str,
