@@ -16,8 +16,8 @@ const DATE_LABELS = new Set(['date', 'issueDate', 'otherDate', 'schedule', 'revi
 
 /** A cast number and a name: "4. April", "12 May Chen" */
 const CAST_NAME_PATTERN = /^\d+(?:\. (?:april|may|june|august)|\.? (?:april|may|june|august) [a-z]+)$/i;
-/** "Gear return: ", "Job # " */
-const LABEL_END_PATTERN = /[:#] ?$/;
+/** "Gear return: ", "Job # ", but not "Video shoot: " */
+const LABEL_END_PATTERN = /^(?!.*shoot).*[:#] ?$/i;
 /** "2027" */
 const YEAR_CELL_PATTERN = /^20[1-9]\d$/;
 

@@ -1,7 +1,7 @@
 import { takeRightWhile, takeWhile } from 'es-toolkit';
 
 import { isCrewTerm, isOnlyCrewWords } from './crew/roles';
-import { findCellAbove, getVerticalDistance, isAligned } from './neighbours';
+import { findCellAbove, findLeftCell, findRightCell, getVerticalDistance, isAligned } from './neighbours';
 import { isBareLabel } from './timeLabels';
 import { endsClause, isText, isTime, tokenizeCell } from './tokens';
 
@@ -81,12 +81,7 @@ function hasOtherSubject(cell, index) {
 /** Returns the label that the cell forms with the line above it, unless that is only a longer form of its own. */
 function readWrappedLabel(rows, cell, index) {
   const above = index === 0 ? findCellAbove(rows, cell) : null;
-  if (
-    !above ||
-    above.text.includes(':') ||
-    !isAligned(above, cell) ||
-    getVerticalDistance(above, cell) > MAX_WRAPPED_LABEL_SPACING
-  ) {
+  if (!above || !isPreviousLine(rows, above, cell)) {
     return null;
   }
   const [first] = tokenizeCell({ text: `${above.text} ${cell.text}` });
@@ -95,4 +90,19 @@ function readWrappedLabel(rows, cell, index) {
   }
   const isDepartmentCall = above.tokens.length === 1 && isCrewTerm(first) && cell.tokens.length === 1;
   return isDepartmentCall ? 'otherTime' : null;
+}
+
+/** "Shoot" above "Wrap" are two labels if each has a time on the same side. */
+function isPreviousLine(rows, above, cell) {
+  if (
+    above.text.includes(':') ||
+    !isAligned(above, cell) ||
+    getVerticalDistance(above, cell) > MAX_WRAPPED_LABEL_SPACING
+  ) {
+    return false;
+  }
+  return ![findLeftCell, findRightCell].some((findCell) => {
+    const [upper, lower] = [findCell(rows, above), findCell(rows, cell)];
+    return upper !== lower && isTime(upper?.tokens[0]) && isTime(lower?.tokens[0]);
+  });
 }

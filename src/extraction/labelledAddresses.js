@@ -1,4 +1,5 @@
 import { hasPostcode, isBareHeading, readAddressLine, readAddressLines, startsWithHeading } from './addressLines';
+import { isCrewJob } from './crew/roles';
 import { cleanText, createSource } from './evidence';
 import { findCellAbove, findCellBelow, findLeftCell, findRightCell, getHorizontalGap, isAligned } from './neighbours';
 import { countUnknownWords, endsClause, hasLabel, isText, isTime, isUpperCase } from './tokens';
@@ -98,7 +99,8 @@ function readAddress(rows, cell, index) {
   }
   const lines = hasInlineValue ? readAddressLines(rows, cell, valueIndex) : readNeighbourAddress(rows, cell);
   const isExcluded = reading.isFallback && lines.some(({ tokens }) => hasLabel(tokens, 'excludedPlace'));
-  const isTableValue = !hasInlineValue && !hasPostcode(lines) && isInPersonRow(cell);
+  const isTableValue =
+    !hasInlineValue && !hasPostcode(lines) && !cell.text.endsWith(':') && (isInPersonRow(cell) || isCrewRow(lines[0]));
   return isExcluded || isTableValue ? [] : createValues(reading, cell, lines);
 }
 
@@ -121,13 +123,19 @@ function findValueIndex({ text, tokens }, labelIndex, labelEnd) {
 }
 
 /** "Basecamp" after a person's call says where they report, and "Locations" before a name is a job. */
-function isInPersonRow({ text, row }) {
+function isInPersonRow({ row }) {
   const hasDetails =
     row.hasTime || row.cells.some(({ tokens }) => tokens[0]?.type === 'contact' || tokens[0]?.meaning.isRole);
   const hasOtherHeading = row.cells.some(({ tokens }) =>
     hasLabel(tokens.slice(0, 1), 'excludedPlace', 'otherHeading', 'crewParking'),
   );
-  return !text.endsWith(':') && row.cells.length > MAX_LABEL_ROW_CELL_COUNT && hasDetails && !hasOtherHeading;
+  return row.cells.length > MAX_LABEL_ROW_CELL_COUNT && hasDetails && !hasOtherHeading;
+}
+
+/** "LOCATIONS" above a job, a name and a call heads a department. */
+function isCrewRow(line) {
+  const row = line?.cell.row;
+  return Boolean(row?.hasTime) && row.cells.some((cell) => !cell.text.includes(':') && isCrewJob(cell));
 }
 
 /** An "Address" inside the hospital's or the office's box. */

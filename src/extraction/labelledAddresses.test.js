@@ -52,6 +52,7 @@ test.each([
   ['the text after a mention', 'Lunch @ Basecamp    Tacos'],
   ['a cast table’s next row', 'Sam Reed    Nurse    6:00 AM    Basecamp\nJo Banks    Guard    6:00 AM    Stage Four'],
   ['parking advice', 'CREW PARKING\nStreet parking only'],
+  ['the locations department', 'LOCATIONS\nLocation Scout    Sam Reed    6:00 AM'],
 ])('does not take %s for the base', (_, body) => {
   expect(readCallSheetDay(body).unitBase).toBeNull();
 });

@@ -41,7 +41,7 @@ export function findLabelledTimes(rows, tableCalls, cards) {
       cell.tokens.forEach((token, index) => {
         const match = isTime(token)
           ? !labelledTimes.has(token) && matchHours(cell, token, tableTimes)
-          : matchLabel(rows, cell, index, tableTimes);
+          : token.type === 'term' && matchLabel(rows, cell, index, tableTimes);
         if (match) {
           labelledTimes.add(match.token);
           values.push(...(isOpeningHours(rows, cell, match) ? [] : createValues(cell, match)));

@@ -129,6 +129,12 @@ Gaffer    Lee Wong    7:00 AM    7:00 PM`);
     expect(day).toMatchObject({ wrap: '19:00', evidence: { wrap: { reason: 'weak_label' } } });
   });
 
+  test('is a label of its own under "Shoot" in a timeline', () => {
+    const day = readCallSheetDay('9:00 AM    Shoot\n6:00 PM    Wrap');
+
+    expect([day.wrap, day.evidence.wrap]).toEqual(['18:00', undefined]);
+  });
+
   test('can share its time with another label', () => {
     expect(readCallSheetDay('WRAP / TAIL LIGHTS (9:00 PM)').wrap).toBe('21:00');
   });

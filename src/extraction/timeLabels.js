@@ -38,10 +38,11 @@ export function isBareLabel(cell) {
   if (!cell?.tokens.some(isLabelOutsideName) || cell.tokens.some(isTime)) {
     return false;
   }
-  const remarkStart = isTimeLabel(cell.tokens[0]) ? cell.text.indexOf('(', 1) : -1;
+  const startsWithLabel = isTimeLabel(cell.tokens[0]);
+  const remarkStart = startsWithLabel ? cell.text.indexOf('(', 1) : -1;
   const tokens = remarkStart < 0 ? cell.tokens : cell.tokens.filter(({ start }) => start < remarkStart);
   return (
-    !tokens.some(({ meaning }) => meaning.callStatus || meaning.isReference || meaning.isProse) &&
+    !tokens.some(({ meaning }) => meaning.callStatus || meaning.isReference || (meaning.isProse && !startsWithLabel)) &&
     countUnknownWords(tokens) <= MAX_UNKNOWN_WORDS_IN_LABEL
   );
 }

@@ -85,6 +85,8 @@ test.each([
   ['a list of relative pre-calls', 'Pre-calls: Lighting 1 hr, Camera 30 mins'],
   ['a relative pre-call in a sentence', 'Camera & Grip have a half hour pre-call'],
   ['a relative pre-call beside its department', 'CAMERA    As per Sam Reed. 30 min pre-call'],
+  ['an e-mail address that runs into it', '1st AC    Sam Reed    sam@example.com7:30 AM'],
+  ['a phone number that runs into it', '1st AC    Sam Reed    212-555-01237:30 AM'],
 ])('reads the call from %s', (_, body) => {
   expect(readOwnCall(body)).toBe('07:30');
 });

@@ -77,8 +77,10 @@ function continueAcrossTables(lines) {
   }
 }
 
-function findHeadingAbove(headings, { leftEdge, column }, segment) {
-  const rightEdge = column?.tableRight ?? getCentre(segment);
+function findHeadingAbove(headings, { leftEdge, column, headers }, segment) {
+  // A table's last column can touch the next table's heading.
+  const isLastColumn = segment.isCall || headers.length > 0;
+  const rightEdge = column?.tableRight ?? (isLastColumn ? getCentre(segment) : segment.right);
   const heading = headings.find(
     (candidate) =>
       candidate.segment.row !== segment.row &&

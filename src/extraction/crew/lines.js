@@ -1,3 +1,4 @@
+import { getVerticalDistance } from '../neighbours';
 import { countUnknownWords, hasLabel, isInProperName } from '../tokens';
 import { addCall, assignColumns, getTableEdge, isInTable, isTableEdge, updateColumns } from './columns';
 import { findRoleSegment, isMostlyCrewWords, isOnlyCrewWords } from './roles';
@@ -8,6 +9,8 @@ import { findStackedRole } from './stackedRoles';
 import { findHeaderTables } from './tableHeaders';
 
 const MAX_HEADING_ROW_CELL_COUNT = 3;
+/** In ems. */
+const MAX_TABLE_ROW_SPACING = 2.5;
 
 /**
  * Splits each row into `lines`. A line is a row of one table, or one item of a list. It has the text `segments`, the
@@ -42,9 +45,9 @@ export function splitIntoLines(rows) {
   return { lines, tableCalls: calls.filter((call) => isInTable(call) && !isHeaderBox(call.column)) };
 }
 
-/** "CLIENT | CONTACT | CALL TIME" over a single time is a row of boxes, and the time is the unit call. */
-function isHeaderBox({ calls, listsPeople }) {
-  return calls.length === 1 && !listsPeople;
+/** "CLIENT | CONTACT | CALL TIME" is a row of boxes if no time directly follows the first, which is then the unit call. */
+function isHeaderBox({ calls: [first, second], kind, listsPeople }) {
+  return kind === 'call' && !listsPeople && (!second || getVerticalDistance(first, second) > MAX_TABLE_ROW_SPACING);
 }
 
 /** A row of a few unknown words can be a heading or a name. */

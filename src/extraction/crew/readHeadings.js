@@ -111,10 +111,11 @@ function createHeading(segment, call = null) {
   const departments = listDepartments(segment.tokens);
   const namesOtherGroup = ({ isOtherCrew, relatedDepartment }) =>
     isOtherCrew || (relatedDepartment && !departments.includes(relatedDepartment));
-  // "CAST & CREW" and "TALENT GLAM" list crew. "CAMERA RENTALS" does not.
+  // "CAST & CREW", "TALENT GLAM" and "ARTIST GLAM" list crew. "CAMERA RENTALS" does not.
   const includesCrew =
     segment.tokens.some(({ text }) => text === 'crew') ||
-    (departments.length > 0 && meanings.some(({ column }) => column === 'cast'));
+    (departments.length > 0 &&
+      meanings.some(({ column, isRoleWord, isNonCrew }) => column === 'cast' || (isRoleWord && isNonCrew)));
   const isNonCrew = meanings.some((meaning) => meaning.isNonCrew) && !includesCrew;
   return {
     segment,
