@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { remove } from 'es-toolkit';
 import { AppDriver } from '../../e2e/support/AppDriver';
 import { createFakeApi } from '../fakeApi';
@@ -52,6 +53,7 @@ export class ScreenshotDriver extends AppDriver {
   /** Captures all the content of a screen that scrolls, and nothing for one that does not. */
   async captureFullHeight(path) {
     const { page } = this;
+    rmSync(path, { force: true });
     const overflow = await page.evaluate(measureOverflow);
     if (overflow === 0) return;
 

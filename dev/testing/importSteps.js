@@ -18,9 +18,8 @@ export async function chooseFile(services, file) {
 }
 
 /** Opens the sample `sampleId` from another app. */
-export async function sendSample(services, sampleId) {
-  const file = await loadSampleFile(sampleId);
-  await runOutsideApp(() => services.documents.sendIncomingPdf(file));
+export function sendSample(services, sampleId) {
+  return runOutsideApp(async () => services.documents.sendIncomingPdf(await loadSampleFile(sampleId)));
 }
 
 export async function readWithAdvanced() {

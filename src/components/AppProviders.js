@@ -2,7 +2,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, useMemo, useState } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { PaperProvider } from 'react-native-paper';
+import { PaperProvider, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { DARK_THEME, LIGHT_THEME } from '../constants/theme';
 import { AppContext } from '../hooks/useApp';
@@ -40,9 +40,12 @@ export function AppProviders({ services, children }) {
           <FormatsContext value={formats}>
             <PaperProvider theme={theme}>
               <StatusBar style="auto" />
-              <ToastProvider>
-                <SheetHost>{children}</SheetHost>
-              </ToastProvider>
+              {/* PaperProvider resets the `animation.scale` of a custom theme to 1. */}
+              <ThemeProvider theme={theme}>
+                <ToastProvider>
+                  <SheetHost>{children}</SheetHost>
+                </ToastProvider>
+              </ThemeProvider>
             </PaperProvider>
           </FormatsContext>
         </AppContext>

@@ -1,4 +1,5 @@
-import { StyleSheet, View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { RADII, SPACING } from '../constants/theme';
 import { AppIcon } from './AppIcon';
@@ -12,15 +13,29 @@ const ICON_BY_TONE = {
   error: 'alert-circle-outline',
 };
 
-/** A banner that says what happened. `actions` ([{ label, onPress }]) offer the next step. */
-export function Notice({ tone = 'warning', icon = ICON_BY_TONE[tone], title, message, actions = [] }) {
+/**
+ * A banner that says what happened. `actions` ([{ label, onPress }]) offer the next step. With `shouldAnnounce`, a screen
+ * reader speaks `title` when it appears.
+ */
+export function Notice({
+  tone = 'warning',
+  icon = ICON_BY_TONE[tone],
+  title,
+  message,
+  actions = [],
+  shouldAnnounce = tone === 'error',
+}) {
   const { foreground, background } = useTheme().tones[tone];
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (shouldAnnounce) {
+      AccessibilityInfo.announceForAccessibility(title);
+    }
+  }, [shouldAnnounce, title]);
+
   return (
-    <View
-      role={tone === 'error' ? 'alert' : undefined}
-      aria-live="polite"
-      style={[styles.notice, { backgroundColor: background }]}
-    >
+    <View style={[styles.notice, { backgroundColor: background }]}>
       <AppIcon name={icon} color={foreground} />
       <View style={styles.text}>
         <AppText variant="bodyStrong" style={{ color: foreground }}>

@@ -56,6 +56,8 @@ const HERO_TOKENS = { onHero: '#FFFFFF', onHeroSecondary: '#C5D8F7', heroDivider
 const LIGHT_TOKENS = {
   background: '#F4F6FA',
   surface: '#FFFFFF',
+  selectedTab: '#FFFFFF',
+  toast: '#191F29',
   text: '#131A26',
   secondaryText: '#566173',
   divider: '#E2E7EF',
@@ -76,6 +78,8 @@ const LIGHT_TOKENS = {
 const DARK_TOKENS = {
   background: '#0E1218',
   surface: '#191F29',
+  selectedTab: '#465369',
+  toast: '#465369',
   text: '#E9EDF4',
   secondaryText: '#A0ABBC',
   divider: '#2A3341',
@@ -94,7 +98,7 @@ const DARK_TOKENS = {
 };
 
 /** Adds `tokens` to `baseTheme`, and maps them onto the Material roles that Paper's components read. */
-function createTheme(baseTheme, tokens, inverseTokens) {
+function createTheme(baseTheme, tokens) {
   const { surface } = tokens;
   return {
     ...baseTheme,
@@ -109,9 +113,8 @@ function createTheme(baseTheme, tokens, inverseTokens) {
       surfaceVariant: tokens.divider,
       outline: tokens.divider,
       outlineVariant: tokens.divider,
-      inverseSurface: inverseTokens.surface,
-      inverseOnSurface: inverseTokens.text,
-      inversePrimary: inverseTokens.primary,
+      inverseSurface: tokens.toast,
+      inverseOnSurface: DARK_TOKENS.text,
       elevation: {
         level0: 'transparent',
         level1: surface,
@@ -134,5 +137,5 @@ function createTheme(baseTheme, tokens, inverseTokens) {
   };
 }
 
-export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_TOKENS, DARK_TOKENS);
-export const DARK_THEME = createTheme(MD3DarkTheme, DARK_TOKENS, LIGHT_TOKENS);
+export const LIGHT_THEME = createTheme(MD3LightTheme, LIGHT_TOKENS);
+export const DARK_THEME = createTheme(MD3DarkTheme, DARK_TOKENS);

@@ -18,6 +18,14 @@ describe('while an import is being applied', () => {
     expect(screen.getByRole('button', { name: 'Syncing…' })).toBeOnTheScreen();
   });
 
+  test('a day cannot be opened, since its edit would be lost', async () => {
+    await startSync();
+
+    await pressControl(/^Edit Day 1,/);
+
+    expect(screen.getByRole('heading', { name: 'Review' })).toBeOnTheScreen();
+  });
+
   test('an incoming PDF opens once the sync has ended', async () => {
     const { services, resumeSync } = await startSync();
     await sendSample(services, 'harbour-call-sheet');

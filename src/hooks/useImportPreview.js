@@ -52,7 +52,9 @@ export function useImportPreview() {
   }
 
   function openDayForm(dayId) {
-    navigation.navigate('DayForm', { productionId, dayId, isImport: true });
+    if (!isConfirming) {
+      navigation.navigate('DayForm', { productionId, dayId, isImport: true });
+    }
   }
 
   return { preview, confirmPreview, isConfirming, cancelImport, openDayForm, discardSheetProps };

@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useAppState } from '../hooks/useApp';
 import { useDeviceEvents } from '../hooks/useDeviceEvents';
@@ -34,6 +35,8 @@ export function AppNavigator() {
   const screenOptions = {
     headerShown: false,
     animation: animation.scale === 0 ? 'none' : undefined,
+    // Without an animation, the default turns the back swipe off.
+    gestureEnabled: Platform.OS === 'ios',
     cardStyle: { flex: 1, backgroundColor: colors.background },
   };
   return (

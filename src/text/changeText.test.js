@@ -28,7 +28,7 @@ test('a moved scene names both days', () => {
 
 test('a scene that moves to a day without a number names its date', () => {
   expect(describeSceneChanges([{ ...SCENE_MOVE, toDayNumber: null }], FORMATS)).toEqual([
-    'Scene 14 moved from Day 3 to Fri 11 Jun',
+    'Scene 14 moved from Day 3 to Fri\u00A011\u00A0Jun',
   ]);
 });
 

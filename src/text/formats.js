@@ -62,7 +62,7 @@ export function createFormats(settings) {
 
   return {
     /** "06:30" or "6:30 AM". */
-    formatTime: (time) => formatTime(time, settings).replace(' ', NO_BREAK_SPACE),
+    formatTime: (time) => preventLineBreaks(formatTime(time, settings)),
     /** "06:30" or "6:30a", for a grid cell. */
     formatCompactTime: (time) => formatCompactTime(time, settings),
     /** "Sat". */
@@ -72,7 +72,7 @@ export function createFormats(settings) {
     /** "13 Mar". */
     formatShortDate: (date) => applyStyle(date, 'short'),
     /** "Sat 13 Mar". */
-    formatDate: (date) => applyStyle(date, 'medium'),
+    formatDate: (date) => preventLineBreaks(applyStyle(date, 'medium')),
     /** "Saturday 13 March". */
     formatLongDate: (date) => applyStyle(date, 'long'),
     /** "13 Mar 2027". */

@@ -12,7 +12,7 @@ test.each([
 });
 
 test('a US locale puts the month first', () => {
-  expect(US_FORMATS.formatDate('2027-03-13')).toBe('Sat Mar 13');
+  expect(US_FORMATS.formatDate('2027-03-13')).toBe('Sat\u00A0Mar\u00A013');
 });
 
 test.each([

@@ -56,7 +56,7 @@ export function ChangesScreen() {
     <View style={styles.footer}>
       <TextButton label="Cancel" isDisabled={isConfirming} onPress={cancelImport} style={styles.cancel} />
       <AppButton
-        label={isConfirming ? 'Updating calendar…' : getConfirmLabel(preview)}
+        label={isConfirming ? 'Syncing…' : getConfirmLabel(preview)}
         isLoading={isConfirming}
         isDisabled={!preview.canConfirm}
         onPress={confirmPreview}

@@ -66,6 +66,12 @@ describe('acceptance 6: a revision that moves Day 3 and drops Day 5', () => {
   });
 });
 
+test('lists moved and removed days before days with other changes', async () => {
+  await previewRevision(reviseDays(REVISED_DAYS, { 1: { wrap: '17:00' } }));
+
+  expect(screen.getAllByLabelText(/^Day \d (moved|removed|changed),/).at(-1)).toHaveAccessibleName(/^Day 1 changed/);
+});
+
 test('reads a change out as one sentence', async () => {
   await previewRevision(reviseDays(FIVE_DAYS, { 2: { wrap: '17:00' } }));
 
@@ -191,7 +197,7 @@ test('warns about a schedule that was issued before the current one', async () =
 test('says that a day can be tapped to correct it', async () => {
   await previewRevision(REVISED_DAYS);
 
-  expect(screen.getByText('Tap a day below to correct it')).toBeOnTheScreen();
+  expect(screen.getByText('Tap a day to correct it')).toBeOnTheScreen();
 });
 
 describe('a scene that moves to another day', () => {

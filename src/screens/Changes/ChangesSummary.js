@@ -34,7 +34,7 @@ function EditHint() {
     <View style={styles.hint}>
       <AppIcon name="pencil-outline" size={16} color={colors.secondaryText} />
       <AppText variant="caption" color="secondaryText" style={styles.hintText}>
-        Tap a day below to correct it
+        Tap a day to correct it
       </AppText>
     </View>
   );
@@ -75,7 +75,7 @@ export function ChangesSummary({ preview, onAddDay }) {
         <Notice
           tone="primary"
           title={`${formatCount(omittedDayCount, 'day')} left out, and kept`}
-          message="This PDF looks like only part of the schedule, so the days that it leaves out stay in your calendar."
+          message="This PDF looks like part of the schedule, so your other days stay in your calendar."
           actions={[
             { label: omittedDayCount === 1 ? 'Remove it' : 'Remove them', onPress: () => setImportScope('replace') },
           ]}

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
@@ -9,6 +9,9 @@ import { useActions } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { FIELD_LABELS, formatColourName, formatFieldValue, TIME_FIELDS } from '../../text/dayText';
 import { DayChangeRow } from './DayChangeRow';
+
+/** Fits "10:30 AM" at the default text size. Larger text stacks the options. */
+const MIN_OPTION_WIDTH = 120;
 
 function describeConflict({ field, keptSource, keptValue, newValue }, revisionName, formats) {
   if (field === null) {
@@ -32,6 +35,7 @@ function describeConflict({ field, keptSource, keptValue, newValue }, revisionNa
 
 function ConflictChoice({ conflict, revisionName }) {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const { resolveConflict } = useActions();
   const { question, ...options } = describeConflict(conflict, revisionName, useFormats());
   return (
@@ -46,7 +50,7 @@ function ConflictChoice({ conflict, revisionName }) {
             aria-label={`${label}, ${value}`}
             isSelected={conflict.choice === choice}
             onPress={() => resolveConflict(conflict.id, choice)}
-            style={styles.option}
+            style={[styles.option, { flexBasis: MIN_OPTION_WIDTH * fontScale }]}
           >
             <View style={styles.optionText}>
               <AppText variant="caption" color="secondaryText">
@@ -82,11 +86,13 @@ export function ConflictCard({ dayChange, preview, onEdit, style }) {
 
 const styles = StyleSheet.create({
   conflict: { gap: SPACING.sm, marginTop: -SPACING.xs, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  options: { flexDirection: 'row', gap: SPACING.sm },
+  options: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   option: {
-    flex: 1,
-    gap: SPACING.xs,
-    paddingHorizontal: SPACING.md,
+    flexGrow: 1,
+    flexShrink: 1,
+    gap: 0,
+    paddingLeft: SPACING.md,
+    paddingRight: SPACING.sm,
     paddingVertical: SPACING.sm,
     borderRadius: RADII.control,
   },

@@ -1,38 +1,21 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { CallOptions } from '../../components/CallOptions';
 import { DayEvidence } from '../../components/DayEvidence';
 import { DayRow } from '../../components/DayRow';
 import { StatusChip } from '../../components/StatusChip';
 import { TextButton } from '../../components/TextButton';
+import { TimeColumns } from '../../components/TimeColumns';
 import { ValueChanges } from '../../components/ValueChanges';
 import { SPACING } from '../../constants/theme';
 import { useActions } from '../../hooks/useApp';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormats } from '../../hooks/useFormats';
-import { CHANGE_KINDS, describeFieldChange, describeSceneChanges, formatValueChange } from '../../text/changeText';
-import { formatDayName, TIME_FIELDS } from '../../text/dayText';
+import { formatDayName } from '../../text/dayText';
+import { CHIP_BY_KIND, describeDayChange } from './dayChangeText';
 
-const CHIP_BY_KIND = {
-  ...CHANGE_KINDS,
-  kept: { label: 'Kept', tone: 'neutral' },
-  skipped: { label: 'Not added', tone: 'neutral' },
-  duplicate: { label: 'Duplicate', tone: 'warning' },
-};
-
-const NOTE_BY_KIND = {
-  removed: 'This date isn’t in the PDF',
-  kept: 'This date isn’t in the PDF',
-  duplicate: 'This PDF has that day number on another date',
-};
-
-function listValueChanges({ before, after, fieldChanges }) {
-  if (before) {
-    return fieldChanges;
-  }
-  return [...TIME_FIELDS, 'unitBase']
-    .filter((field) => after[field] && !(field === 'unitCall' && after.isMyCallFallback))
-    .map((field) => ({ field, oldValue: null, newValue: after[field] }));
-}
+/** Kinds of day that the import takes no values for, so there is nothing to correct. */
+const READ_ONLY_KINDS = ['removed', 'kept', 'duplicate', 'skipped'];
 
 /** The button that reverses what the import would do with a day, if there is one. */
 function OverrideButton({ dayChange: { dayId, kind }, dayName }) {
@@ -53,37 +36,32 @@ function OverrideButton({ dayChange: { dayId, kind }, dayName }) {
 export function DayChangeRow({ dayChange, chip = CHIP_BY_KIND[dayChange.kind], onEdit, children }) {
   const formats = useFormats();
   const { chooseImportCallOption } = useActions();
-  const { dayId, kind, before, after, sceneChanges } = dayChange;
+  const isCompact = useCompactLayout();
+  const { dayId, kind, before, after } = dayChange;
   const day = after ?? before;
-  const dayName = formatDayName(day);
-  const isFromPdf = !NOTE_BY_KIND[kind] && kind !== 'skipped';
-  const valueChanges = listValueChanges(dayChange).map((change) => describeFieldChange(change, formats));
-  const notes = [
-    ...describeSceneChanges(sceneChanges, formats),
-    NOTE_BY_KIND[kind],
-    !before && !day.myCall && 'No call yet',
-  ].filter(Boolean);
-  const sentence = [
-    `${dayName} ${CHIP_BY_KIND[kind].label.toLowerCase()}, ${formats.formatLongDate(day.date)}`,
-    ...valueChanges.map(formatValueChange),
-    ...notes,
-  ].join('; ');
+  const isEditable = !READ_ONLY_KINDS.includes(kind);
+  const { sentence, lines, hasFirstTimes } = describeDayChange(dayChange, formats);
+  const valueChanges = lines.length > 0 && <ValueChanges changes={lines} />;
 
+  const footer = (
+    <>
+      {isCompact && valueChanges && <View style={styles.stackedChanges}>{valueChanges}</View>}
+      {hasFirstTimes && <TimeColumns day={day} />}
+    </>
+  );
   const details = (
     <>
-      {isFromPdf && <DayEvidence day={day} />}
-      {isFromPdf && <CallOptions day={day} onChoose={(option) => chooseImportCallOption(dayId, option)} />}
-      {!children && <OverrideButton dayChange={dayChange} dayName={dayName} />}
+      {isEditable && <DayEvidence day={day} />}
+      {isEditable && <CallOptions day={day} onChoose={(option) => chooseImportCallOption(dayId, option)} />}
+      {!children && <OverrideButton dayChange={dayChange} dayName={formatDayName(day)} />}
     </>
   );
   const badges = (
     <>
-      {kind !== 'moved' && (
-        <AppText variant="caption" color="secondaryText">
-          {formats.formatShortDate(day.date)}
-        </AppText>
-      )}
-      <StatusChip label={chip.label} tone={chip.tone} style={styles.chip} />
+      <AppText variant="caption" color="secondaryText" style={styles.date}>
+        {kind !== 'moved' && formats.formatShortDate(day.date)}
+      </AppText>
+      <StatusChip label={chip.label} tone={chip.tone} />
     </>
   );
   return (
@@ -92,11 +70,12 @@ export function DayChangeRow({ dayChange, chip = CHIP_BY_KIND[dayChange.kind], o
         day={day}
         accessibilityLabel={sentence}
         accessibilityHint="Corrects this day"
-        onPress={isFromPdf ? onEdit : undefined}
+        onPress={isEditable ? onEdit : undefined}
         badges={badges}
+        footer={footer}
         details={details}
       >
-        <ValueChanges changes={[...valueChanges, ...notes.map((detail) => ({ detail }))]} />
+        {!isCompact && valueChanges}
       </DayRow>
       {children}
     </>
@@ -104,6 +83,7 @@ export function DayChangeRow({ dayChange, chip = CHIP_BY_KIND[dayChange.kind], o
 }
 
 const styles = StyleSheet.create({
-  chip: { marginLeft: 'auto' },
+  date: { flexGrow: 1 },
+  stackedChanges: { marginTop: SPACING.sm },
   override: { alignSelf: 'flex-start', marginTop: -SPACING.sm, marginBottom: -SPACING.md },
 });

@@ -9,7 +9,6 @@ import { SPACING } from '../../constants/theme';
 import { useActions } from '../../hooks/useApp';
 import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormats } from '../../hooks/useFormats';
-import { preventLineBreaks } from '../../text/formats';
 
 const QUESTION = 'New dates, or extra days?';
 
@@ -37,9 +36,7 @@ export function ScopeQuestion({ preview: { gainedDates, kind } }) {
   const { setImportScope } = useActions();
   const isCompact = useCompactLayout();
   const subject =
-    gainedDates.length > 0
-      ? `This PDF covers ${preventLineBreaks(formatDateRange(gainedDates[0], gainedDates.at(-1)))}, and`
-      : 'This PDF';
+    gainedDates.length > 0 ? `This PDF covers ${formatDateRange(gainedDates[0], gainedDates.at(-1))}, and` : 'This PDF';
   const message = `${subject} shares no date with your upcoming days.`;
   return (
     <>

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 
 function createDayRow(dayChange) {
   return { key: dayChange.dayId, dayChange };
@@ -14,7 +14,7 @@ function createCard(rows, sectionLabel = null) {
   }));
 }
 
-/** Returns the list rows of a preview: conflicts, shifted runs, other changes, then days that the user is not on. */
+/** Returns a preview's rows: conflicts, shifted runs, date changes, field changes, then days that the user is not on. */
 export function buildChangeRows({ dayChanges, shiftedRuns }, expandedRunIds) {
   const [conflictChanges, plainChanges] = partition(dayChanges, (change) => change.conflicts.length > 0);
   const [skippedChanges, listedChanges] = partition(plainChanges, (change) => change.kind === 'skipped');
@@ -26,10 +26,11 @@ export function buildChangeRows({ dayChanges, shiftedRuns }, expandedRunIds) {
     const dayRows = expandedRunIds.includes(run.id) ? runChanges.map(createDayRow) : [];
     return createCard([{ key: `run-${run.id}`, run: { ...run, dayChanges: runChanges } }, ...dayRows]);
   });
+  const otherChanges = sortBy(listChangesOf(undefined), [({ kind }) => Number(kind === 'changed')]);
   return [
     ...conflictChanges.map(createDayRow),
     ...runCards,
-    ...createCard(listChangesOf(undefined).map(createDayRow)),
+    ...createCard(otherChanges.map(createDayRow)),
     ...createCard(skippedChanges.map(createDayRow), 'Days that you’re not on'),
   ];
 }

@@ -40,10 +40,11 @@ function describeEarlierCalls(calls, formats) {
 }
 
 function describeUnchangedCalendar(dayChanges) {
-  if (dayChanges.some(({ kind }) => kind === 'skipped')) {
+  const skippedCount = dayChanges.filter(({ kind }) => kind === 'skipped').length;
+  if (skippedCount > 0) {
     return {
-      title: 'No changes to your days',
-      subtitle: 'Pick any day below that you’re on, and it goes into your calendar.',
+      title: skippedCount === 1 ? 'Are you on this day?' : 'Are you on these days?',
+      subtitle: 'Your own days are unchanged. Pick a day to add it to your calendar.',
     };
   }
   return {

@@ -31,8 +31,8 @@ test.each([
   expect(describeShiftedRun({ firstDayNumber: 3, lastDayNumber: 20, offset, offsetUnit })).toBe(expectedText);
 });
 
-test('a PDF whose new days all start deleted changes none of the user’s days', () => {
+test('a PDF whose new days all start deleted asks about them', () => {
   const counts = { added: 0, removed: 0, moved: 0, changed: 0, unchanged: 1 };
 
-  expect(getTitle({ counts, dayChanges: [{ kind: 'skipped', conflicts: [] }] })).toBe('No changes to your days');
+  expect(getTitle({ counts, dayChanges: [{ kind: 'skipped', conflicts: [] }] })).toBe('Are you on this day?');
 });

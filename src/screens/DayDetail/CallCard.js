@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
 import { HeroCard } from '../../components/Card';
@@ -27,9 +27,10 @@ function Figure({ label, value }) {
 function DayFigures({ day, times }) {
   const { colors } = useTheme();
   const { formatTime, formatWeekday } = useFormats();
+  const { fontScale } = useWindowDimensions();
   const wrapLabel = times.isEndEstimated ? 'Est. wrap' : 'Wrap';
   return (
-    <View style={[styles.figures, { borderTopColor: colors.heroDivider }]}>
+    <View style={[styles.figures, { columnGap: SPACING.md * fontScale, borderTopColor: colors.heroDivider }]}>
       <Figure label="Unit call" value={day.unitCall ? formatTime(day.unitCall) : '–'} />
       <Figure
         label={joinDetails(wrapLabel, times.isOvernight && formatWeekday(times.endDate))}
@@ -78,7 +79,7 @@ const styles = StyleSheet.create({
   figures: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: SPACING.sm,
+    rowGap: SPACING.sm,
     marginTop: SPACING.sm,
     paddingTop: SPACING.md,
     borderTopWidth: 1,

@@ -88,7 +88,7 @@ export function ImportScreen({ navigation, route }) {
       header={<ScreenHeader title="Import schedule" />}
       footer={<AppButton isLoading={status === 'picking'} {...getPrimaryAction()} />}
     >
-      {errorView && <Notice {...errorView.notice} />}
+      {errorView && <Notice shouldAnnounce {...errorView.notice} />}
       <FileCard
         file={file}
         hasIllustration={!isCompact && !errorView && !isIncoming}

@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { createPdf } from '../../../dev/pdf/createPdf';
-import { chooseFile, openImport, openProduction, readWithAdvanced } from '../../../dev/testing/importSteps';
+import { chooseFile, openImport, openProduction, readWithAdvanced, sendSample } from '../../../dev/testing/importSteps';
 import { pressControl, runOutsideApp } from '../../../dev/testing/renderApp';
 import { FIVE_DAYS } from '../../../dev/testing/scheduleDays';
 import { createScheduleFile } from '../../../dev/testing/seedApp';
@@ -162,15 +163,45 @@ test('the chosen file survives a server error', async () => {
   expect(await screen.findByText('5 shoot days found')).toBeOnTheScreen();
 });
 
-test('Cancel stops a read that hangs', async () => {
-  const services = await openImport(createFile(), SUBSCRIBED);
-  services.fakeApi.setFailure('hang');
-  await pressControl(/^Advanced/, 'radio');
-  await userEvent.press(screen.getByRole('button', { name: 'Read schedule' }));
+describe('while a read is in progress', () => {
+  async function startPendingRead() {
+    const services = await openImport(createFile(), SUBSCRIBED);
+    services.fakeApi.setFailure('hang');
+    await readWithAdvanced();
+    return services;
+  }
 
-  await pressControl('Cancel');
+  test('Cancel stops it', async () => {
+    await startPendingRead();
 
-  expect(await screen.findByRole('button', { name: 'Read schedule' })).toBeEnabled();
+    await pressControl('Cancel');
+
+    expect(await screen.findByRole('button', { name: 'Read schedule' })).toBeEnabled();
+  });
+
+  test('Back removes the cached PDF', async () => {
+    const services = await startPendingRead();
+
+    await pressControl('Back');
+
+    expect(services.documents.getCopies()).toEqual([]);
+  });
+
+  test('a PDF from another app replaces it', async () => {
+    const services = await startPendingRead();
+
+    await sendSample(services, 'harbour-blue');
+
+    expect(await screen.findByText('Which production is it for?')).toBeOnTheScreen();
+  });
+});
+
+test('a screen reader announces why a read failed', async () => {
+  await openImport(createScanFile());
+
+  await pressControl('Read schedule');
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith('This looks like a scan; try Advanced');
 });
 
 test('leaving the screen removes the cached PDF', async () => {

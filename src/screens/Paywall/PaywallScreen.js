@@ -88,7 +88,7 @@ export function PaywallScreen({ navigation, route }) {
   // On a small phone the plans scroll out of sight, so the price is repeated beside the button.
   const footer = (
     <View style={styles.footer}>
-      {failureCode && <Notice {...NOTICES_BY_FAILURE_CODE[failureCode]} />}
+      {failureCode && <Notice shouldAnnounce {...NOTICES_BY_FAILURE_CODE[failureCode]} />}
       {selectedOffer && failureCode !== 'unconfirmed' && (
         <AppText
           variant="caption"

@@ -13,7 +13,7 @@ import { useActions, useServices } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
 import { useSyncReport } from '../../hooks/useSyncReport';
 import { useTask } from '../../hooks/useTask';
-import { formatCount, joinDetails } from '../../text/formats';
+import { formatCount, joinDetails, NO_BREAK_SPACE } from '../../text/formats';
 import { describeLoggedDay, formatLoggedDay } from './changeLogText';
 import { formatRevisionName, RevisionLabel } from './RevisionLabel';
 import { useInstantFormat } from './useInstantFormat';
@@ -28,7 +28,7 @@ export function EntryHeaderRow({ production, entry, dayGroups }) {
   const [shareEntry] = useTask(() => {
     const heading = joinDetails(production.name, formatRevisionName(revision), countText);
     const lines = dayGroups.map((dayChanges) => `- ${formatLoggedDay(describeLoggedDay(dayChanges, formats))}`);
-    return device.shareText([heading, ...lines].join('\n'));
+    return device.shareText([heading, ...lines].join('\n').replaceAll(NO_BREAK_SPACE, ' '));
   });
 
   return (

@@ -41,7 +41,7 @@ export function ProductionMenu({ production }) {
         <ListRow
           icon="pencil-outline"
           title="Edit production"
-          description="Name, calendar, kit prep and time zone"
+          description="Name, calendar and kit prep"
           onPress={() => openScreen('ProductionForm')}
         />
         <ListRow
@@ -60,9 +60,7 @@ export function ProductionMenu({ production }) {
       <DeletionSheet
         isVisible={openSheet === 'delete'}
         title="Delete this production?"
-        message={
-          isDraft ? 'It has nothing in your calendar yet.' : 'Its days, change log and kit prep reminders go for good.'
-        }
+        message={isDraft ? 'It has nothing in your calendar yet.' : 'Its days, change log and reminders go for good.'}
         deleteLabel="Delete"
         hasEvents={!isDraft}
         onDelete={confirmDeletion}

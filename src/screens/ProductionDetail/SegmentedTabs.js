@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
 import { Touchable } from '../../components/Touchable';
-import { MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
+import { COMPACT_MAX_FONT_SCALE, MIN_TOUCH_SIZE, RADII, SPACING } from '../../constants/theme';
 
 export function SegmentedTabs({ labels, selectedLabel, onSelect }) {
   const { colors } = useTheme();
@@ -19,7 +19,11 @@ export function SegmentedTabs({ labels, selectedLabel, onSelect }) {
             style={styles.tab}
           >
             <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
-              <AppText variant="captionStrong" color={isSelected ? 'text' : 'secondaryText'}>
+              <AppText
+                variant="captionStrong"
+                color={isSelected ? 'text' : 'secondaryText'}
+                maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+              >
                 {label}
               </AppText>
             </View>

@@ -11,6 +11,7 @@ import { getLatestChangeKinds } from '../../domain/revisions/history';
 import { getShootDays } from '../../domain/shootDays';
 import { getLocalDate } from '../../domain/time';
 import { useAppState } from '../../hooks/useApp';
+import { useCompactLayout } from '../../hooks/useCompactLayout';
 import { useFormats } from '../../hooks/useFormats';
 import { formatCount, joinDetails } from '../../text/formats';
 import { buildDayRows } from './buildDayRows';
@@ -21,6 +22,7 @@ import { ShootDayRow } from './ShootDayRow';
 export function useDayList(production) {
   const navigation = useNavigation();
   const { formatDateRange, formatMonth } = useFormats();
+  const isCompact = useCompactLayout();
   const today = useAppState((state) => getLocalDate(state.now, production.timeZone ?? state.deviceTimeZone));
   const [isPastVisible, setIsPastVisible] = useState(false);
   const days = getShootDays(production);
@@ -61,7 +63,8 @@ export function useDayList(production) {
     renderItem: ({ item, index }) => (item.day ? renderDay(item) : renderHeading(item, index)),
     ListEmptyComponent: (
       <EmptyState
-        illustration={<PapersIllustration />}
+        icon="calendar-blank-outline"
+        illustration={isCompact ? null : <PapersIllustration />}
         title="No shoot days yet"
         message="Import the schedule PDF and your calls go straight into your calendar."
       >

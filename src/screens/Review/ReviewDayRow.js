@@ -1,5 +1,4 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { AppIcon } from '../../components/AppIcon';
 import { AppText } from '../../components/AppText';
@@ -7,42 +6,11 @@ import { CallOptions } from '../../components/CallOptions';
 import { DayEvidence } from '../../components/DayEvidence';
 import { DayRow } from '../../components/DayRow';
 import { StatusChip } from '../../components/StatusChip';
-import { RADII, SPACING } from '../../constants/theme';
+import { TimeColumns } from '../../components/TimeColumns';
 import { useActions } from '../../hooks/useApp';
 import { useFormats } from '../../hooks/useFormats';
-import { describeDay, FIELD_LABELS, TIME_FIELDS } from '../../text/dayText';
+import { describeDay, TIME_FIELDS } from '../../text/dayText';
 import { formatCount } from '../../text/formats';
-
-function TimeCell({ day, field }) {
-  const { colors } = useTheme();
-  const { formatTime } = useFormats();
-  const isFlagged = day.lowConfidenceFields.includes(field);
-  const callStatus = field === 'myCall' && day.callStatus;
-  return (
-    <View style={[styles.timeCell, isFlagged && { backgroundColor: colors.warningContainer }]}>
-      <View style={styles.timeLine}>
-        <AppText variant="small" color={isFlagged ? 'warning' : 'secondaryText'}>
-          {FIELD_LABELS[field]}
-        </AppText>
-        {isFlagged && <AppIcon name="help-circle-outline" size={14} color={colors.warning} />}
-      </View>
-      <View style={styles.timeLine}>
-        <AppText
-          variant={field === 'myCall' && day.myCall ? 'timeStrong' : 'time'}
-          color={isFlagged ? 'warning' : 'text'}
-          style={styles.time}
-        >
-          {day[field] ? formatTime(day[field]) : '–'}
-        </AppText>
-        {callStatus && (
-          <AppText variant="smallStrong" color="warning">
-            {callStatus}
-          </AppText>
-        )}
-      </View>
-    </View>
-  );
-}
 
 function UnitBaseText({ day }) {
   return (
@@ -62,13 +30,6 @@ export function ReviewDayRow({ day, onEdit }) {
   const { chooseImportCallOption } = useActions();
   const hasTimes = TIME_FIELDS.some((field) => day[field]);
   const sceneText = day.scenes.length > 0 && formatCount(day.scenes.length, 'scene');
-  const times = (
-    <View style={styles.times}>
-      {TIME_FIELDS.map((field) => (
-        <TimeCell key={field} day={day} field={field} />
-      ))}
-    </View>
-  );
   const details = (
     <>
       <DayEvidence day={day} />
@@ -82,14 +43,14 @@ export function ReviewDayRow({ day, onEdit }) {
       onPress={onEdit}
       badges={sceneText && <StatusChip tone="neutral" label={sceneText} />}
       trailing={<AppIcon name="pencil-outline" color={colors.secondaryText} />}
-      footer={hasTimes && times}
+      footer={hasTimes && <TimeColumns day={day} />}
       details={details}
     >
       {hasTimes || day.unitBase ? (
         <UnitBaseText day={day} />
       ) : (
         <AppText variant="caption" color="secondaryText">
-          No call yet, so it’s an all-day event
+          No call yet · All day
         </AppText>
       )}
     </DayRow>
@@ -114,11 +75,4 @@ export const SelectableDayRow = memo(function SelectableDayRow({ day, isSelected
       <UnitBaseText day={day} />
     </DayRow>
   );
-});
-
-const styles = StyleSheet.create({
-  times: { flexDirection: 'row', flexWrap: 'wrap', gap: 2, marginTop: SPACING.xs, marginHorizontal: -SPACING.sm },
-  timeCell: { minWidth: '32%', paddingHorizontal: SPACING.sm, paddingVertical: SPACING.xs, borderRadius: RADII.tile },
-  timeLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  time: { fontSize: 15 },
 });
