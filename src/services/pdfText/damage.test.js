@@ -68,6 +68,7 @@ describe('damage that loses text', () => {
 
   test.each([
     ['a page that is missing from the page tree', /(\/Kids \[ \d+ 0 R) \d+ 0 R/, '$1'],
+    ['a page dictionary that has swallowed its content', /(\/F1 \d+ 0 R\n)>>/, '$1##'],
     ['a font that has lost its name', '/BaseFont /Courier', '/BaseFonx /Courier'],
   ])('rejects %s', async (_, pattern, replacement) => {
     expect(await readOutcome(await createEditedPdf(pattern, replacement))).toBe('corrupt_pdf');
@@ -101,6 +102,7 @@ describe('faults that lose no text', () => {
 
   test.each([
     ['a wrong cross-reference offset', /startxref\n\d+/, 'startxref\n9'],
+    ['a space in a font name', '/BaseFont /Courier', '/BaseFont /Cour er'],
     ['wrong stream lengths', /\/Length \d+/g, '/Length 400'],
   ])('reads a file with %s', async (_, pattern, replacement) => {
     expect(await readOutcome(await createEditedPdf(pattern, replacement))).toBe(ALL_TEXT);

@@ -19,7 +19,7 @@ async function getPageCount(bytes) {
 /** Resolves to every page of `bytes`, calling `onPage(page, pageCount)` as each one is read. */
 async function readPages(bytes, { signal, onPage } = {}) {
   validateFileMarkers(bytes);
-  return withPdfDocument(bytes, async (pdfDocument) => {
+  return withPdfDocument(bytes, async (pdfDocument, reportBlankPage) => {
     const pageCount = getValidatedPageCount(pdfDocument);
     const isEncrypted = (await pdfDocument.getPermissions().catch(throwAsAppError)) !== null;
     if (!isEncrypted) {
@@ -36,8 +36,15 @@ async function readPages(bytes, { signal, onPage } = {}) {
       pages.push(page);
       onPage?.(page, pageCount);
     }
+    if (pages.some(hasText) && !pages.every(hasText)) {
+      reportBlankPage();
+    }
     return pages;
   });
+}
+
+function hasText(page) {
+  return page.items.length > 0;
 }
 
 function getValidatedPageCount({ numPages: pageCount }) {

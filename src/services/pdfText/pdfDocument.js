@@ -8,21 +8,23 @@ import { rejectOnTextLoss } from './textLossWarnings';
 /** A pdf.js warning does not name its document, so only one is open at a time. */
 const documentMutex = new Mutex();
 
-/** Opens `bytes`, returns the result of `readDocument(pdfDocument)`, and releases the document. */
+/** Opens `bytes`, returns the result of `readDocument(pdfDocument, reportBlankPage)`, and releases the document. */
 export function withPdfDocument(bytes, readDocument) {
-  return documentMutex.runExclusive(() => rejectOnTextLoss(() => runPdfjs(bytes, readDocument)));
+  return documentMutex.runExclusive(() =>
+    rejectOnTextLoss((reportBlankPage) => runPdfjs(bytes, (pdfDocument) => readDocument(pdfDocument, reportBlankPage))),
+  );
 }
 
 async function runPdfjs(bytes, readDocument) {
   const { getDocument, PDFWorker, VerbosityLevel, WorkerMessageHandler } = loadPdfjs();
   const port = createSameThreadPort();
   WorkerMessageHandler.initializeFromPort(port);
-  const worker = new PDFWorker({ port, verbosity: VerbosityLevel.WARNINGS });
+  const worker = new PDFWorker({ port, verbosity: VerbosityLevel.INFOS });
   const loadingTask = getDocument({
     // A view, not a copy: pdf.js refuses subclasses such as Buffer, and the port transfers nothing.
     data: new Uint8Array(bytes.buffer, bytes.byteOffset, bytes.byteLength),
     worker,
-    verbosity: VerbosityLevel.WARNINGS,
+    verbosity: VerbosityLevel.INFOS,
     disableFontFace: true,
     isOffscreenCanvasSupported: false,
     useSystemFonts: true,

@@ -1,6 +1,6 @@
 import { AppError } from '../../domain/AppError';
 
-const PDFJS_WARNING_PREFIX = 'Warning: ';
+const PDFJS_MESSAGE_PATTERN = /^(Warning|Info): /;
 
 /** The warnings after which pdf.js carries on without part of the text. Its others are about harmless faults. */
 const TEXT_LOSS_PATTERNS = [
@@ -15,24 +15,32 @@ const TEXT_LOSS_PATTERNS = [
   /Unknown command ".*[^ -~]/,
 ];
 
+/** Counts only when a page among pages of text is blank, since a damaged page dictionary can lose its content. */
+const BLANK_PAGE_PATTERN = /Malformed dictionary/;
+
 /**
- * Resolves to the result of `readText()`, or rejects with `corrupt_pdf` when pdf.js skipped text meanwhile. Calls must
- * not overlap. pdf.js reports that only to console.warn. Its `stopAtErrors` option is no substitute: it rejects a page
- * for an undefined graphics state, and silently drops text in an undefined font.
+ * Resolves to the result of `readText(reportBlankPage)`, or rejects with `corrupt_pdf` when pdf.js skipped text
+ * meanwhile. Calls must not overlap, because pdf.js reports that only to the console. Its `stopAtErrors` option is no
+ * substitute: it rejects a page for an undefined graphics state, and silently drops text in an undefined font.
  */
 export async function rejectOnTextLoss(readText) {
-  const { warn } = console;
-  let lossWarning = null;
-  console.warn = (message, ...details) => {
-    if (!String(message).startsWith(PDFJS_WARNING_PREFIX)) {
-      warn(message, ...details);
-    } else if (!lossWarning && TEXT_LOSS_PATTERNS.some((pattern) => pattern.test(message))) {
-      lossWarning = message;
-    }
-  };
-  const result = await readText().finally(() => Object.assign(console, { warn }));
-  if (lossWarning) {
-    throw new AppError('corrupt_pdf', `pdf.js skipped part of the document. ${lossWarning}`);
+  const messages = new Set();
+  const patterns = new Set(TEXT_LOSS_PATTERNS);
+  const restoreConsole = capturePdfjsMessages(messages);
+  const result = await readText(() => patterns.add(BLANK_PAGE_PATTERN)).finally(restoreConsole);
+  const lossMessage = [...messages].find((message) => [...patterns].some((pattern) => pattern.test(message)));
+  if (lossMessage) {
+    throw new AppError('corrupt_pdf', `pdf.js skipped part of the document. ${lossMessage}`);
   }
   return result;
+}
+
+/** Adds what pdf.js logs to `messages`, instead of printing it, until the returned function is called. */
+function capturePdfjsMessages(messages) {
+  const originalMethods = { info: console.info, warn: console.warn };
+  for (const [name, log] of Object.entries(originalMethods)) {
+    console[name] = (message, ...details) =>
+      PDFJS_MESSAGE_PATTERN.test(String(message)) ? messages.add(message) : log(message, ...details);
+  }
+  return () => Object.assign(console, originalMethods);
 }

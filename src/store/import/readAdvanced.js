@@ -6,19 +6,13 @@ import { refreshEntitlement } from '../entitlementActions';
 import { readTextLayer } from './readFile';
 import { getSession, throwIfAborted } from './session';
 
-/** Failures of the device's PDF reader that the server's result makes up for. */
-const TEXT_LAYER_ERROR_CODES = ['corrupt_pdf', 'too_much_content'];
-
 /**
  * Resolves to `{ serverResponse, pages }`: the server's result (null when it found no day), and the parsed pages for
  * Basic, with the recognised words in place of each scanned page.
  */
 export async function readAdvanced(context, operation, settings) {
   const serverResponse = await getServerResponse(context, operation, settings);
-  const textPages = await readTextLayer(context, operation).catch((error) => {
-    if (serverResponse && TEXT_LAYER_ERROR_CODES.includes(error.code)) return [];
-    throw error;
-  });
+  const textPages = await readTextLayer(context, operation);
 
   const pagesByNumber = new Map(textPages.map((page, index) => [index + 1, page]));
   for (const scanPage of serverResponse?.scanPages ?? []) {
@@ -37,6 +31,8 @@ async function getServerResponse(context, operation, settings) {
 
   await checkAdvancedAccess(context);
   throwIfAborted(operation.signal);
+  // The server would return part of a damaged file, and count that against the allowance.
+  await readTextLayer(context, operation);
   const response = await uploadFile(context, operation, settings);
   throwIfAborted(operation.signal);
   operation.updateIfActive({ serverResult: { settings, response } });

@@ -30,6 +30,19 @@ test('adds the scenes that the server found', async () => {
   expect(app.getSession().preview.days[0].scenes).toMatchObject([{ number: '12' }, { number: '14' }]);
 });
 
+test('refuses a damaged PDF without uploading it', async () => {
+  const app = await createSubscribedApp();
+  const bytes = Buffer.from((await createWhiteFile()).bytes);
+  const contentEndIndex = bytes.indexOf('endstream');
+
+  await app.readFile(
+    { name: 'Damaged.pdf', bytes: bytes.fill(0, contentEndIndex - 200, contentEndIndex - 100) },
+    'advanced',
+  );
+
+  expect([app.getSession().error?.code, countUploads(app)]).toEqual(['corrupt_pdf', 0]);
+});
+
 test('runs Basic on the recognised words of a scan', async () => {
   const app = await createSubscribedApp();
   const scanPage = createScanPage(['Shooting Schedule', 'Day 1 - Mon 7 Jun 2027', 'Unit Call: 08:00', 'Camera 07:15']);
