@@ -7,7 +7,6 @@ const FORMAT_VERSION = 1;
 
 /** Android accepts a value of about 2 MB and then cannot read it, so larger values are refused well below that. */
 const MAX_VALUE_BYTES = 1024 * 1024;
-const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;
 
 const KEY_PREFIX = 'callslate/';
 const PROFILE_KEY = `${KEY_PREFIX}profile`;
@@ -23,7 +22,6 @@ const filterByPrefix = (keys, prefix) => [...keys].filter((key) => key.startsWit
 
 function serializeValue(key, data) {
   const value = JSON.stringify({ formatVersion: FORMAT_VERSION, data });
-  if (value.length * MAX_UTF8_BYTES_PER_CODE_UNIT <= MAX_VALUE_BYTES) return value;
   const byteCount = new TextEncoder().encode(value).length;
   if (byteCount > MAX_VALUE_BYTES) {
     throw new AppError('storage_value_too_large', `key=${key} byteCount=${byteCount} exceeds ${MAX_VALUE_BYTES}`);
