@@ -15,6 +15,8 @@ loadPdfjs();
 // One query over the whole app can take the default of a second on a busy machine.
 configure({ asyncUtilTimeout: 10_000 });
 
+afterEach(() => jest.useRealTimers());
+
 /** Testing Library includes an icon's private-use glyph in the accessible name, although the icon is hidden. */
 const ICON_GLYPHS_PATTERN = '[\\p{Private_Use} ]*';
 
@@ -28,16 +30,26 @@ function createTrackedPdfText() {
   });
 }
 
+/** The stand-ins resolve in microtasks, so only reading a PDF outlasts a macrotask. */
+async function waitForServices() {
+  do {
+    await Promise.allSettled(pendingPdfReads.splice(0));
+    await delay(0);
+  } while (pendingPdfReads.length > 0);
+}
+
+async function advanceTimersUntilSettled(promise) {
+  let isSettled = false;
+  Promise.allSettled([promise]).then(() => {
+    isSettled = true;
+  });
+  while (!isSettled) await jest.advanceTimersByTimeAsync(1);
+  return promise;
+}
+
 /** Runs `change` on a stand-in, and waits until the app has reacted to it. */
 export function runOutsideApp(change) {
-  return act(async () => {
-    await change();
-    // The stand-ins resolve in microtasks, so only reading a PDF outlasts a macrotask.
-    do {
-      await Promise.allSettled(pendingPdfReads.splice(0));
-      await delay(0);
-    } while (pendingPdfReads.length > 0);
-  });
+  return act(() => advanceTimersUntilSettled(Promise.resolve(change()).then(waitForServices)));
 }
 
 const flushPendingWork = () => runOutsideApp(() => {});
@@ -69,7 +81,8 @@ export async function renderApp({ seed, beforeLaunch, ...serviceOptions } = {}) 
   });
   const productionIds = seed ? await seedServices(services, seed) : [];
   await beforeLaunch?.(services);
-  // Without transitions, no animation updates the app after a step has ended.
+  // With real timers, lists and animations would update between steps, outside `act`.
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
   AccessibilityInfo.isReduceMotionEnabled.mockResolvedValue(true);
   await render(<App services={services} />);
   await flushPendingWork();
