@@ -4,7 +4,7 @@ from typing import NamedTuple
 from uuid import uuid4
 
 from app.extraction.evidence import FieldValue, create_evidence
-from app.extraction.labelled_places import find_unit_base
+from app.extraction.labelled_addresses import find_unit_base
 from app.extraction.labelled_times import find_unit_call, find_wrap
 from app.extraction.my_call import find_my_call
 from app.extraction.notes import find_notes
