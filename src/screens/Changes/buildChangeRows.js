@@ -31,6 +31,6 @@ export function buildChangeRows({ dayChanges, shiftedRuns }, expandedRunIds) {
     ...conflictChanges.map(createDayRow),
     ...runCards,
     ...createCard(otherChanges.map(createDayRow)),
-    ...createCard(skippedChanges.map(createDayRow), 'Days that you’re not on'),
+    ...createCard(skippedChanges.map(createDayRow), 'Not in your calendar'),
   ];
 }

@@ -18,7 +18,7 @@ export function SegmentedTabs({ labels, selectedLabel, onSelect }) {
             onPress={() => onSelect(label)}
             style={styles.tab}
           >
-            <View style={[styles.thumb, isSelected && { backgroundColor: colors.surface }]}>
+            <View style={[styles.thumb, isSelected && { backgroundColor: colors.selectedTab }]}>
               <AppText
                 variant="captionStrong"
                 color={isSelected ? 'text' : 'secondaryText'}
