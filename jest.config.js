@@ -7,7 +7,6 @@ const UNTRANSPILED_PACKAGES = [
   '@expo',
   '@react-navigation',
   'standard-navigation',
-  '@formatjs',
   'fast-check',
   'pdfjs-dist',
 ];
