@@ -15,7 +15,7 @@ export function getPosition(row) {
 /** Records where a value was read. The first of `cells` gives the position. */
 export function createSource(cells) {
   const { row } = cells[0];
-  const text = Array.from(new Set(cells), (cell) => cell.text).join(' ');
+  const text = cells.length === 1 ? cells[0].text : Array.from(new Set(cells), (cell) => cell.text).join(' ');
   return { pageNumber: row.pageNumber, rowIndex: row.index, position: getPosition(row), middle: row.middle, text };
 }
 

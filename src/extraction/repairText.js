@@ -21,6 +21,10 @@ export function joinSpacedLetters(text) {
 }
 
 export function restoreLigatures(text) {
+  // On Hermes a `replace` that finds nothing costs much more than a `test`.
+  if (!LIGATURE_WORD_PATTERN.test(text)) {
+    return text;
+  }
   return text.replace(LIGATURE_WORD_PATTERN, (word) => {
     const { prefix, ligature, suffix } = LIGATURE_WORDS.find((candidate) =>
       word.toLowerCase().startsWith(candidate.prefix),

@@ -91,7 +91,8 @@ function listBandNeighbours(latestCellByBand, band, cell) {
   const neighbours = [];
   for (let offset = -radius; offset <= radius; offset += 1) {
     const neighbour = latestCellByBand.get(band + offset);
-    if (neighbour && isOnBaseline(neighbour, cell, MAX_BASELINE_OFFSET)) {
+    const isNear = neighbour && cell.left - neighbour.right <= MAX_RANGE_GAP * cell.height;
+    if (isNear && isOnBaseline(neighbour, cell, MAX_BASELINE_OFFSET)) {
       neighbours.push(neighbour);
     }
   }

@@ -15,13 +15,14 @@ const SPLIT_VALUES = [
   [`(?:^|${WEEKDAY})\\d{1,2}${ORDINAL}?`, `${MONTH}${YEAR}`], // "Monday 7th" and "June 2027"
   [`(?:^|${WEEKDAY}|: )${MONTH}\\.?`, `\\d{1,2}(?:${ORDINAL},?|${ORDINAL}?${YEAR})`], // "Monday, June" and "7th, 2027"
 ].map(([start, end]) => ({ startPattern: new RegExp(`${start}$`, 'i'), endPattern: new RegExp(`^${end}$`, 'i') }));
+const ANY_END_PATTERN = new RegExp(`^(?:${SPLIT_VALUES.map(({ endPattern }) => endPattern.source).join('|')})`, 'i');
 
 /** Joins a time or a date whose end is a cell of its own, in smaller type, in the next column or on the next line. */
 export function joinSplitValues(rows) {
   for (const row of rows) {
-    for (const cell of row.cells) {
-      const value = SPLIT_VALUES.find(({ endPattern }) => endPattern.test(cell.text));
-      const start = value && findStart(rows, cell, value.startPattern);
+    for (const cell of row.cells.filter(({ text }) => ANY_END_PATTERN.test(text))) {
+      const { startPattern } = SPLIT_VALUES.find(({ endPattern }) => endPattern.test(cell.text));
+      const start = findStart(rows, cell, startPattern);
       if (start) {
         start.text += ` ${cell.text}`;
         row.cells = row.cells.filter((other) => other !== cell);

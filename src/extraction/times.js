@@ -38,7 +38,8 @@ export function findTimes(text) {
   const clocks = findMatches(TIME_PATTERN, text).map(readClock).filter(Boolean);
   const tokens = [];
   for (let index = 0; index < clocks.length; index += 1) {
-    const [clock, next] = [clocks[index], clocks[index + 1]];
+    const clock = clocks[index];
+    const next = clocks[index + 1];
     if (next && isRange(text, clock, next)) {
       tokens.push({ type: 'time', value: readRange(clock, next), start: clock.start, end: next.end });
       index += 1;

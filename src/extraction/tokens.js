@@ -3,7 +3,7 @@ import { findDates } from './dates';
 import { joinAlternatives } from './patterns';
 import { restoreLigatures } from './repairText';
 import { findTimes } from './times';
-import { matchPhrase, normalizeWord, TERM_TRIE, vocabulary, WORD_PATTERN } from './vocabulary';
+import { matchPhrase, normalizeWord, PLAIN_WORDS_PATTERN, TERM_TRIE, vocabulary, WORD_PATTERN } from './vocabulary';
 
 /** More unknown words than this are a sentence, not a name or a heading. */
 const MAX_HEADING_WORD_COUNT = 4;
@@ -16,6 +16,8 @@ const MASK = '\u0000';
 const VALUE_HINT_PATTERN = new RegExp(`[\\d@]|//|www|${joinAlternatives(Object.keys(vocabulary.namedTimes))}`);
 /** "12", "1, 2, 14", "2 3/8", "d12": the scene numbers, cast lists, page counts and story days that fill a schedule. */
 const COUNT_PATTERN = /^\d{1,3}(?:, ?\d{1,3})*$|^\d+ \d\/8(?: pgs)?$|^[dn]\d+$/;
+/** "07:00", "7:30 am": the calls that fill a crew table, which hold no date or contact details. */
+const CLOCK_TIME_PATTERN = /^\d\d?:\d\d ?[ap]?m?$/;
 /** Punctuation that ends a clause: ",", ":", "(", " - " */
 const CLAUSE_BREAK_PATTERN = /[,;:|()[\]–—•·*\0]| -+ |--|\/\//;
 
@@ -25,10 +27,13 @@ export function tokenizeRows(rows) {
   const tokensByText = new Map();
   for (const row of rows) {
     for (const cell of row.cells) {
-      cell.text = tokensByText.has(cell.text) ? cell.text : restoreLigatures(cell.text);
-      cell.tokens = tokensByText.get(cell.text) ?? tokenizeCell(cell);
-      cell.tokens.forEach((token) => flagRow(row, token));
-      if (!row.hasTime) {
+      const knownTokens = tokensByText.get(cell.text);
+      cell.text = knownTokens ? cell.text : restoreLigatures(cell.text);
+      cell.tokens = knownTokens ?? tokenizeCell(cell);
+      for (const token of cell.tokens) {
+        flagRow(row, token);
+      }
+      if (!knownTokens && !row.hasTime) {
         tokensByText.set(cell.text, cell.tokens);
       }
     }
@@ -60,36 +65,50 @@ export function tokenizeCell(cell) {
   let text = cell.text.toLowerCase();
   const values = [];
   if (VALUE_HINT_PATTERN.test(text) && !COUNT_PATTERN.test(text)) {
-    for (const findValues of [findContactDetails, findDates, findTimes]) {
+    for (const findValues of CLOCK_TIME_PATTERN.test(text) ? [findTimes] : [findContactDetails, findDates, findTimes]) {
       for (const { type, value, start, end } of findValues(text)) {
         values.push({ type, text: '', value, meaning: NO_MEANING, start, end, startsClause: true });
         text = text.slice(0, start) + MASK.repeat(end - start) + text.slice(end);
       }
     }
   }
-  const tokens = joinPhrases(findWords(text));
+  const tokens = joinPhrases(PLAIN_WORDS_PATTERN.test(text) ? splitPlainWords(text) : findWords(text));
   return values.length === 0 ? tokens : tokens.concat(values).sort((first, second) => first.start - second.start);
+}
+
+function splitPlainWords(text) {
+  const words = [];
+  let start = 0;
+  for (const word of text.split(' ')) {
+    words.push(createWord(word, start, start === 0));
+    start += word.length + 1;
+  }
+  return words;
 }
 
 function findWords(text) {
   const words = [];
   let previousEnd = 0;
   for (let match = WORD_PATTERN.exec(text); match; match = WORD_PATTERN.exec(text)) {
-    const word = match[0];
     const separator = text.slice(previousEnd, match.index);
-    const isNumber = isDigit(word[0]) && isDigit(word[word.length - 1]);
-    previousEnd = match.index + word.length;
-    words.push({
-      type: isNumber ? 'number' : 'word',
-      text: normalizeWord(word),
-      value: isNumber ? Number(word) : null,
-      meaning: NO_MEANING,
-      start: match.index,
-      end: previousEnd,
-      startsClause: words.length === 0 || (separator !== ' ' && CLAUSE_BREAK_PATTERN.test(separator)),
-    });
+    const startsClause = words.length === 0 || (separator !== ' ' && CLAUSE_BREAK_PATTERN.test(separator));
+    words.push(createWord(match[0], match.index, startsClause));
+    previousEnd = match.index + match[0].length;
   }
   return words;
+}
+
+function createWord(word, start, startsClause) {
+  const isNumber = isDigit(word[0]) && isDigit(word[word.length - 1]);
+  return {
+    type: isNumber ? 'number' : 'word',
+    text: normalizeWord(word),
+    value: isNumber ? Number(word) : null,
+    meaning: NO_MEANING,
+    start,
+    end: start + word.length,
+    startsClause,
+  };
 }
 
 function isDigit(character) {

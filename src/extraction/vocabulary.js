@@ -7,6 +7,8 @@ const MIN_UNSPACED_PHRASE_LENGTH = 8;
 
 /** "a1", "1st", "14", "camera", "&". Any other punctuation separates words. */
 export const WORD_PATTERN = /[a-z]\d+|\d+(?:st|nd|rd|th)?|[a-z\u00c0-\u1fff\u3040-\ud7ff]+|[&+]/g;
+/** "sam okafor", "dolly grip": text without digits or punctuation, which can be split at its spaces. */
+export const PLAIN_WORDS_PATTERN = /^[a-z]+(?: [a-z]+)*$/;
 
 export function normalizeWord(word) {
   return word === '&' || word === '+' ? 'and' : word;
@@ -14,7 +16,10 @@ export function normalizeWord(word) {
 
 /** Splits `text` into words in the form that the vocabulary's phrases use. */
 export function splitWords(text) {
-  return (text.toLowerCase().match(WORD_PATTERN) ?? []).map(normalizeWord);
+  const lowerCaseText = text.toLowerCase();
+  return PLAIN_WORDS_PATTERN.test(lowerCaseText)
+    ? lowerCaseText.split(' ')
+    : (lowerCaseText.match(WORD_PATTERN) ?? []).map(normalizeWord);
 }
 
 /** Builds a trie from `[phrases, meaning]` pairs. A phrase that is listed several times has all of its meanings. */

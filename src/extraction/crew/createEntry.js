@@ -22,7 +22,12 @@ export function createEntry(line, previousDepartments) {
   const { departments, basis } = assignDepartments(roleSegment, isInline ? null : heading, previousDepartments);
   // "Per Gaffer" in a name column does not name this row's person.
   const ownSegments = wordedSegments.filter(({ tokens }) => !tokens[0].meaning.isReference);
-  return Object.assign(createSource([call]), {
+  const { pageNumber, rowIndex, position, middle } = createSource([call]);
+  return {
+    pageNumber,
+    rowIndex,
+    position,
+    middle,
     text: uniq([...segments, call].map(({ text }) => text)).join(' '),
     role,
     roleWords,
@@ -37,7 +42,7 @@ export function createEntry(line, previousDepartments) {
     isInTable: !isInline && isInTable(call),
     isActivity: isActivity(line),
     isUncertain: isUncertain(call.cell, token ?? { start: 0, end: Infinity }),
-  });
+  };
 }
 
 /** Returns the normalised `role` with the department that it leaves out, so "1st Assistant" under CAMERA is "1st ac". */

@@ -34,7 +34,8 @@ export function splitIntoLines(rows) {
     const rowCalls = segments.filter(({ isCall }) => isCall);
     assignColumns(rowCalls, columns);
     const headers = tables.flatMap((table) => table.headers);
-    const rowLines = splitRow(segments, columns).map((line) => completeLine(line, columns, headers));
+    const edges = columns.filter(isTableEdge);
+    const rowLines = splitRow(segments, edges).map((line) => completeLine(line, edges, headers));
     for (const line of rowLines.filter(({ call, isInline }) => call && !isInline)) {
       takeStackedRole(line, segmentsByRow);
       addToColumn(line, columns, segmentsByRow);
@@ -55,9 +56,7 @@ function mayListCrew({ hasTime, hasCrewWord, isScene, cells }) {
   return hasTime || (!isScene && (hasCrewWord || cells.length <= MAX_HEADING_ROW_CELL_COUNT));
 }
 
-function completeLine({ segments, call, isInline, isTimeFirst = false }, columns, headers) {
-  const first = segments[0] ?? call;
-  const edges = columns.filter((column) => isTableEdge(column) && column !== call?.column).map(getTableEdge);
+function completeLine({ segments, call, isInline, isTimeFirst = false }, edges, headers) {
   return {
     segments,
     call,
@@ -66,10 +65,18 @@ function completeLine({ segments, call, isInline, isTimeFirst = false }, columns
     headers: segments.filter((segment) => headers.includes(segment)),
     roleSegment: findRoleSegment(segments),
     column: null,
-    leftEdge: Math.max(...edges.filter((edge) => edge < first.left)),
+    leftEdge: findLeftEdge(segments[0] ?? call, call?.column, edges),
     heading: null,
     ownHeading: null,
   };
+}
+
+/** Returns the nearest edge of another table to the left of `segment`, or -Infinity. */
+function findLeftEdge(segment, ownColumn, edges) {
+  return edges.reduce((leftEdge, column) => {
+    const edge = getTableEdge(column);
+    return column !== ownColumn && edge < segment.left && edge > leftEdge ? edge : leftEdge;
+  }, -Infinity);
 }
 
 /** Moves a role, or the other line of a wrapped role, from the row above or below to `line`. */

@@ -70,7 +70,8 @@ export function splitIntoSegments({ cells }) {
 
 /** A table's last heading can run into the next table's first cell: "NAME | CALL VENDORS". */
 function endsHeaderRun({ text, tokens }, previousCell) {
-  const [first, next] = tokens;
+  const first = tokens[0];
+  const next = tokens[1];
   if (
     !next ||
     !['call', 'other', 'remark'].includes(first.meaning.column) ||

@@ -1,13 +1,12 @@
 import { dropWhile, takeRightWhile } from 'es-toolkit';
 
 import { isText, isTime } from '../tokens';
-import { getTableEdge, isRemarkSegment, isTableColumn, isTableEdge } from './columns';
+import { getTableEdge, isRemarkSegment, isTableColumn } from './columns';
 import { isCrewTerm, isOnlyCrewWords } from './roles';
 import { hasContact, isContactOnly } from './segments';
 
-/** Splits a row's `segments` at the edges of its tables, and pairs each call with its text as `{ segments, call }`. */
-export function splitRow(segments, columns) {
-  const edges = columns.filter(isTableEdge);
+/** Splits a row's `segments` at the `edges` of its tables, and pairs each call with its text as `{ segments, call }`. */
+export function splitRow(segments, edges) {
   const listCells = findListCells(segments);
   return splitAtTableEdges(removeRemarks(segments, edges), edges, listCells)
     .map((group) => dropWhile(group, isContactOnly))

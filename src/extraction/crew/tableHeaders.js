@@ -13,7 +13,7 @@ const CAST_PREPARATION_DEPARTMENTS = ['Make-up', 'Costume'];
 
 /** Returns a key of the vocabulary's `crewColumns` for a segment that could be a column heading, or null. */
 export function getColumnKind({ tokens }) {
-  const [first] = tokens;
+  const first = tokens[0];
   if (!first?.meaning.column || tokens.length > MAX_HEADER_WORD_COUNT || tokens.some(({ type }) => type !== 'term')) {
     return null;
   }

@@ -1,8 +1,10 @@
 import { maxBy } from 'es-toolkit';
 
 import { convertAnnotationToItems } from './annotationItems';
+import { loadPdfjs } from './loadPdfjs';
 
 const QUARTER_TURNS = [0, 90, 180, 270];
+const ASCII_PATTERN = /^[ -~]*$/;
 
 /**
  * Resolves to `{ pageNumber, width, height, items }`, with the page turned so that most of its text is upright.
@@ -23,7 +25,7 @@ export async function readPage(pdfDocument, pageNumber, onTextRuns) {
 }
 
 async function readTextRuns(pdfPage, onTextRuns) {
-  const reader = pdfPage.streamTextContent().getReader();
+  const reader = pdfPage.streamTextContent({ disableNormalization: true }).getReader();
   const textRuns = [];
   for (let result = await reader.read(); !result.done; result = await reader.read()) {
     onTextRuns(result.value.items);
@@ -52,11 +54,16 @@ function normalizeAngle(degrees) {
   return (degrees + 360) % 360;
 }
 
+/** Expands ligatures and other compatibility characters. pdf.js would do so for every run, spaces included. */
+function normalizeText(text) {
+  return ASCII_PATTERN.test(text) ? text : loadPdfjs().normalizeUnicode(text);
+}
+
 function convertTextRunToItem(textRun, viewport) {
   const [x, baselineY] = viewport.convertToViewportPoint(textRun.transform[4], textRun.transform[5]);
   const height = textRun.height * viewport.userUnit;
   return {
-    text: textRun.str,
+    text: normalizeText(textRun.str),
     x,
     y: baselineY - height,
     width: textRun.width * viewport.userUnit,
