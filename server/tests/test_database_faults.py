@@ -32,16 +32,24 @@ def test_outage_is_reported_as_unavailable(client, engine, method, path):
         assert get_error(client.request(method, path)) == (503, "database_unavailable")
 
 
-def test_outage_during_an_extraction_counts_nothing(start_server, engine):
-    server = start_server()
-
+def extract_during_outage(server, engine):
+    """Return the response body of an extraction that starts before the outage."""
     with start_upload(server.client, b"hang") as connection:
         _, sleep_process = server.wait_for_hanging_worker()
         with simulate_outage(engine):
             sleep_process.kill()  # The worker continues, and succeeds.
-            error = json.load(connection.getresponse())
+            return json.load(connection.getresponse())
 
-    assert error["code"] == "database_unavailable"
+
+def test_outage_during_an_extraction_is_reported_as_unavailable(start_server, engine):
+    assert extract_during_outage(start_server(), engine)["code"] == "database_unavailable"
+
+
+def test_outage_during_an_extraction_counts_nothing(start_server, engine):
+    server = start_server()
+
+    extract_during_outage(server, engine)
+
     assert get_used_count(server.client) == 0
 
 

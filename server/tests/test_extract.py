@@ -6,6 +6,13 @@ from tests.support.pdfs import create_text_pdf
 from tests.support.requests import get_error, get_used_count, post_pdf
 from tests.support.servers import REAL_WORKER
 
+UNREADABLE_FILES = {
+    "empty": b"",
+    "text": b"Day 1, 7 June",
+    "truncated": create_text_pdf()[:40],
+    "menu": create_text_pdf(b"BT /F1 12 Tf 60 700 Td (Lunch menu) Tj ET"),
+}
+
 
 def test_call_sheet_is_extracted(create_client):
     response = post_pdf(create_client(REAL_WORKER), create_text_pdf())
@@ -15,18 +22,19 @@ def test_call_sheet_is_extracted(create_client):
 
 
 @pytest.mark.parametrize(
-    ("pdf_bytes", "expected_code"),
-    [
-        pytest.param(b"", "not_pdf", id="empty"),
-        pytest.param(b"Day 1, 7 June", "not_pdf", id="text"),
-        pytest.param(create_text_pdf()[:40], "corrupt_pdf", id="truncated"),
-        pytest.param(create_text_pdf(b"BT /F1 12 Tf 60 700 Td (Lunch menu) Tj ET"), "no_days_found", id="menu"),
-    ],
+    ("name", "expected_code"),
+    [("empty", "not_pdf"), ("text", "not_pdf"), ("truncated", "corrupt_pdf"), ("menu", "no_days_found")],
 )
-def test_unreadable_file_is_refused_and_counts_nothing(create_client, pdf_bytes, expected_code):
+def test_unreadable_file_is_refused(create_client, name, expected_code):
+    assert get_error(post_pdf(create_client(REAL_WORKER), UNREADABLE_FILES[name])) == (422, expected_code)
+
+
+@pytest.mark.parametrize("name", UNREADABLE_FILES)
+def test_unreadable_file_counts_nothing(create_client, name):
     client = create_client(REAL_WORKER)
 
-    assert get_error(post_pdf(client, pdf_bytes)) == (422, expected_code)
+    post_pdf(client, UNREADABLE_FILES[name])
+
     assert get_used_count(client) == 0
 
 

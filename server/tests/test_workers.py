@@ -9,6 +9,20 @@ from tests.support.requests import get_error, get_used_count, post_pdf, start_up
 from tests.support.servers import assert_processes_exit, wait_until
 
 
+def disconnect_during_extraction(server):
+    """Return the worker and its child process."""
+    with start_upload(server.client, b"hang"):
+        return server.wait_for_hanging_worker()
+
+
+def kill_worker_during_extraction(server):
+    """Return the response body."""
+    with start_upload(server.client, b"hang") as connection:
+        worker, _ = server.wait_for_hanging_worker()
+        worker.kill()
+        return json.load(connection.getresponse())
+
+
 @pytest.mark.parametrize("code", ["encrypted", "too_many_pages", "too_much_content", "scan_too_long"])
 def test_refusal_of_the_worker_reaches_the_client(client, code):
     response = post_pdf(client, f"refuse {code}".encode())
@@ -17,8 +31,13 @@ def test_refusal_of_the_worker_reaches_the_client(client, code):
     assert response.json() == {"code": code, "message": "The stub worker refused", "details": {"maxPageCount": 30}}
 
 
-def test_worker_exception_is_a_server_error_and_counts_nothing(client):
+def test_worker_exception_is_a_server_error(client):
     assert get_error(post_pdf(client, b"raise")) == (500, "server_error")
+
+
+def test_worker_exception_counts_nothing(client):
+    post_pdf(client, b"raise")
+
     assert get_used_count(client) == 0
 
 
@@ -28,10 +47,17 @@ def test_worker_that_cannot_start_logs_the_cause(create_client, capfd):
     assert "No module named missing_module" in capfd.readouterr().err
 
 
-def test_deadline_is_a_timeout_and_counts_nothing(create_client):
+def test_deadline_is_a_timeout(create_client):
     client = create_client(request_timeout_seconds=0.5)
 
     assert get_error(post_pdf(client, b"hang")) == (504, "timeout")
+
+
+def test_timeout_counts_nothing(create_client):
+    client = create_client(request_timeout_seconds=0.5)
+
+    post_pdf(client, b"hang")
+
     assert get_used_count(client) == 0
 
 
@@ -53,30 +79,36 @@ def test_deadline_ends_a_stalled_upload(start_server):
 def test_disconnect_kills_the_worker_and_its_child(start_server):
     server = start_server(request_timeout_seconds=600)
 
-    with start_upload(server.client, b"hang"):
-        processes = server.wait_for_hanging_worker()
+    processes = disconnect_during_extraction(server)
 
     assert_processes_exit(processes)
 
 
-def test_disconnect_frees_the_worker_and_counts_nothing(start_server):
-    server = start_server(worker_count=1, advanced_limit=1)
+def test_disconnect_frees_the_worker(start_server):
+    server = start_server(worker_count=1)
 
-    with start_upload(server.client, b"hang"):
-        server.wait_for_hanging_worker()
+    disconnect_during_extraction(server)
 
     assert post_pdf(server.client).status_code == 200
 
 
-def test_killed_worker_is_a_server_error_and_counts_nothing(start_server):
+def test_disconnect_counts_nothing(start_server):
+    server = start_server(worker_count=1, advanced_limit=1)
+
+    disconnect_during_extraction(server)
+
+    assert post_pdf(server.client).status_code == 200
+
+
+def test_killed_worker_is_a_server_error(start_server):
+    assert kill_worker_during_extraction(start_server())["code"] == "server_error"
+
+
+def test_killed_worker_counts_nothing(start_server):
     server = start_server()
 
-    with start_upload(server.client, b"hang") as connection:
-        worker, _ = server.wait_for_hanging_worker()
-        worker.kill()
-        error = json.load(connection.getresponse())
+    kill_worker_during_extraction(server)
 
-    assert error["code"] == "server_error"
     assert get_used_count(server.client) == 0
 
 
