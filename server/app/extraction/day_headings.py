@@ -6,7 +6,7 @@ from itertools import islice
 
 from app.extraction.dates import WEEKDAYS_BY_NAME, PrintedDate
 from app.extraction.rows import Row
-from app.extraction.vocabulary import VOCABULARY, create_alternation
+from app.extraction.vocabulary import VOCABULARY, PhraseMatch, create_alternation
 
 # The most characters between a label and its date, as in "Script: 2nd Goldenrod 7/6/27".
 MAX_DATE_LABEL_DISTANCE = 22
@@ -18,9 +18,11 @@ DAY_NUMBER_PATTERN = re.compile(
     r"(?:(?P<total>\s?of\s?\d)|\b(?![:.,]\d|/8| \d/8))",
     re.IGNORECASE | re.ASCII,
 )
-_ADVANCE_TITLE_WORD = create_alternation(["for", *WEEKDAYS_BY_NAME, *VOCABULARY["labels"]["scene"]])
-# " notice" in "Advance notice", but not " shooting notes", " for" or " Tuesday"
-SENTENCE_CONTINUATION_PATTERN = re.compile(rf" (?!shoot|(?:{_ADVANCE_TITLE_WORD})\b)[a-z]", re.IGNORECASE)
+_ADVANCE_TITLE_WORD = create_alternation(["for", "day", "schedule", *WEEKDAYS_BY_NAME, *VOCABULARY["labels"]["scene"]])
+# " notice" in "Advance notice", ". Ada" in "Next day. Ada wakes"; not " shooting notes" or " subject to change"
+SENTENCE_CONTINUATION_PATTERN = re.compile(rf"[.,]? (?!shoot|subject|(?:{_ADVANCE_TITLE_WORD})\b)[a-z]", re.IGNORECASE)
+# "DAY 2 " in "DAY 2 ADVANCE", "SCENES FOR " in "SCENES FOR TOMORROW"
+ADVANCE_TITLE_START_PATTERN = re.compile(rf"\W*(?:(?:shoot|shooting|{_ADVANCE_TITLE_WORD})[ \d#:-]+)+", re.IGNORECASE)
 # "2027"
 YEAR_PATTERN = re.compile(r"20\d\d")
 
@@ -42,12 +44,14 @@ class Heading:
 
     @property
     def is_advance(self) -> bool:
-        """The label starts its row, and is not the first word of a sentence."""
-        return any(
-            _is_row_start(self.row, label.start)
-            and (self.date or self.day_number or not SENTENCE_CONTINUATION_PATTERN.match(self.row.text, label.end))
-            for label in self.row.find_labels("advance", "weakAdvance")
-        )
+        return any(map(self._is_advance_title, self.row.find_labels("advance", "weakAdvance")))
+
+    def _is_advance_title(self, label: PhraseMatch) -> bool:
+        """`label` ends a title, or starts its row and is not the first word of a sentence."""
+        text = self.row.text
+        if not _is_row_start(self.row, label.start):
+            return self.row.is_cell_end(label.end) and bool(ADVANCE_TITLE_START_PATTERN.fullmatch(text, 0, label.start))
+        return bool(self.date or self.day_number or not SENTENCE_CONTINUATION_PATTERN.match(text, label.end))
 
 
 def read_headings(rows: list[Row]) -> list[Heading]:

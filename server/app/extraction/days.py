@@ -10,7 +10,7 @@ from app.extraction.my_call import find_my_call
 from app.extraction.notes import find_notes
 from app.extraction.resolve_dates import ResolvedDate
 from app.extraction.rows import Row
-from app.extraction.scenes.details import SceneLayout, read_scenes
+from app.extraction.scenes.assembly import SceneLayout, read_scenes
 from app.extraction.schemas import Evidence, EvidenceField, ExtractedDay, Scene
 from app.extraction.sections import Section
 from app.extraction.titles import find_block, find_unit

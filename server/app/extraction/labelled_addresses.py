@@ -10,7 +10,7 @@ from app.extraction.times import TIME_PATTERN
 from app.extraction.vocabulary import PhraseMatch
 
 MAX_ADDRESS_LINE_COUNT = 3
-PLACE_LABEL_KINDS = {"unitBase", "crewParking", "location", "excludedPlace"}
+ADDRESS_LABEL_KINDS = {"unitBase", "crewParking", "location", "excludedPlace"}
 
 
 def find_unit_base(rows: list[Row]) -> FieldValue | None:
@@ -24,7 +24,7 @@ def find_unit_base(rows: list[Row]) -> FieldValue | None:
 
 
 def _find_adjacent_cells(row: Row, label: PhraseMatch) -> list[Cell]:
-    """The label is a row heading where it starts a row that names no other place, and otherwise a column heading."""
+    """The label is a row heading where it starts a row that names no other address, and otherwise a column heading."""
     if not row.is_cell_end(label.end):
         return []
     if label.start == 0 and len(row.cells) > 1 and all(map(_is_address_line, row.cells[1:])):
@@ -34,6 +34,6 @@ def _find_adjacent_cells(row: Row, label: PhraseMatch) -> list[Cell]:
 
 def _is_address_line(cell: Cell) -> bool:
     is_label = any(
-        label.start == 0 and label.kinds & PLACE_LABEL_KINDS for label in LABEL_MATCHER.find_matches(cell.text)
+        label.start == 0 and label.kinds & ADDRESS_LABEL_KINDS for label in LABEL_MATCHER.find_matches(cell.text)
     )
     return not is_label and not cell.text.endswith(":") and not TIME_PATTERN.fullmatch(cell.text)

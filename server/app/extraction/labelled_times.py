@@ -66,7 +66,7 @@ def _find_label_time(row: Row, label: PhraseMatch) -> tuple[PrintedTime, Cell] |
 
 
 def _read_leading_time(cell: Cell) -> PrintedTime | None:
-    """Read a cell that holds only a time, or a time and a place, as in "7:00 AM @ Stage 2"."""
+    """Read a cell that holds only a time, or a time and a location, as in "7:00 AM @ Stage 2"."""
     time = read_time(cell.text)
     return time if time and time.end >= len(cell.text.partition("@")[0].rstrip(" .*")) else None
 

@@ -15,6 +15,10 @@ class TextBox:
     confidence: float = 1
 
     @property
+    def width(self) -> float:
+        return self.right - self.left
+
+    @property
     def height(self) -> float:
         return self.bottom - self.top
 

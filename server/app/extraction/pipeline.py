@@ -15,7 +15,7 @@ from app.extraction.pdf_text import open_document, read_text_pages
 from app.extraction.resolve_dates import ResolvedDate, is_us_paper, resolve_dates
 from app.extraction.rows import build_rows
 from app.extraction.scans.detection import find_scan_page_numbers
-from app.extraction.scenes.details import read_scene_layout
+from app.extraction.scenes.assembly import read_scene_layout
 from app.extraction.schemas import ExtractionOptions, ExtractionResult, ScanPage, TextItem
 from app.extraction.sections import TITLE_ROW_COUNT, Section, split_sections
 from app.extraction.titles import find_colour, find_issue_date

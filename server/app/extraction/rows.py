@@ -20,6 +20,8 @@ MAX_LINE_GAP = 1.0
 MAX_LABEL_TO_VALUE_GAP = 2.0
 MAX_SEARCH_DEPTH = 8
 
+MAX_NEARBY_ROW_COUNT = 6
+
 LABEL_MATCHER = PhraseMatcher(VOCABULARY["labels"])
 
 # ": Mill Road" in "Unit Base: Mill Road"
@@ -116,6 +118,16 @@ def build_rows(page: Page) -> list[Row]:
     for row, next_row in pairwise(rows):
         row.next_row = next_row
     return rows
+
+
+def get_nearby_rows(rows: list[Row], index: int, box: TextBox, max_offset: float) -> list[Row]:
+    """Return the rows around `rows[index]`, on its page, at most `max_offset` font sizes above or below `box`."""
+    return [
+        row
+        for row in rows[max(0, index - MAX_NEARBY_ROW_COUNT) : index + MAX_NEARBY_ROW_COUNT + 1]
+        if row.page_number == rows[index].page_number
+        and abs(row.cells[0].bottom - box.bottom) <= max_offset * box.height
+    ]
 
 
 def create_cell(words: list[Word]) -> Cell:

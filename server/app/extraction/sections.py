@@ -2,7 +2,7 @@
 
 from collections import defaultdict
 from dataclasses import dataclass, field, replace
-from itertools import groupby, takewhile
+from itertools import groupby, pairwise, takewhile
 
 from app.extraction.dates import PrintedDate
 from app.extraction.day_headings import Heading, read_headings
@@ -36,6 +36,7 @@ def split_sections(rows: list[Row]) -> tuple[DocumentKind, list[Section]]:
         return "schedule", _join_repeated_days(_split_schedule(headings))
     if not any(heading.day_number or heading.row.find_labels(*CALL_SHEET_LABEL_KINDS) for heading in headings):
         return "schedule", []
+    main_headings = main_headings[: _find_untitled_advance_index(main_headings)]
     advance_sections = _split_schedule(headings[len(main_headings) :])
     sections = _split_call_sheets(main_headings) + [replace(section, is_advance=True) for section in advance_sections]
     return "call_sheet", _join_repeated_days(sections)
@@ -54,6 +55,22 @@ def _is_schedule(headings: list[Heading]) -> bool:
     has_title = any(label.start == 0 for row in rows[:2] for label in row.find_labels("schedule"))
     lists_days = len(day_numbers) > 1 or len(weekdays) > 1 or (has_title and len(sections) > 0)
     return lists_days and not any(map(is_call_table_heading, rows))
+
+
+def _find_untitled_advance_index(headings: list[Heading]) -> int | None:
+    """Under the scenes of a call sheet, a banner with a new date and further scenes is an advance day."""
+    printed_dates = set()
+    scene_page_number = None
+    for index, (heading, next_heading) in enumerate(pairwise(headings)):
+        if date := heading.date:
+            is_banner = heading.is_opening and (heading.day_number or date.weekday is not None)
+            is_between_scenes = heading.row.page_number == scene_page_number and next_heading.row.find_labels("scene")
+            if is_banner and is_between_scenes and (date.first, date.second) not in printed_dates:
+                return index
+            printed_dates.add((date.first, date.second))
+        elif printed_dates and heading.row.find_labels("scene"):
+            scene_page_number = heading.row.page_number
+    return None
 
 
 def _split_schedule(headings: list[Heading]) -> list[Section]:

@@ -51,6 +51,10 @@ def extract_call_sheet(body, **option_overrides):
     return extract_text(f"CALL SHEET   Monday 7 June 2027   Day 1 of 20\n\n\n\n{body}", **option_overrides)
 
 
+def list_scene_numbers(result, day):
+    return [scene.number for scene in result.scenes if scene.shoot_day_id == day.id]
+
+
 def list_fixture_names(pattern="*.pdf"):
     return sorted(
         str(path.relative_to(FIXTURES_DIRECTORY).with_suffix("")) for path in FIXTURES_DIRECTORY.glob(pattern)

@@ -1,5 +1,6 @@
 import pytest
 
+from app.extraction.dates import find_dates
 from tests.extraction.helpers import A4_SIZE, LETTER_SIZE, extract_text
 
 
@@ -56,3 +57,7 @@ def test_flags_a_weekday_that_contradicts_its_date():
 
 def test_omits_a_date_that_does_not_exist():
     assert [date for date, _ in read_dates("30 June 2027", "31 June 2027")] == ["2027-06-30"]
+
+
+def test_a_character_named_after_a_month_makes_no_date():
+    assert find_dates("14\tJune faces the press") == []

@@ -75,17 +75,3 @@ def test_falls_back_to_the_unit_call():
     day = read_day("Unit Call 07:00   Camera Wrap 17:30   Camera truck 05:00")
 
     assert (day.my_call, day.evidence["myCall"].reason) == ("07:00", "no_department_call")
-
-
-@pytest.mark.parametrize("body", ["Notes: Bring wet weather gear.", "UNIT NOTES\nBring wet weather\ngear."])
-def test_reads_a_note(body):
-    assert read_day(body).notes == "Bring wet weather gear."
-
-
-@pytest.mark.parametrize("contact_detail", ["07700 900123", "(505) 555-0142", "+44 20 7946 0123", "sam@example.com"])
-def test_omits_a_note_line_with_a_contact_detail(contact_detail):
-    assert read_day(f"NOTES\nThe set is closed.\nAsk Sam Reed on {contact_detail}").notes == "The set is closed."
-
-
-def test_takes_no_note_from_a_table_column():
-    assert read_day("CAST   CALL   NOTES\nAda    0700   Report to the trailer").notes is None

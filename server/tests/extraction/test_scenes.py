@@ -1,6 +1,5 @@
 import pytest
 
-from app.extraction.dates import find_dates
 from tests.extraction.helpers import extract_call_sheet
 
 TABLE = """
@@ -28,7 +27,7 @@ def read_numbers(body):
     return [scene.number for scene in extract_call_sheet(body).scenes]
 
 
-@pytest.mark.parametrize("body", [TABLE, TWO_LINE_STRIP, STRIP_WITH_LABELS_ABOVE])
+@pytest.mark.parametrize("body", [TABLE, CENTRED_TABLE, TWO_LINE_STRIP, STRIP_WITH_LABELS_ABOVE])
 def test_reads_every_part_of_a_scene(body):
     scenes = extract_call_sheet(body).scenes
 
@@ -76,10 +75,6 @@ def test_reads_a_cast_list_that_wraps_above_the_number():
     assert scene.cast_numbers == ["1", "2", "3", "4"]
 
 
-def test_a_character_named_after_a_month_makes_no_date():
-    assert find_dates("14\tJune faces the press") == []
-
-
 @pytest.mark.parametrize("synopsis", ["Total darkness", "TOMORROW NEVER COMES"])
 def test_an_ordinary_word_does_not_end_a_table(synopsis):
     assert read_numbers(f"SCENE   SET\n14      Hall\n        {synopsis}\n15      Yard") == ["14", "15"]
@@ -103,3 +98,23 @@ def test_a_day_has_the_cast_of_its_scenes():
     day = extract_call_sheet(f"{TABLE}15      EXT YARD              10, 2   D1    2").days[0]
 
     assert day.cast_numbers == ["1", "2", "10"]
+
+
+def test_a_description_omits_the_column_heading_above_it():
+    assert extract_call_sheet("SCENE   SYNOPSIS\n14      Ada waits").scenes[0].description == "Ada waits"
+
+
+def test_a_description_omits_the_banner_above_it():
+    body = f"SCENE   SYNOPSIS\n{' ' * 40}COMPANY MOVE\n14      Ada burns the toast while Ben waits"
+
+    assert extract_call_sheet(body).scenes[0].description == "Ada burns the toast while Ben waits"
+
+
+def test_a_description_omits_the_field_under_the_number():
+    body = "2.15    EXT/DAY  Quay\nStudio 02 - 1975 Ada waits for the boat"
+
+    assert extract_call_sheet(body).scenes[0].description == "EXT/DAY Quay \u2013 Ada waits for the boat"
+
+
+def test_joins_a_part_that_wraps_under_its_number():
+    assert read_numbers("106A   EXT   QUAY\npt2          Ada waits") == ["106A pt2"]

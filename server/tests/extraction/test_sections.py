@@ -1,13 +1,11 @@
 import pytest
 
 from app.extraction.errors import ExtractionError
-from tests.extraction.helpers import extract_call_sheet, extract_text
+from tests.extraction.helpers import extract_call_sheet, extract_text, list_scene_numbers
 
 
 def list_scenes_by_day(result):
-    return {
-        day.day_number: [scene.number for scene in result.scenes if scene.shoot_day_id == day.id] for day in result.days
-    }
+    return {day.day_number: list_scene_numbers(result, day) for day in result.days}
 
 
 def test_a_closing_banner_on_the_next_page_dates_the_scenes_above_it():

@@ -1,35 +1,48 @@
 """Finds the scene numbers under a "Scene" column heading."""
 
+from collections.abc import Iterator
+from itertools import pairwise
+
 from app.extraction.people_tables import find_people_column_kinds
-from app.extraction.rows import Cell, Row
+from app.extraction.rows import Cell, Row, get_nearby_rows
 from app.extraction.scenes.anchors import SceneAnchor, read_anchor
-from app.extraction.scenes.columns import is_text
+from app.extraction.scenes.columns import has_page_count, has_time_of_day
 from app.extraction.scenes.patterns import SETTING_PATTERN
+from app.extraction.scenes.strips import MAX_STRIP_OFFSET
+from app.extraction.scenes.table_headings import COLUMN_MATCHER, TableHeading, read_table_heading
+from app.extraction.section_titles import is_section_title
+from app.extraction.times import read_time
 from app.extraction.vocabulary import VOCABULARY, PhraseMatcher, normalise_phrase
 
 # A number is at most this many font sizes to the side of its column heading.
 MAX_COLUMN_GAP = 2
-MAX_HEADING_WORD_COUNT = 5
 MIN_PEOPLE_COLUMN_COUNT = 2
+# In a row of this many headings, one word such as "Name" is enough to mark a cast table.
+MIN_CAST_TABLE_COLUMN_COUNT = 5
+NAME_SEPARATORS = ("-", "\u2013", "\u2014", ":")
 
-COLUMN_MATCHER = PhraseMatcher(VOCABULARY["sceneColumns"])
+PEOPLE_COLUMN_MATCHER = PhraseMatcher(VOCABULARY["crewColumns"])
 
 
-def find_table_anchors(rows: list[Row]) -> dict[Row, SceneAnchor]:
-    """Read the whole document, since one heading can serve many days. A total interrupts a table until the next day."""
-    anchors = {}
-    heading: tuple[Row, Cell] | None = None
-    is_after_total = False
-    for row in rows:
-        if number_heading := _find_number_heading(row):
-            heading, is_after_total = (row, number_heading), False
-        elif heading and _is_other_table_heading(row):
-            heading = None
-        elif heading:
-            is_after_total = not row.dates and (is_after_total or is_total_row(row))
-            if not is_after_total and (anchor := _read_number_column(row, *heading)):
-                anchors[row] = anchor
-    return anchors
+def find_table_headings(rows: list[Row]) -> dict[int, TableHeading]:
+    """Return the headings by row index."""
+    return {index: heading for index in range(len(rows)) if (heading := read_table_heading(rows, index))}
+
+
+def find_table_anchors(rows: list[Row], headings: dict[int, TableHeading]) -> dict[Row, SceneAnchor]:
+    """Read the whole document, since one heading can serve many days."""
+    anchors: list[SceneAnchor] = []
+    for start, end in pairwise([*headings, len(rows)]):
+        heading, body_rows = headings[start], rows[start + 1 : end]
+        # After the scene table, a scene column elsewhere on the page says where cast or vehicles are needed.
+        if (
+            not anchors
+            or heading.has_script_columns
+            or _is_in_column(anchors[-1].cell, heading.number_cells[0], heading)
+        ):
+            columns = (list(_read_column(body_rows, column, heading)) for column in heading.number_cells)
+            anchors += next(filter(None, columns), [])
+    return {anchor.row: anchor for anchor in anchors}
 
 
 def is_total_row(row: Row) -> bool:
@@ -41,40 +54,60 @@ def is_total_row(row: Row) -> bool:
     )
 
 
-def _find_column_kinds(cell: Cell) -> set[str]:
-    """A heading is short, has no number, and starts with the name of its column."""
-    if len(cell.words) > MAX_HEADING_WORD_COUNT or any(map(str.isdigit, cell.text)):
-        return set()
-    matches = COLUMN_MATCHER.find_matches(cell.text)
-    return {kind for match in matches for kind in match.kinds} if matches and matches[0].start == 0 else set()
+def _read_column(rows: list[Row], column: Cell, heading: TableHeading) -> Iterator[SceneAnchor]:
+    """After another part's heading, or a day's total, a number counts only in an unmistakable scene row."""
+    is_after_total = is_after_other_heading = False
+    for index, row in enumerate(rows):
+        anchor = _read_number(row, column, heading)
+        if anchor is None:
+            is_after_total = not row.dates and (is_after_total or is_total_row(row))
+            is_after_other_heading = is_after_other_heading or _is_other_heading(row, column, heading)
+            continue
+        is_interrupted = is_after_other_heading or (is_after_total and not row.dates)
+        is_page_number = len(row.cells) == 1 and len(get_nearby_rows(rows, index, anchor.cell, MAX_STRIP_OFFSET)) == 1
+        is_break_time = read_time(anchor.cell.text) and row.find_labels("otherTime", "unitCall", "wrap")
+        if not (is_interrupted or is_page_number or is_break_time) or _has_script_details(row):
+            is_after_total = False
+            yield anchor
 
 
-def _find_number_heading(row: Row) -> Cell | None:
-    """A strip can repeat the labels "Scene" and "Pgs" beside its INT or EXT, and is no heading."""
-    if not row.find_labels("scene") or any(
-        SETTING_PATTERN.match(word.text) and "/" not in word.text for word in row.words
-    ):
-        return None
-    kinds_by_cell = {cell: _find_column_kinds(cell) for cell in row.cells}
-    cells = [cell for cell, kinds in kinds_by_cell.items() if "number" in kinds and "description" not in kinds]
-    cell = min(cells, key=is_text, default=None)
-    other_kinds = {kind for other_cell, kinds in kinds_by_cell.items() if other_cell is not cell for kind in kinds}
-    # A heading with a further word, such as "Scene / Shot", needs a further column to tell it from a sentence.
-    min_kind_count = 2 if cell and is_text(cell) else 1
-    return cell if len(other_kinds - {"number", "cast"}) >= min_kind_count else None
+def _has_script_details(row: Row) -> bool:
+    """A lone "D" is also a cast member's status, so it counts only in a row without a call."""
+    has_setting = any(SETTING_PATTERN.match(cell.text) for cell in row.cells)
+    return (
+        has_setting
+        or has_page_count(row)
+        or (has_time_of_day(row) and not any(read_time(cell.text) for cell in row.cells[1:]))
+    )
 
 
-def _is_other_table_heading(row: Row) -> bool:
-    kinds = find_people_column_kinds(row)
-    return len(kinds) >= MIN_PEOPLE_COLUMN_COUNT or ("cast" in kinds and not any(map(str.isdigit, row.text)))
+def _is_other_heading(row: Row, column: Cell, heading: TableHeading) -> bool:
+    """Match a title, or the headings of a table of people, unless it is beside the scene table."""
+    table_right = max(cell.right for cell in heading.cells)
+    cells = [cell for cell in row.cells if cell.left < table_right]
+    people_kinds = find_people_column_kinds(cells)
+    if len(people_kinds) >= MIN_PEOPLE_COLUMN_COUNT:
+        return True
+    if not cells or any(character.isdigit() for cell in cells for character in cell.text):
+        return False
+    if is_section_title(cells[0]):
+        return True
+    is_cast_table = "cast" in people_kinds or len(row.cells) >= MIN_CAST_TABLE_COLUMN_COUNT
+    min_kind_count = 1 if is_cast_table else MIN_PEOPLE_COLUMN_COUNT
+    crosses_column = any(column.measure_overlap(cell) > 0 for cell in cells)
+    return crosses_column and len(PEOPLE_COLUMN_MATCHER.find_kinds(row.text)) >= min_kind_count
 
 
-def _read_number_column(row: Row, heading_row: Row, heading: Cell) -> SceneAnchor | None:
-    cell = max(row.cells, key=heading.measure_overlap)
-    anchor = read_anchor(cell.words, row)
-    # A number that fills its column runs into the description.
-    if anchor is None and len(cell.words) > 1 and cell.words[1].left > heading.right:
-        anchor = read_anchor(cell.words[:1], row)
-    if anchor is None or heading.measure_overlap(anchor.cell) < -MAX_COLUMN_GAP * cell.height:
-        return None
-    return anchor if max(heading_row.cells, key=anchor.cell.measure_overlap) is heading else None
+def _read_number(row: Row, column: Cell, heading: TableHeading) -> SceneAnchor | None:
+    # Under "EP SC", the scene is the second of two numbers.
+    words = max(reversed(row.cells), key=column.measure_overlap).words
+    anchor = read_anchor(words, row)
+    # A number that fills its column runs into the description, and "4 - Kitchen" shares a column with it.
+    if anchor is None and len(words) > 1 and (words[1].left > column.right or words[1].text in NAME_SEPARATORS):
+        anchor = read_anchor(words[:1], row)
+    return anchor if anchor and _is_in_column(anchor.cell, column, heading) else None
+
+
+def _is_in_column(cell: Cell, column: Cell, heading: TableHeading) -> bool:
+    is_near = column.measure_overlap(cell) >= -MAX_COLUMN_GAP * cell.height
+    return is_near and max(heading.cells, key=cell.measure_overlap) is column
