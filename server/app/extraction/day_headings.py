@@ -19,8 +19,8 @@ DAY_NUMBER_PATTERN = re.compile(
     re.IGNORECASE | re.ASCII,
 )
 _ADVANCE_TITLE_WORD = create_alternation(["for", "day", "schedule", *WEEKDAYS_BY_NAME, *VOCABULARY["labels"]["scene"]])
-# " notice" in "Advance notice", ". Ada" in "Next day. Ada wakes"; not " shooting notes" or " subject to change"
-SENTENCE_CONTINUATION_PATTERN = re.compile(rf"[.,]? (?!shoot|subject|(?:{_ADVANCE_TITLE_WORD})\b)[a-z]", re.IGNORECASE)
+# " notice" in "Advance notice", but not " shooting notes" or " subject to change"
+SENTENCE_CONTINUATION_PATTERN = re.compile(rf" (?!shoot|subject|(?:{_ADVANCE_TITLE_WORD})\b)[a-z]", re.IGNORECASE)
 # "DAY 2 " in "DAY 2 ADVANCE", "SCENES FOR " in "SCENES FOR TOMORROW"
 ADVANCE_TITLE_START_PATTERN = re.compile(rf"\W*(?:(?:shoot|shooting|{_ADVANCE_TITLE_WORD})[ \d#:-]+)+", re.IGNORECASE)
 # "2027"
@@ -51,7 +51,9 @@ class Heading:
         text = self.row.text
         if not _is_row_start(self.row, label.start):
             return self.row.is_cell_end(label.end) and bool(ADVANCE_TITLE_START_PATTERN.fullmatch(text, 0, label.start))
-        return bool(self.date or self.day_number or not SENTENCE_CONTINUATION_PATTERN.match(text, label.end))
+        # A synopsis can start "Next day, Ada wakes".
+        remainder = text[label.end :].lstrip(".," if "weakAdvance" in label.kinds else "")
+        return bool(self.date or self.day_number or not SENTENCE_CONTINUATION_PATTERN.match(remainder))
 
 
 def read_headings(rows: list[Row]) -> list[Heading]:

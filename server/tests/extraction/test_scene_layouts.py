@@ -25,7 +25,7 @@ def test_reads_the_scene_numbers_of_a_call_sheet(case):
     assert list_scene_numbers(result, result.days[0]) == case["expected"]
 
 
-@pytest.mark.parametrize("case", load_cases("schedules.toml"))
+@pytest.mark.parametrize("case", load_cases("schedule_*.toml"))
 def test_reads_the_scene_numbers_of_a_schedule(case):
     result = extract_text(case["text"])
 

@@ -13,10 +13,12 @@ LIST_START_PATTERN = re.compile(r"(?:^|\t)(?:(?:today\S{0,2}|shoot|shooting|film
 
 
 def find_mention_anchors(rows: list[Row]) -> Iterator[SceneAnchor]:
-    """The label starts its cell or, in a running order, is anywhere after the time."""
+    """The label starts its cell or is anywhere in a day banner or a running order entry."""
     for row in rows:
         for match in LABELLED_SCENES_PATTERN.finditer(row.text):
-            is_listed = LIST_START_PATTERN.search(row.text, 0, match.start()) or is_running_order_entry(row)
+            is_listed = (
+                LIST_START_PATTERN.search(row.text, 0, match.start()) or row.dates or is_running_order_entry(row)
+            )
             if is_listed and not OTHER_NUMBER_PATTERN.fullmatch(match["numbers"]):
                 numbers = LIST_SEPARATOR_PATTERN.split(match["numbers"])
                 yield SceneAnchor(numbers, row.get_span(*match.span("numbers")), row)

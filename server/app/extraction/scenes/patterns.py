@@ -5,8 +5,8 @@ import re
 from app.extraction.vocabulary import VOCABULARY, create_alternation
 
 _PART = r"[ -]?\(?(?:(?:pt|part)\.?(?: ?\d(?:/\d| ?of ?\d)?(?![\d/])| ?[a-c]\b)?|p\d)\)?"
-# Not a story day ("D12", "SD3"), an episode or a part. The atomic group keeps a long list from backtracking.
-_NUMBER = rf"(?!(?:[DN]|SD|EP|PT)\d)(?>[A-Z]{{0,2}}\d{{1,4}}(?:[A-Z]{{0,2}}?{_PART}|[A-Z]{{1,2}}\d?)?)"
+# Not a story day ("D12", "SD3"), an episode, a shot or a part. The atomic group prevents backtracking.
+_NUMBER = rf"(?!(?:[DN]|SD|EP|SH|PT)\d)(?>[A-Z]{{0,2}}\d{{1,4}}(?:[A-Z]{{0,2}}?{_PART}|[A-Z]{{1,2}}\d{{0,2}})?)"
 _SCENE = rf"{_NUMBER}(?:[-/.]{_NUMBER}){{0,2}}"
 _LIST_SEPARATOR = r"(?:,? (?:and|&) | ?[,;&+] ?| / )"
 _SCENE_LIST = rf"(?P<numbers>{_SCENE}(?:{_LIST_SEPARATOR}{_SCENE})*)"

@@ -3,6 +3,7 @@
 import re
 from typing import NamedTuple
 
+from app.extraction.people_tables import find_people_column_kinds, is_call_table_heading
 from app.extraction.rows import Cell, Row, create_cell, get_nearby_rows
 from app.extraction.scenes.columns import is_text
 from app.extraction.scenes.patterns import SETTING_PATTERN
@@ -54,7 +55,14 @@ def read_table_heading(rows: list[Row], index: int) -> TableHeading | None:
     # In "No. | Scene", the scene column can hold a name.
     number_cells = [scene_cell, *sign_cells] if row.cells[1:2] == [scene_cell] else [scene_cell]
     heading = TableHeading(list(kinds_by_cell), number_cells, other_kinds)
-    return heading if _has_enough_columns(heading, row) else None
+    return heading if _has_enough_columns(heading, row) and not _is_people_table(heading, row) else None
+
+
+def _is_people_table(heading: TableHeading, row: Row) -> bool:
+    """A call table names a person before their scenes, and a running order names the scene first."""
+    first_kinds = find_people_column_kinds([cell for cell in row.cells if cell.right < heading.number_cells[0].left])
+    starts_with_person = not first_kinds.isdisjoint(("name", "cast")) and not row.find_labels("date")
+    return starts_with_person and is_call_table_heading(row) and not heading.has_script_columns
 
 
 def _is_labelled_strip(rows: list[Row], index: int) -> bool:
@@ -89,9 +97,11 @@ def _can_be_heading(cell: Cell) -> bool:
 
 
 def _find_column_kinds(cell: Cell) -> set[str]:
-    """A heading starts with the name of its column."""
+    """A heading starts with the name of its column, or ends with it after one word, as in "Script Scene"."""
     matches = COLUMN_MATCHER.find_matches(cell.text) if _can_be_heading(cell) else []
-    return {kind for match in matches for kind in match.kinds} if matches and matches[0].start == 0 else set()
+    kinds = {kind for match in matches for kind in match.kinds}
+    is_qualified_number = kinds == {"number"} and cell.text.count(" ") == 1
+    return kinds if is_qualified_number or (matches and matches[0].start == 0) else set()
 
 
 def _split_headings(cell: Cell) -> list[Cell]:

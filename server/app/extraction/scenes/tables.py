@@ -18,7 +18,7 @@ from app.extraction.vocabulary import VOCABULARY, PhraseMatcher, normalise_phras
 MAX_COLUMN_GAP = 2
 MIN_PEOPLE_COLUMN_COUNT = 2
 # In a row of this many headings, one word such as "Name" is enough to mark a cast table.
-MIN_CAST_TABLE_COLUMN_COUNT = 5
+MIN_CAST_TABLE_COLUMN_COUNT = 4
 NAME_SEPARATORS = ("-", "\u2013", "\u2014", ":")
 
 PEOPLE_COLUMN_MATCHER = PhraseMatcher(VOCABULARY["crewColumns"])
@@ -55,20 +55,31 @@ def is_total_row(row: Row) -> bool:
 
 
 def _read_column(rows: list[Row], column: Cell, heading: TableHeading) -> Iterator[SceneAnchor]:
-    """After another part's heading, or a day's total, a number counts only in an unmistakable scene row."""
-    is_after_total = is_after_other_heading = False
+    """From a total or another part's heading to the next day, a number counts only in an unmistakable scene row."""
+    is_after_total = False
+    other_heading_row = None
     for index, row in enumerate(rows):
         anchor = _read_number(row, column, heading)
-        if anchor is None:
-            is_after_total = not row.dates and (is_after_total or is_total_row(row))
-            is_after_other_heading = is_after_other_heading or _is_other_heading(row, column, heading)
-            continue
-        is_interrupted = is_after_other_heading or (is_after_total and not row.dates)
-        is_page_number = len(row.cells) == 1 and len(get_nearby_rows(rows, index, anchor.cell, MAX_STRIP_OFFSET)) == 1
-        is_break_time = read_time(anchor.cell.text) and row.find_labels("otherTime", "unitCall", "wrap")
-        if not (is_interrupted or is_page_number or is_break_time) or _has_script_details(row):
+        if row.dates:
             is_after_total = False
-            yield anchor
+            # A date can also be a remark in a cast row or, on a later page, the header of the crew list.
+            if anchor is None and other_heading_row and other_heading_row.page_number == row.page_number:
+                other_heading_row = None
+        elif anchor is None:
+            is_after_total = is_after_total or is_total_row(row)
+            other_heading_row = other_heading_row or (row if _is_other_heading(row, column, heading) else None)
+        if anchor:
+            is_page_number = len(row.cells) == len(get_nearby_rows(rows, index, anchor.cell, MAX_STRIP_OFFSET)) == 1
+            is_doubtful = is_after_total or other_heading_row or is_page_number or _is_break_time(anchor)
+            if not is_doubtful or _has_script_details(row):
+                is_after_total = False
+                yield anchor
+
+
+def _is_break_time(anchor: SceneAnchor) -> bool:
+    """Match "1300" in "1300  LUNCH"."""
+    labels = anchor.row.find_labels("otherTime", "unitCall", "wrap")
+    return any(label.start in anchor.row.cell_offsets for label in labels) and read_time(anchor.cell.text) is not None
 
 
 def _has_script_details(row: Row) -> bool:
@@ -92,10 +103,11 @@ def _is_other_heading(row: Row, column: Cell, heading: TableHeading) -> bool:
         return False
     if is_section_title(cells[0]):
         return True
-    is_cast_table = "cast" in people_kinds or len(row.cells) >= MIN_CAST_TABLE_COLUMN_COUNT
-    min_kind_count = 1 if is_cast_table else MIN_PEOPLE_COLUMN_COUNT
+    # Headings can be in words that the vocabulary lacks, or run together into one cell.
+    heading_count = len(PEOPLE_COLUMN_MATCHER.find_matches(row.text))
+    is_wide = max(heading_count, len(row.cells)) >= MIN_CAST_TABLE_COLUMN_COUNT
     crosses_column = any(column.measure_overlap(cell) > 0 for cell in cells)
-    return crosses_column and len(PEOPLE_COLUMN_MATCHER.find_kinds(row.text)) >= min_kind_count
+    return crosses_column and ("cast" in people_kinds or (heading_count > 0 and is_wide))
 
 
 def _read_number(row: Row, column: Cell, heading: TableHeading) -> SceneAnchor | None:
