@@ -7,7 +7,7 @@ from app.extraction.people_tables import find_people_column_kinds, is_call_table
 from app.extraction.rows import Cell, Row, create_cell, get_nearby_rows
 from app.extraction.scenes.columns import is_text
 from app.extraction.scenes.patterns import SETTING_PATTERN
-from app.extraction.vocabulary import VOCABULARY, PhraseMatcher, normalise_phrase
+from app.extraction.vocabulary import VOCABULARY, PhraseMatcher, create_alternation, normalise_phrase
 
 MAX_HEADING_WORD_COUNT = 5
 # Headings that wrap, or are centred beside one that does, are at most this many font sizes apart vertically.
@@ -20,6 +20,9 @@ MIN_UNKNOWN_HEADING_COUNT = 3
 SET_COLUMN_KINDS = {"description", "location", "dayNight"}
 COLUMN_MATCHER = PhraseMatcher(VOCABULARY["sceneColumns"])
 
+_HEADING_WORD = create_alternation([*VOCABULARY["sceneColumns"]["number"], *VOCABULARY["sceneColumns"]["pages"]])
+# "Scn", "Pages"
+HEADING_WORD_PATTERN = re.compile(rf"\b(?:{_HEADING_WORD})\b", re.IGNORECASE)
 # "#", "No."
 NUMBER_SIGN_PATTERN = re.compile(r"#|no\.?", re.IGNORECASE)
 # "INT / EXT", "I/E"
@@ -41,7 +44,7 @@ class TableHeading(NamedTuple):
 
 def read_table_heading(rows: list[Row], index: int) -> TableHeading | None:
     row = rows[index]
-    if not row.find_labels("scene") or _is_labelled_strip(rows, index):
+    if not HEADING_WORD_PATTERN.search(row.text) or _is_labelled_strip(rows, index):
         return None
     kinds_by_cell = {part: _find_column_kinds(part) for cell in row.cells for part in _split_headings(cell)}
     scene_cells = [cell for cell, kinds in kinds_by_cell.items() if _is_scene_heading(cell, kinds)]

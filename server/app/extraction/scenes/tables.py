@@ -6,7 +6,7 @@ from itertools import pairwise
 from app.extraction.people_tables import find_people_column_kinds
 from app.extraction.rows import Cell, Row, get_nearby_rows
 from app.extraction.scenes.anchors import SceneAnchor, read_anchor
-from app.extraction.scenes.columns import has_page_count, has_time_of_day
+from app.extraction.scenes.columns import find_column_heading, has_page_count, has_time_of_day
 from app.extraction.scenes.patterns import SETTING_PATTERN
 from app.extraction.scenes.strips import MAX_STRIP_OFFSET
 from app.extraction.scenes.table_headings import COLUMN_MATCHER, TableHeading, read_table_heading
@@ -71,7 +71,7 @@ def _read_column(rows: list[Row], column: Cell, heading: TableHeading) -> Iterat
         if anchor:
             is_page_number = len(row.cells) == len(get_nearby_rows(rows, index, anchor.cell, MAX_STRIP_OFFSET)) == 1
             is_doubtful = is_after_total or other_heading_row or is_page_number or _is_break_time(anchor)
-            if not is_doubtful or _has_script_details(row):
+            if not is_doubtful or _has_script_details(row, heading):
                 is_after_total = False
                 yield anchor
 
@@ -82,14 +82,16 @@ def _is_break_time(anchor: SceneAnchor) -> bool:
     return any(label.start in anchor.row.cell_offsets for label in labels) and read_time(anchor.cell.text) is not None
 
 
-def _has_script_details(row: Row) -> bool:
-    """A lone "D" is also a cast member's status, so it counts only in a row without a call."""
-    has_setting = any(SETTING_PATTERN.match(cell.text) for cell in row.cells)
-    return (
-        has_setting
-        or has_page_count(row)
-        or (has_time_of_day(row) and not any(read_time(cell.text) for cell in row.cells[1:]))
+def _has_script_details(row: Row, heading: TableHeading) -> bool:
+    if has_page_count(row) or any(SETTING_PATTERN.match(cell.text) for cell in row.cells):
+        return True
+    pages_column = find_column_heading(heading.cells, "pages")
+    has_whole_pages = pages_column is not None and any(
+        cell.text.isdigit() and _is_in_column(cell, pages_column, heading) for cell in row.cells
     )
+    # A row of people can also hold a lone "1" or "D", but has a call after the name.
+    has_call = any(read_time(cell.text) for cell in row.cells[2:])
+    return (has_whole_pages or has_time_of_day(row)) and not has_call
 
 
 def _is_other_heading(row: Row, column: Cell, heading: TableHeading) -> bool:
@@ -101,7 +103,7 @@ def _is_other_heading(row: Row, column: Cell, heading: TableHeading) -> bool:
         return True
     if not cells or any(character.isdigit() for cell in cells for character in cell.text):
         return False
-    if is_section_title(cells[0]):
+    if is_section_title(cells[0]) and not row.find_labels("otherTime"):
         return True
     # Headings can be in words that the vocabulary lacks, or run together into one cell.
     heading_count = len(PEOPLE_COLUMN_MATCHER.find_matches(row.text))
