@@ -1,11 +1,10 @@
-import { spawnSync } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { runExpo, withTemporaryDirectory } from '../buildTools';
+import { runProcess } from '../runProcess';
 
-const BINARY_PATHS = { darwin: 'osx-bin/hermes', linux: 'linux64-bin/hermes', win32: 'win64-bin/hermes.exe' };
-const RUN_TIMEOUT_MS = 10 * 60_000;
+const BINARY_PATHS = { darwin: 'osx-bin/hermes', linux: 'linux64-bin/hermes' };
 
 /** Matches `"Peak RSS": 4354048` in the output of -gc-print-stats. */
 const PEAK_MEMORY_PATTERN = /"Peak RSS": (\d+)/;
@@ -39,10 +38,5 @@ export function runOnHermes(bundle, input) {
 
 function runHermesCli(cliArguments) {
   const binaryPath = require.resolve(`hermes-engine-cli/${BINARY_PATHS[process.platform]}`);
-  const options = { encoding: 'utf8', maxBuffer: Infinity, timeout: RUN_TIMEOUT_MS };
-  const { status, error, stdout, stderr } = spawnSync(binaryPath, ['-w', ...cliArguments], options);
-  if (status !== 0) {
-    throw new Error(`hermes exited with status=${status}:\n${stderr}`, { cause: error });
-  }
-  return { stdout, stderr };
+  return runProcess([binaryPath, '-w', ...cliArguments]);
 }
