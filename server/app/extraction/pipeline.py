@@ -35,7 +35,7 @@ def read_pages(pdf_bytes: bytes, options: ExtractionOptions) -> list[Page]:
                 # Imported here because OpenCV adds to the start time and memory of every worker that loads it.
                 from app.extraction.scans.recognition import recognise_pages
 
-                for page in recognise_pages(document, scan_page_numbers, options.ocr_process_count):
+                for page in recognise_pages(document, scan_page_numbers, options):
                     pages[page.number - 1] = page
     except pdfium.PdfiumError as error:
         raise ExtractionError("corrupt_pdf", "PDFium cannot load a page") from error

@@ -6,6 +6,7 @@ from app.extraction.errors import ExtractionError
 from app.extraction.layout import Word
 from app.extraction.pipeline import extract_schedule
 from app.extraction.scans.corrections import correct_line, correct_text
+from app.extraction.scans.density import scale_page_limit
 from app.extraction.scans.preprocessing import clean_image, measure_skew
 from tests.extraction.helpers import create_options, create_scan_pdf, join_pdfs, read_fixture_pdf, render_fixture
 
@@ -59,6 +60,23 @@ def test_refuses_a_long_scan_with_the_page_limit(page_image):
         extract_schedule(create_scan_pdf(*[page_image] * 3), create_options(max_scan_page_count=2))
 
     assert (error.value.code, error.value.details) == ("scan_too_long", {"maxPageCount": 2})
+
+
+def test_refuses_a_dense_scan_with_a_lower_page_limit():
+    pixels = np.full((1100, 850), 255, np.uint8)
+    pixels[50:1010, 25:825] = np.tile(
+        np.pad(np.zeros((7, 3), np.uint8), ((0, 9), (0, 7)), constant_values=255), (60, 80)
+    )
+    page_of_4800_letters = Image.fromarray(pixels)
+
+    with pytest.raises(ExtractionError) as error:
+        extract_schedule(create_scan_pdf(*[page_of_4800_letters] * 8), create_options(max_scan_page_count=11))
+
+    assert (error.value.code, error.value.details) == ("scan_too_long", {"maxPageCount": 5})
+
+
+def test_sparse_pages_do_not_raise_the_page_limit():
+    assert scale_page_limit(30, [0, 900]) == 30
 
 
 def test_refuses_an_image_with_too_many_pixels():

@@ -48,7 +48,9 @@ function getDetailedMessage({ code, canReadAgain, resetDate, maxPageCount }, for
   if (code === 'allowance_used') {
     return `They reset on ${formats.formatDate(resetDate)}. ${message}`;
   }
-  return code === 'scan_too_long' ? `Advanced reads up to ${maxPageCount} scanned pages. ${message}` : message;
+  return code === 'scan_too_long'
+    ? `Advanced reads up to ${maxPageCount} scanned pages like these. ${message}`
+    : message;
 }
 
 /** Returns the `notice` props and the screen's `primaryAction` for the error of an import `session`. */

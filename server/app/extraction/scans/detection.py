@@ -22,13 +22,17 @@ def find_scan_page_numbers(document: pdfium.PdfDocument, pages: list[Page], max_
     page_numbers = [
         page.number for page in pages if len(page.words) <= MAX_STAMP_WORD_COUNT and _is_scan(document, page)
     ]
-    if len(page_numbers) > max_scan_page_count:
+    validate_scan_page_count(len(page_numbers), max_scan_page_count)
+    return page_numbers
+
+
+def validate_scan_page_count(scan_page_count: int, max_scan_page_count: int) -> None:
+    if scan_page_count > max_scan_page_count:
         raise ExtractionError(
             "scan_too_long",
-            f"scan_page_count={len(page_numbers)} exceeds max_scan_page_count={max_scan_page_count}",
+            f"scan_page_count={scan_page_count} exceeds max_scan_page_count={max_scan_page_count}",
             {"maxPageCount": max_scan_page_count},
         )
-    return page_numbers
 
 
 def _is_scan(document: pdfium.PdfDocument, page: Page) -> bool:

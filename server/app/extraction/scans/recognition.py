@@ -13,8 +13,11 @@ from cv2.typing import MatLike
 from app.extraction.layout import Page, Word
 from app.extraction.rows import LABEL_MATCHER
 from app.extraction.scans.corrections import correct_line
+from app.extraction.scans.density import count_letters, scale_page_limit
+from app.extraction.scans.detection import validate_scan_page_count
 from app.extraction.scans.preprocessing import clean_image
 from app.extraction.scans.tesseract import POINTS_PER_INCH, SegmentationMode, run_tesseract
+from app.extraction.schemas import ExtractionOptions
 
 # A phone's scanner states any page size, so each page is scaled to the area of A4. That also bounds its pixels.
 PAGE_AREA = 595 * 842
@@ -24,6 +27,7 @@ FAST_DPI = 200
 MAX_FINE_PAGES_PER_PROCESS = 3
 # Block mode is about a quarter faster than sparse mode, and misreads more scene numbers.
 MAX_SPARSE_PAGES_PER_PROCESS = 10
+DENSITY_SAMPLE_COUNT = 4
 # Sideways or upside-down text is read as noise of low confidence.
 MIN_LEGIBLE_CONFIDENCE = 0.8
 MIN_LEGIBLE_WORD_LENGTH = 3
@@ -32,8 +36,9 @@ ORIENTATION_CROP_SIZE = 220
 EDGE_THRESHOLDS = (100, 200)
 
 
-def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], process_count: int) -> list[Page]:
+def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], options: ExtractionOptions) -> list[Page]:
     cv2.setNumThreads(1)
+    process_count = options.ocr_process_count
     pages_per_process = len(page_numbers) / process_count
     dpi = FINE_DPI if pages_per_process <= MAX_FINE_PAGES_PER_PROCESS else FAST_DPI
     is_short = pages_per_process <= MAX_SPARSE_PAGES_PER_PROCESS
@@ -41,6 +46,10 @@ def recognise_pages(document: pdfium.PdfDocument, page_numbers: list[int], proce
         document, dpi, SegmentationMode.SPARSE_TEXT if is_short else SegmentationMode.SINGLE_BLOCK
     )
     with ThreadPoolExecutor(process_count) as executor:
+        if pages_per_process > MAX_FINE_PAGES_PER_PROCESS:
+            sample_page_numbers = page_numbers[:: math.ceil(len(page_numbers) / DENSITY_SAMPLE_COUNT)]
+            letter_counts = list(executor.map(recogniser.count_page_letters, sample_page_numbers))
+            validate_scan_page_count(len(page_numbers), scale_page_limit(options.max_scan_page_count, letter_counts))
         return list(executor.map(recogniser.recognise_page, page_numbers))
 
 
@@ -56,6 +65,10 @@ class PageRecogniser:
         self._pixels_per_point = dpi / POINTS_PER_INCH
         # The pages of one scan are usually alike, so the last settings that worked are tried first.
         self._settings = PageSettings(quarter_turn_count=0, mode=mode)
+
+    def count_page_letters(self, page_number: int) -> int:
+        scale = self._pixels_per_point
+        return count_letters(clean_image(self._render_page(page_number), scale), scale)
 
     def recognise_page(self, page_number: int) -> Page:
         image = self._render_page(page_number)
