@@ -6,11 +6,10 @@ from app.extraction.vocabulary import VOCABULARY, PhraseMatcher
 # "DEPARTMENT" in "DEPARTMENT REQUIREMENTS"
 MAX_OTHER_WORD_COUNT = 1
 
-TITLE_WORDS = ("atmosphere", "catering", "contacts", "instructions", "requirements", "safety", "transport", "vehicles")
 TITLE_MATCHER = PhraseMatcher(
     {
         "title": [
-            *TITLE_WORDS,
+            *VOCABULARY["sectionTitles"],
             *VOCABULARY["crewColumns"]["cast"],
             *VOCABULARY["labels"]["notes"],
             *VOCABULARY["labels"]["radio"],
