@@ -54,12 +54,11 @@ export function findAdvanceHeadings(rows) {
 
 /** A production's name can read like a sentence: "We Are Young - Call Sheet". */
 function isTitleLike({ tokens }) {
-  const namesKind = tokens.some(
-    (token, index) => hasLabel([token], ...DOCUMENT_LABELS) && token.startsClause && endsClause(tokens, index),
-  );
+  const namesKind = (token, index) =>
+    DOCUMENT_LABELS.includes(token.meaning.label) && token.startsClause && endsClause(tokens, index);
   return (
     countUnknownWords(tokens) <= MAX_TITLE_WORD_COUNT &&
-    (namesKind || !tokens.some(({ meaning }) => meaning.isProse || meaning.isReference))
+    (!tokens.some(({ meaning }) => meaning.isProse || meaning.isReference) || tokens.some(namesKind))
   );
 }
 

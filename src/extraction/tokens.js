@@ -16,28 +16,33 @@ const MASK = '\u0000';
 const VALUE_HINT_PATTERN = new RegExp(`[\\d@]|//|www|${joinAlternatives(Object.keys(vocabulary.namedTimes))}`);
 /** "12", "1, 2, 14", "2 3/8", "d12": the scene numbers, cast lists, page counts and story days that fill a schedule. */
 const COUNT_PATTERN = /^\d{1,3}(?:, ?\d{1,3})*$|^\d+ \d\/8(?: pgs)?$|^[dn]\d+$/;
-/** "07:00", "7:30 am": the calls that fill a crew table, which hold no date or contact details. */
-const CLOCK_TIME_PATTERN = /^\d\d?:\d\d ?[ap]?m?$/;
 /** Punctuation that ends a clause: ",", ":", "(", " - " */
 const CLAUSE_BREAK_PATTERN = /[,;:|()[\]–—•·*\0]| -+ |--|\/\//;
 
 /** Sets `tokens` on each cell, and on each row the flags that let later stages skip it. */
 export function tokenizeRows(rows) {
-  // Strips repeat the same few cells. Time tokens are not shared, because later stages keep sets of them.
+  // Strips and crew tables repeat the same few cells.
   const tokensByText = new Map();
   for (const row of rows) {
     for (const cell of row.cells) {
       const knownTokens = tokensByText.get(cell.text);
-      cell.text = knownTokens ? cell.text : restoreLigatures(cell.text);
-      cell.tokens = knownTokens ?? tokenizeCell(cell);
+      if (knownTokens) {
+        cell.tokens = knownTokens.some(isTime) ? knownTokens.map(copyToken) : knownTokens;
+      } else {
+        cell.text = restoreLigatures(cell.text);
+        cell.tokens = tokenizeCell(cell);
+        tokensByText.set(cell.text, cell.tokens);
+      }
       for (const token of cell.tokens) {
         flagRow(row, token);
       }
-      if (!knownTokens && !row.hasTime) {
-        tokensByText.set(cell.text, cell.tokens);
-      }
     }
   }
+}
+
+/** Cells do not share time tokens, because later stages keep sets of them. */
+function copyToken({ type, text, value, meaning, start, end, startsClause }) {
+  return { type, text, value, meaning, start, end, startsClause };
 }
 
 function flagRow(row, { type, meaning }) {
@@ -65,7 +70,7 @@ export function tokenizeCell(cell) {
   let text = cell.text.toLowerCase();
   const values = [];
   if (VALUE_HINT_PATTERN.test(text) && !COUNT_PATTERN.test(text)) {
-    for (const findValues of CLOCK_TIME_PATTERN.test(text) ? [findTimes] : [findContactDetails, findDates, findTimes]) {
+    for (const findValues of [findContactDetails, findDates, findTimes]) {
       for (const { type, value, start, end } of findValues(text)) {
         values.push({ type, text: '', value, meaning: NO_MEANING, start, end, startsClause: true });
         text = text.slice(0, start) + MASK.repeat(end - start) + text.slice(end);
@@ -132,7 +137,7 @@ function joinPhrases(words) {
 }
 
 export function hasLabel(tokens, ...labels) {
-  return tokens.some((token) => labels.includes(token.meaning.label));
+  return tokens.some(({ meaning: { label } }) => label !== undefined && labels.includes(label));
 }
 
 export function isTime(token) {
